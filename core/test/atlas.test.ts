@@ -1,0 +1,32 @@
+import { readFileSync } from 'node:fs';
+import { expect, test } from 'vitest';
+import { atlasSquare, squareCentre, squareOutline, toUtm32 } from '../src/atlas/grid.ts';
+
+// Computed with PROJ 9.1.
+const points = readFileSync(new URL('./atlas-points.csv', import.meta.url), 'utf8')
+  .trim()
+  .split(/\r?\n/)
+  .slice(1)
+  .map((line) => {
+    const [lat, lon, easting, northing, code] = line.split(',').slice(-7);
+    return { lat: Number(lat), lon: Number(lon), easting: Number(easting), northing: Number(northing), code };
+  });
+
+test('the square equals PROJ’s on all 300 points', () => {
+  expect(points).toHaveLength(300);
+  expect(points.map(atlasSquare)).toEqual(points.map(({ code }) => code));
+});
+
+test('the projection is within a centimetre of PROJ', () => {
+  for (const point of points) {
+    const [easting, northing] = toUtm32(point);
+    expect(Math.hypot(easting - point.easting, northing - point.northing)).toBeLessThan(0.01);
+  }
+});
+
+test('a square’s centre lies in it, and its outline is a closed ring on its edges', () => {
+  expect(atlasSquare(squareCentre('32U86612'))).toBe('32U86612');
+  const outline = squareOutline('32U86612');
+  expect(outline.at(-1)).toEqual(outline[0]);
+  expect(toUtm32(outline[8]).map(Math.round)).toEqual([870_000, 6_130_000]);
+});
