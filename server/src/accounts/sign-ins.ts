@@ -1,0 +1,59 @@
+import { randomUUID } from 'node:crypto';
+import { DAY_MS } from '@feltbog/core/calendar/danish-time';
+import { jwtVerify, SignJWT } from 'jose';
+import type { Context } from '../context.ts';
+import type { Db } from '../database/database.ts';
+import type { Member } from '../http/endpoint.ts';
+import type { UserRow } from './tables.ts';
+import { describeUser } from './users.ts';
+
+/** Counted from the last use. The limit is kept with the stored sign-in, so the token itself never changes. */
+export const SIGN_IN_LIFETIME_MS = 30 * DAY_MS;
+const RENEWAL_INTERVAL_MS = 3_600_000;
+
+type Dependencies = Pick<Context, 'db' | 'identity'>;
+
+export async function startSignIn({ db, identity }: Dependencies, user: UserRow, userAgent?: string): Promise<string> {
+  const id = randomUUID();
+  const now = Date.now();
+  await db
+    .insertInto('signIns')
+    .values({ id, userId: user.id, userAgent: userAgent?.slice(0, 200), createdAt: now, renewedAt: now })
+    .execute();
+  return new SignJWT()
+    .setProtectedHeader({ alg: 'HS256', typ: 'JWT' })
+    .setSubject(user.authSubject)
+    .setJti(id)
+    .setIssuedAt()
+    .sign(identity.signingKey);
+}
+
+/** The member whose sign-in a token names, if it is still in force. */
+export async function resumeSignIn(
+  { db, identity }: Dependencies,
+  token: string,
+): Promise<{ member: Member; renewed: boolean } | undefined> {
+  const verified = await jwtVerify(token, identity.signingKey, { algorithms: ['HS256'] }).catch(() => undefined);
+  const signInId = verified?.payload.jti;
+  if (!signInId) return undefined;
+
+  const now = Date.now();
+  const row = await db
+    .selectFrom('signIns')
+    .innerJoin('users', 'users.id', 'signIns.userId')
+    .selectAll('users')
+    .select('renewedAt')
+    .where('signIns.id', '=', signInId)
+    .where('renewedAt', '>', now - SIGN_IN_LIFETIME_MS)
+    .where('suspendedAt', 'is', null)
+    .executeTakeFirst();
+  if (!row) return undefined;
+
+  const renewed = now - row.renewedAt > RENEWAL_INTERVAL_MS;
+  if (renewed) await db.updateTable('signIns').set({ renewedAt: now }).where('id', '=', signInId).execute();
+  return { member: { ...(await describeUser(db, row)), signInId }, renewed };
+}
+
+export async function endSignIn(db: Db, signInId: string) {
+  await db.deleteFrom('signIns').where('id', '=', signInId).execute();
+}

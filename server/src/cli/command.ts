@@ -1,0 +1,20 @@
+import type { Command } from 'commander';
+import { type Context, openContext } from '../context.ts';
+import { readSettings } from '../settings.ts';
+
+/** The places where a feature can add its commands. */
+export type CommandGroups = Record<'program' | 'imports' | 'user' | 'species', Command>;
+
+export const settingsOf = (command: Command) => readSettings(command.optsWithGlobals(), process.env);
+
+/** A command's action that gets the opened installation before its arguments and options. */
+export function withContext<Args extends unknown[]>(action: (context: Context, ...args: Args) => Promise<void>) {
+  return async function (this: Command, ...args: Args) {
+    const context = await openContext(settingsOf(this));
+    try {
+      await action(context, ...args);
+    } finally {
+      await context.close();
+    }
+  };
+}

@@ -1,0 +1,32 @@
+import { Command } from 'commander';
+import manifest from '../../../package.json' with { type: 'json' };
+import { addAccountCommands } from '../accounts/commands.ts';
+import { addHidingCommands } from '../hiding/commands.ts';
+import { OperatorError } from '../operator-error.ts';
+import { addSpeciesCommands } from '../species/commands.ts';
+import { addServeCommand } from './serve.ts';
+
+const program = new Command('feltbog')
+  .description(manifest.description)
+  .version(manifest.version)
+  .option('--data <dir>', 'the data folder (default: $FELTBOG_DATA, or ./data)')
+  .configureHelp({ showGlobalOptions: true });
+
+const groups = {
+  program,
+  imports: program.command('import').description('read a file into the database'),
+  user: program.command('user').description('manage accounts'),
+  species: program.command('species').description('manage the sensitive species'),
+};
+
+for (const addCommands of [addServeCommand, addSpeciesCommands, addAccountCommands, addHidingCommands])
+  addCommands(groups);
+
+try {
+  await program.parseAsync();
+} catch (error) {
+  // The system's own errors (no such file, port in use, no database) say enough without a stack.
+  const isExpected = error instanceof OperatorError || (error instanceof Error && 'code' in error);
+  console.error(isExpected ? `feltbog: ${error.message || String(error)}` : error);
+  process.exitCode = 1;
+}

@@ -1,0 +1,7 @@
+/** SQLite has no booleans, so both databases store 0 or 1. */
+export type Flag = 0 | 1;
+export const flag = (value: boolean): Flag => (value ? 1 : 0);
+
+/** Milliseconds since 1970, in a `bigint` column. */
+export type Instant = number;
+export const toIso = (instant: Instant) => new Date(instant).toISOString();

@@ -1,0 +1,34 @@
+import { Kysely, PostgresDialect, sql } from 'kysely';
+import pg from 'pg';
+import type { Database } from './database.ts';
+import type { Schema } from './schema.ts';
+
+// Counts and timestamps are well inside a double's exact range, and SQLite gives them as numbers.
+const types = new pg.TypeOverrides();
+types.setTypeParser(pg.types.builtins.INT8, Number);
+types.setTypeParser(pg.types.builtins.NUMERIC, Number);
+
+function connect(connectionString: string, max: number) {
+  const pool = new pg.Pool({ connectionString, types, max, connectionTimeoutMillis: 8000 });
+  // A lost connection fails its query and leaves the pool; unheard, the event would end the process.
+  const ignore = () => {};
+  pool.on('error', ignore).on('connect', (client) => client.on('error', ignore));
+  return new Kysely<Schema>({ dialect: new PostgresDialect({ pool }) });
+}
+
+export function openPostgres(url: string): Database {
+  const db = connect(url, 10);
+  const reader = connect(url, 4);
+  return {
+    engine: 'postgres',
+    db,
+    reader,
+    async lock(trx, name, mode = 'exclusive') {
+      const take = sql.raw(mode === 'shared' ? 'pg_advisory_xact_lock_shared' : 'pg_advisory_xact_lock');
+      await sql`select ${take}(hashtextextended(${name}, 0))`.execute(trx);
+    },
+    async close() {
+      await Promise.all([db.destroy(), reader.destroy()]);
+    },
+  };
+}

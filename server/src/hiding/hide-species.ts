@@ -1,0 +1,42 @@
+import type { Context } from '../context.ts';
+import { writeUntilDone } from '../database/batches.ts';
+import { SENSITIVE_LIST_LOCK, sensitivityTest } from './sensitive-list.ts';
+
+const FINDS_PER_WRITE = 1000;
+
+type Dependencies = Pick<Context, 'db' | 'lock' | 'catalog'>;
+
+/** Run after any change to the sensitive list or the species list. Gives the number of finds newly hidden. */
+export async function hideFindsOfSensitiveSpecies({
+  db,
+  lock,
+  catalog: currentCatalog,
+}: Dependencies): Promise<number> {
+  const catalog = await currentCatalog();
+  const ids = catalog.species
+    .filter(await sensitivityTest(db, catalog))
+    .flatMap(({ id, formerIds }) => [Number(id), ...formerIds]);
+  if (ids.length === 0) return 0;
+  return writeUntilDone(() =>
+    db.transaction().execute(async (trx) => {
+      await lock(trx, SENSITIVE_LIST_LOCK);
+      const shown = trx
+        .selectFrom('observations')
+        .select('id')
+        .where('speciesId', 'in', ids)
+        .where('hidden', '=', 0)
+        .limit(FINDS_PER_WRITE);
+      return (await trx.updateTable('observations').set({ hidden: 1 }).where('id', 'in', shown).executeTakeFirst())
+        .numUpdatedRows;
+    }),
+  );
+}
+
+export async function hideSpecies(context: Dependencies, scientificName: string): Promise<number> {
+  await context.db
+    .insertInto('sensitiveSpecies')
+    .values({ scientificName, addedAt: Date.now() })
+    .onConflict((conflict) => conflict.doNothing())
+    .execute();
+  return hideFindsOfSensitiveSpecies(context);
+}

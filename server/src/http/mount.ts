@@ -1,0 +1,56 @@
+import { allRoutes } from '@feltbog/core/api/declaration';
+import { validate } from '@feltbog/core/api/problem';
+import { API_PREFIX, type Route } from '@feltbog/core/api/route';
+import type { FastifyInstance, FastifyReply, FastifyRequest } from 'fastify';
+import { admit } from '../accounts/access.ts';
+import type { Context } from '../context.ts';
+import type { Endpoint, Viewer } from './endpoint.ts';
+import { readUpload } from './upload.ts';
+
+async function readInput(route: Route, request: FastifyRequest) {
+  const upload = route.upload ? await readUpload(request, route.upload) : undefined;
+  return {
+    params: route.params && validate(route.params, request.params),
+    query: route.query && validate(route.query, request.query),
+    body: route.body && validate(route.body, upload?.fields ?? request.body),
+    file: upload?.file,
+  };
+}
+
+function send(route: Route, reply: FastifyReply, answer: unknown) {
+  if (route.download) return reply.type(String(reply.getHeader('content-type') ?? route.download)).send(answer);
+  if (!route.response) return reply.code(204).send();
+  if (!route.creates) return reply.send(answer);
+  const { created, value } = answer as { created: boolean; value: unknown };
+  return reply.code(created ? 201 : 200).send(value);
+}
+
+export function mountEndpoints(app: FastifyInstance, context: Context, endpoints: Endpoint[]) {
+  const served = new Set(endpoints.map(({ route }) => route));
+  const declared = new Set(allRoutes.map(({ route }) => route));
+  for (const { method, path } of served.symmetricDifference(declared)) {
+    throw new Error(`${method} ${path} must be both declared and served`);
+  }
+
+  app.decorateRequest('viewer', null);
+  for (const { route, handler } of endpoints) {
+    app.route({
+      method: route.method,
+      url: API_PREFIX + route.path,
+      // Before the body is read, so that a stranger's upload is refused at once.
+      async onRequest(request, reply) {
+        reply.header('cache-control', 'private, no-store');
+        request.setDecorator('viewer', await admit(context, route.access, request, reply));
+      },
+      async handler(request, reply) {
+        const call = {
+          ...(await readInput(route, request)),
+          viewer: request.getDecorator<Viewer>('viewer'),
+          request,
+          reply,
+        };
+        return send(route, reply, await handler(call as never));
+      },
+    });
+  }
+}

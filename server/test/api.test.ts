@@ -1,0 +1,55 @@
+import { allRoutes } from '@feltbog/core/api/declaration';
+import { expect, test } from 'vitest';
+import { feltbog } from './support/command-line.ts';
+import { newInstallation, startServer } from './support/server.ts';
+
+const server = await startServer();
+const { visitor } = server;
+
+test('the OpenAPI document has every route, and a page to read it on', async () => {
+  const { paths } = (await visitor.get('/openapi.json')).body;
+  expect(Object.values(paths).flatMap(Object.keys)).toHaveLength(allRoutes.length);
+  expect(paths['/observations'].post.requestBody.content['application/json'].schema.required).toContain(
+    'wildConfirmed',
+  );
+  expect(await (await fetch(`${server.address}/api/docs`)).text()).toContain('Feltbog API');
+});
+
+test('only butterflies allow automatic identification', async () => {
+  const { items } = (await visitor.get('/groups')).body;
+  expect(items.filter(({ allowsAutoId }) => allowsAutoId)).toMatchObject([
+    { name: 'Butterflies (adult, diurnal)', isCategory: true },
+  ]);
+});
+
+test.each([
+  ['broken JSON', ['POST', '/auth/sign-in', '{"email":'], 'malformed_request'],
+  ['no body', ['POST', '/auth/sign-in'], 'required'],
+  ['deep nesting', ['POST', '/auth/sign-in', `${'['.repeat(20_000)}${']'.repeat(20_000)}`], 'required'],
+  ['a large body', ['POST', '/auth/sign-in', { email: 'x'.repeat(70_000) }], 'body_too_large'],
+  [
+    'another content type',
+    ['POST', '/auth/sign-in', 'a=b', { 'content-type': 'text/plain' }],
+    'unsupported_media_type',
+  ],
+  ['an unknown route', ['GET', '/nothing'], 'not_found'],
+  ['a broken address', ['GET', '/observations/%E0%A4%A'], 'malformed_request'],
+  ['an id that is none', ['GET', '/observations/17'], 'invalid_value'],
+])('%s gets a problem', async (_, request, code) => {
+  expect((await visitor.send(...request)).body.code).toBe(code);
+});
+
+test('two commands can set up a new installation at the same moment', async () => {
+  const env = await newInstallation();
+  const results = await Promise.all(['Aglais io', 'Bufo bufo'].map((name) => feltbog(env, 'species', 'hide', name)));
+  expect(results).toMatchObject([{ code: 0 }, { code: 0 }]);
+});
+
+test('a database from a newer version is refused', async () => {
+  const newer = await startServer();
+  await newer.context.db.insertInto('migrations').values({ name: '999-future' }).execute();
+  expect(await newer.cli('species', 'hide', 'Aglais io')).toMatchObject({
+    code: 1,
+    stderr: expect.stringContaining('newer Feltbog'),
+  });
+});
