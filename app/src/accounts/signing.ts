@@ -1,0 +1,51 @@
+import { accountsApi, type SignedIn } from '@feltbog/core/accounts/api';
+import { Problem } from '@feltbog/core/api/problem';
+import { api, apiAs } from '../api/client.ts';
+import { queryClient } from '../api/queries.ts';
+import { keepToken, readToken } from '../device/token';
+import { refreshInstallation } from '../installation/installation.ts';
+import { useSession } from './session.ts';
+
+export async function loadSession() {
+  await useSession.load();
+  useSession.setState({ token: readToken() });
+}
+
+async function changeSession(installationId: string | null, signedIn: SignedIn | null) {
+  await keepToken(signedIn?.token ?? null);
+  useSession.setState({ token: readToken() });
+  await useSession.save({
+    user: signedIn?.user ?? null,
+    installationId,
+    signedInAt: signedIn && Date.now(),
+    ended: false,
+  });
+  // What may be seen of a find depends on who is looking.
+  void queryClient.resetQueries();
+}
+
+/** Starts the session that a sign-in or sign-up call gives. */
+export async function beginSession(call: () => Promise<SignedIn>) {
+  const installation = await refreshInstallation();
+  await changeSession(installation.id, await call());
+}
+
+export const forgetSession = () => changeSession(null, null);
+
+/** Fails without the server: a sign-in that has not been ended there would still work. */
+export async function signOut() {
+  try {
+    await api(accountsApi.signOut, {});
+  } catch (error) {
+    if (!(error instanceof Problem && error.code === 'sign_in_required')) throw error;
+  }
+  await forgetSession();
+}
+
+/** Picks up new roles and names, and notices a sign-in that has ended. */
+export async function refreshAccount() {
+  const { user, ended } = useSession.getState();
+  if (!user || ended) return;
+  const current = await apiAs(user.id)(accountsApi.me, {});
+  if (useSession.getState().user?.id === current.id) await useSession.save({ user: current });
+}

@@ -1,0 +1,4 @@
+import { membersOnly } from '../../../accounts/MembersOnly.tsx';
+import { EditScreen } from '../../../report/EditScreen.tsx';
+
+export default membersOnly(EditScreen);

@@ -1,0 +1,1 @@
+export { ObservationScreen as default } from '../../../observations/ObservationScreen.tsx';

@@ -1,0 +1,37 @@
+import CircleAlert from 'lucide-react-native/icons/circle-alert';
+import CircleCheck from 'lucide-react-native/icons/circle-check';
+import Info from 'lucide-react-native/icons/info';
+import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
+import type { ReactNode } from 'react';
+import { type Glyph, Icon } from './Icon.tsx';
+import { Column, Row } from './layout.tsx';
+import { Text } from './Text.tsx';
+import { radius, type Tone, tones, useColors } from './theme.ts';
+
+const glyphs = { neutral: Info, good: CircleCheck, warning: TriangleAlert, danger: CircleAlert };
+
+/** Its children are the buttons that deal with it. */
+export function Notice({
+  text,
+  tone = 'neutral',
+  icon = glyphs[tone],
+  children,
+}: {
+  text: string;
+  tone?: Tone;
+  icon?: Glyph;
+  children?: ReactNode;
+}) {
+  const { band, text: color } = tones[tone];
+  return (
+    <Column gap="s" style={{ backgroundColor: useColors()[band], borderRadius: radius.panel, padding: 12 }}>
+      <Row role={tone === 'danger' ? 'alert' : 'status'} style={{ alignItems: 'flex-start' }}>
+        <Icon glyph={icon} color={color} size={20} />
+        <Text variant="small" color={color}>
+          {text}
+        </Text>
+      </Row>
+      {children ? <Row wrap>{children}</Row> : null}
+    </Column>
+  );
+}

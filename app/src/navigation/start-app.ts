@@ -1,0 +1,32 @@
+import { focusManager, onlineManager } from '@tanstack/react-query';
+import { loadSession, refreshAccount } from '../accounts/signing.ts';
+import { loadFonts } from '../design/fonts.ts';
+import { watchConnection, watchForeground } from '../device/network.ts';
+import { refreshInstallation, useInstallation } from '../installation/installation.ts';
+import { sendQueuedFinds, startOutbox } from '../outbox/current-outbox.ts';
+import { usePreferences } from '../settings/preferences.ts';
+
+function catchUp() {
+  // Without the server, the app goes on with what it last knew.
+  void Promise.allSettled([refreshInstallation(), refreshAccount()]);
+  sendQueuedFinds();
+}
+
+/** Reads what the first screen needs from the device, and starts the background work. Gives the way to stop it. */
+export async function startApp(): Promise<() => void> {
+  await Promise.allSettled([loadFonts(), usePreferences.load(), useInstallation.load(), loadSession()]);
+  const stops = [
+    startOutbox(),
+    watchConnection((online) => {
+      onlineManager.setOnline(online);
+      if (online) catchUp();
+    }),
+    watchForeground((active) => {
+      focusManager.setFocused(active);
+      if (active) catchUp();
+    }),
+  ];
+  return () => {
+    for (const stop of stops) stop();
+  };
+}

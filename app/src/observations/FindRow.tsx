@@ -1,0 +1,38 @@
+import type { Observation } from '@feltbog/core/observations/observation';
+import type { ReactNode } from 'react';
+import { ListRow } from '../design/ListRow.tsx';
+import { Row } from '../design/layout.tsx';
+import { Text } from '../design/Text.tsx';
+import { useLanguage } from '../language/messages.ts';
+import { PhotoImage } from '../photos/PhotoImage.tsx';
+import { GroupIcon } from '../species/GroupIcon.tsx';
+import { FindName } from './FindName.tsx';
+import { formatFindDate } from './find-date.ts';
+import { StatusBadge } from './StatusBadge.tsx';
+
+const THUMBNAIL_SIZE = 84;
+
+/** Its children are further badges. */
+export function FindRow({ find, children }: { find: Observation; children?: ReactNode }) {
+  const [photoId] = find.photoIds;
+  const thumbnail = photoId ? (
+    <PhotoImage id={photoId} size="thumb" label="" style={{ width: THUMBNAIL_SIZE, height: THUMBNAIL_SIZE }} />
+  ) : (
+    <GroupIcon groupId={find.categoryGroupId} size={THUMBNAIL_SIZE} />
+  );
+  return (
+    <ListRow href={`/observations/${find.id}`} leading={thumbnail}>
+      <FindName find={find} />
+      <Text variant="small" color="muted">
+        {formatFindDate(find, useLanguage())}
+      </Text>
+      <Row wrap>
+        <StatusBadge status={find.status} />
+        {children}
+        <Text variant="small" color="muted">
+          {find.atlasSquare}
+        </Text>
+      </Row>
+    </ListRow>
+  );
+}

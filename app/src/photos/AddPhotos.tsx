@@ -1,0 +1,76 @@
+import { Problem } from '@feltbog/core/api/problem';
+import Camera from 'lucide-react-native/icons/camera';
+import Images from 'lucide-react-native/icons/images';
+import { useState } from 'react';
+import { Button } from '../design/Button.tsx';
+import { Column, Row } from '../design/layout.tsx';
+import { Notice } from '../design/Notice.tsx';
+import { pickPhotos } from '../device/camera';
+import type { PhotoSource } from '../device/camera-types.ts';
+import { newId } from '../device/ids.ts';
+import { storage } from '../device/storage';
+import { codeText } from '../language/errors.ts';
+import { useLanguage, useMessages } from '../language/messages.ts';
+import { photoMessages } from './messages.ts';
+
+interface Props {
+  /** How many more photos the find can take. */
+  room: number;
+  /** The photos are in the device's own storage by now. */
+  onAdd(photoIds: string[]): void;
+  onBusyChange?(busy: boolean): void;
+}
+
+export function AddPhotos({ room, onAdd, onBusyChange }: Props) {
+  const t = useMessages(photoMessages);
+  const language = useLanguage();
+  const [working, setWorking] = useState<PhotoSource>();
+  const [trouble, setTrouble] = useState<string>();
+
+  async function add(source: PhotoSource) {
+    const picked = await pickPhotos(source, room).catch(() => 'denied' as const);
+    if (picked === 'denied') return setTrouble(t.cameraDenied);
+    setTrouble(picked.length > room ? codeText('too_many_photos', language) : undefined);
+    setWorking(source);
+    onBusyChange?.(true);
+    const ids: string[] = [];
+    for (const photo of picked.slice(0, room)) {
+      try {
+        const id = newId();
+        await storage.putPhoto(id, await photo.toJpeg());
+        ids.push(id);
+      } catch (error) {
+        setTrouble(error instanceof Problem ? codeText(error.code, language) : t.storageFull);
+      }
+    }
+    if (ids.length > 0) onAdd(ids);
+    setWorking(undefined);
+    onBusyChange?.(false);
+  }
+
+  return (
+    <Column gap="s">
+      {room > 0 && (
+        <Row wrap>
+          <Button
+            grow
+            label={t.camera}
+            icon={Camera}
+            disabled={Boolean(working)}
+            busy={working === 'camera'}
+            onPress={() => add('camera')}
+          />
+          <Button
+            grow
+            label={t.library}
+            icon={Images}
+            disabled={Boolean(working)}
+            busy={working === 'library'}
+            onPress={() => add('library')}
+          />
+        </Row>
+      )}
+      {trouble ? <Notice tone="danger" text={trouble} /> : null}
+    </Column>
+  );
+}

@@ -1,0 +1,96 @@
+import type { ErrorCode } from '@feltbog/core/api/errors';
+import { issueCode } from '@feltbog/core/api/problem';
+import { Count, type LifeStage, Note, ObservedAt, WildConfirmed } from '@feltbog/core/observations/fields';
+import { AccuracyM, isInDenmark, type Position } from '@feltbog/core/observations/position';
+import type { GroupId } from '@feltbog/core/species/groups';
+import type { SpeciesSummary } from '@feltbog/core/species/species';
+import type { Resolver } from 'react-hook-form';
+import * as v from 'valibot';
+import { parseNumber } from '../language/format.ts';
+import type { FindFields } from '../outbox/find-fields.ts';
+
+/** What the form holds: a find that may still be incomplete or wrong. */
+export interface Draft {
+  species: SpeciesSummary | null;
+  /** Lets the find be saved without a species. */
+  categoryGroupId: GroupId | null;
+  observedAt: string;
+  position: Position | null;
+  count: string;
+  lifeStage: LifeStage | null;
+  note: string;
+  photoIds: string[];
+  hidePlace: boolean;
+  wildConfirmed: boolean;
+}
+
+export const emptyDraft = (): Draft => ({
+  species: null,
+  categoryGroupId: null,
+  observedAt: new Date().toISOString(),
+  position: null,
+  count: '1',
+  lifeStage: null,
+  note: '',
+  photoIds: [],
+  hidePlace: false,
+  wildConfirmed: false,
+});
+
+export function draftOf({ identity: { species, categoryGroupId }, count, note, ...fields }: FindFields): Draft {
+  return {
+    ...fields,
+    species,
+    categoryGroupId: species ? null : categoryGroupId,
+    count: String(count),
+    note: note ?? '',
+    wildConfirmed: true,
+  };
+}
+
+function fault(schema: v.GenericSchema, value: unknown): ErrorCode | undefined {
+  const { issues } = v.safeParse(schema, value);
+  return issues && issueCode(issues[0]);
+}
+
+function positionFault(position: Position | null): ErrorCode | undefined {
+  if (!position) return 'position_required';
+  return isInDenmark(position) ? fault(AccuracyM, position.accuracyM) : 'outside_denmark';
+}
+
+/** Checks a draft by the server's own rules. */
+export const resolveDraft: Resolver<Draft, unknown, FindFields> = ({
+  species,
+  categoryGroupId,
+  position,
+  wildConfirmed,
+  ...draft
+}) => {
+  const groupId = species?.groupId ?? categoryGroupId;
+  const count = parseNumber(draft.count);
+  const faults = Object.entries({
+    species: groupId ? undefined : 'species_required',
+    photoIds: groupId && !species && draft.photoIds.length === 0 ? 'photo_required' : undefined,
+    position: positionFault(position),
+    observedAt: fault(ObservedAt, draft.observedAt),
+    count: fault(Count, count),
+    note: fault(Note, draft.note),
+    wildConfirmed: fault(WildConfirmed, wildConfirmed),
+  }).filter(([, code]) => code);
+  if (faults.length > 0 || !groupId || !position) {
+    return {
+      values: {},
+      errors: Object.fromEntries(faults.map(([field, code]) => [field, { type: 'validate', message: code }])),
+    };
+  }
+  return {
+    errors: {},
+    values: {
+      ...draft,
+      identity: { species, categoryGroupId: groupId },
+      position,
+      count,
+      note: draft.note.trim() || null,
+    },
+  };
+};

@@ -1,0 +1,21 @@
+import { mkdtempSync } from 'node:fs';
+import { tmpdir } from 'node:os';
+import { join } from 'node:path';
+
+/** What the faked native modules read. A test changes it to put the phone in some state. */
+export const device = {
+  folder: mkdtempSync(join(tmpdir(), 'feltbog-phone-')),
+  coords: { latitude: 56.1572, longitude: 10.2107, accuracy: 8 },
+  locationAllowed: true,
+  cameraAllowed: true,
+  /** What the camera and the library give next. */
+  pickedAssets: [],
+  secrets: new Map(),
+  toasts: [],
+  networkListeners: new Set(),
+  online: true,
+  setOnline(online) {
+    device.online = online;
+    for (const listener of device.networkListeners) listener({ isConnected: online });
+  },
+};

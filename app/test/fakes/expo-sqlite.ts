@@ -1,0 +1,15 @@
+import { join } from 'node:path';
+import { device } from './device.ts';
+
+const { DatabaseSync } = process.getBuiltinModule('node:sqlite');
+
+/** expo-sqlite's interface over a real SQLite file. */
+export function openDatabaseSync(name) {
+  const db = new DatabaseSync(join(device.folder, name));
+  return {
+    execSync: (sql) => db.exec(sql),
+    runSync: (sql, ...values) => db.prepare(sql).run(...values),
+    getFirstSync: (sql, ...values) => db.prepare(sql).get(...values) ?? null,
+    getAllSync: (sql, ...values) => [...db.prepare(sql).all(...values)],
+  };
+}
