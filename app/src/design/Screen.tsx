@@ -12,6 +12,7 @@ import {
 } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { describePage } from '../device/page';
+import { DemoBanner } from '../installation/DemoBanner.tsx';
 import { useLanguage, useMessages } from '../language/messages.ts';
 import { Button } from './Button.tsx';
 import { Column, Row } from './layout.tsx';
@@ -105,6 +106,7 @@ export function Screen({
         </Row>
         {tagline ? <Text color="onDeepMuted">{tagline}</Text> : null}
       </Column>
+      <DemoBanner />
       <ScrollView
         ref={scrollRef}
         tabIndex={0}

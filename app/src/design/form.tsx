@@ -4,8 +4,8 @@ import { toastError } from '../language/errors.ts';
 import { TextField, type TextFieldProps } from './TextField.tsx';
 
 /** The `value`, `onChange` and `error` that the design system's controls take. Errors are codes. */
-export function useBinding<Values extends FieldValues, Name extends Path<Values>, Output>(
-  control: Control<Values, unknown, Output>,
+export function useBinding<Values extends FieldValues, Name extends Path<Values>, Context, Output>(
+  control: Control<Values, Context, Output>,
   name: Name,
 ) {
   const { field, fieldState } = useController({ control, name });
@@ -16,11 +16,11 @@ export function useBinding<Values extends FieldValues, Name extends Path<Values>
   };
 }
 
-export function FormText<Values extends FieldValues, Output>({
+export function FormText<Values extends FieldValues, Context, Output>({
   control,
   name,
   ...props
-}: TextFieldProps & { control: Control<Values, unknown, Output>; name: Path<Values> }) {
+}: TextFieldProps & { control: Control<Values, Context, Output>; name: Path<Values> }) {
   const { value, onChange, error } = useBinding(control, name);
   return <TextField {...props} value={value} error={error} onChangeText={onChange as (text: string) => void} />;
 }

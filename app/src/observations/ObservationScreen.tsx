@@ -4,16 +4,23 @@ import EyeOff from 'lucide-react-native/icons/eye-off';
 import Pencil from 'lucide-react-native/icons/pencil';
 import { SignInEndedNotice } from '../accounts/SignInEndedNotice.tsx';
 import { useUser } from '../accounts/session.ts';
+import { PlaceName } from '../areas/PlaceName.tsx';
 import { Button } from '../design/Button.tsx';
+import { ListRow } from '../design/ListRow.tsx';
 import { Column, Row, SideBySide } from '../design/layout.tsx';
 import { Notice } from '../design/Notice.tsx';
 import { Screen } from '../design/Screen.tsx';
 import { QueryView } from '../design/states.tsx';
+import { IdentificationSection } from '../identification/IdentificationSection.tsx';
 import { useMessages } from '../language/messages.ts';
+import { FindModeration } from '../moderation/FindModeration.tsx';
+import { outbox } from '../outbox/current-outbox.ts';
 import { type QueuedFind, syncStateOf } from '../outbox/queued-find.ts';
 import { SyncBadge } from '../outbox/SyncBadge.tsx';
 import { SyncNotice } from '../outbox/SyncNotice.tsx';
 import { PhotoGallery } from '../photos/PhotoGallery.tsx';
+import { AutoIdentify } from '../recognition/AutoIdentify.tsx';
+import { ReviewSection } from '../review/ReviewSection.tsx';
 import { FindFacts } from './FindFacts.tsx';
 import { FindMap } from './FindMap.tsx';
 import { FindName } from './FindName.tsx';
@@ -24,6 +31,7 @@ import { useFind } from './use-find.ts';
 
 function Detail({ find, own, queued }: { find: Observation; own?: ExactObservation; queued?: QueuedFind }) {
   const t = useMessages(observationMessages);
+  const isOnServer = !queued || queued.base !== null;
   const rejectReason = find.view === 'exact' && find.status === 'rejected' && find.rejectReason;
   return (
     <SideBySide
@@ -31,7 +39,13 @@ function Detail({ find, own, queued }: { find: Observation; own?: ExactObservati
         <>
           <PhotoGallery photoIds={find.photoIds} />
           <Column gap="s">
-            <FindName find={find} large />
+            {find.species ? (
+              <ListRow href={`/species/${find.species.id}`}>
+                <FindName find={find} large />
+              </ListRow>
+            ) : (
+              <FindName find={find} large />
+            )}
             <Row wrap>
               <StatusBadge status={find.status} />
               {own && <SyncBadge state={queued ? syncStateOf(queued) : 'synced'} />}
@@ -39,16 +53,29 @@ function Detail({ find, own, queued }: { find: Observation; own?: ExactObservati
             {rejectReason ? <Notice tone="danger" text={t.rejectedBecause(rejectReason)} /> : null}
             <FindFacts find={find} />
           </Column>
+          {own && !own.species && (
+            <AutoIdentify
+              groupId={own.categoryGroupId}
+              photoId={own.photoIds[0]}
+              onChoose={(species, recognitionConfidence) =>
+                outbox().edit(own, { identity: { species, categoryGroupId: species.groupId, recognitionConfidence } })
+              }
+            />
+          )}
+          {isOnServer && <IdentificationSection find={find} isOwn={Boolean(own)} />}
         </>
       }
       second={
         <>
           <Column gap="s">
             <FindMap find={find} />
+            {find.view === 'exact' && <PlaceName point={find} />}
             {find.hidden && <Notice icon={EyeOff} text={t.hiddenFromOthers} />}
             {find.view === 'square' && <Notice text={t.squareUntilIdentified} />}
           </Column>
+          {isOnServer && <ReviewSection find={find} isOwn={Boolean(own)} />}
           {own && <OwnerActions find={own} />}
+          {isOnServer && <FindModeration find={find} isOwn={Boolean(own)} />}
         </>
       }
     />

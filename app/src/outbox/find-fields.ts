@@ -6,7 +6,7 @@ import type { SpeciesSummary } from '@feltbog/core/species/species';
 
 /** What a member says of a find. Each field changes, and merges, as a whole; photos by adding and removing. */
 export interface FindFields {
-  identity: { species: SpeciesSummary | null; categoryGroupId: GroupId };
+  identity: { species: SpeciesSummary | null; categoryGroupId: GroupId; recognitionConfidence?: number };
   observedAt: string;
   position: Position;
   count: number;
@@ -58,13 +58,13 @@ export function replay(from: FindFields, to: FindFields, target: FindFields): Fi
 }
 
 function toApi(
-  { identity: { species, categoryGroupId }, position, ...fields }: FindFields,
+  { identity: { species, categoryGroupId, recognitionConfidence }, position, ...fields }: FindFields,
   field: WholeField,
 ): ObservationChanges {
   if (field === 'position') return position;
   if (field !== 'identity') return { [field]: fields[field] };
   return species
-    ? { speciesId: species.id, scientificName: species.scientificName }
+    ? { speciesId: species.id, scientificName: species.scientificName, recognitionConfidence }
     : { speciesId: null, categoryGroupId };
 }
 

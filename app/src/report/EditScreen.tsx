@@ -22,7 +22,15 @@ function EditForm({ title, find }: { title: string; find: ExactObservation }) {
     router.dismissTo(`/observations/${shown.id}`);
   }
 
-  return <FindForm title={title} initial={draftOf(fieldsOf(shown))} onSave={save} />;
+  return (
+    <FindForm
+      title={title}
+      findId={shown.id}
+      asksForHelp={!shown.species}
+      initial={draftOf(fieldsOf(shown))}
+      onSave={save}
+    />
+  );
 }
 
 export function EditScreen() {

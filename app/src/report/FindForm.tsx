@@ -10,29 +10,35 @@ import { FormText, useBinding } from '../design/form.tsx';
 import { Column, SideBySide } from '../design/layout.tsx';
 import { Notice } from '../design/Notice.tsx';
 import { Screen } from '../design/Screen.tsx';
+import { FirstReportNotice } from '../hiding/FirstReportNotice.tsx';
 import { codeText } from '../language/errors.ts';
 import { useLanguage, useMessages } from '../language/messages.ts';
 import { observationMessages } from '../observations/messages.ts';
 import type { FindFields } from '../outbox/find-fields.ts';
 import { PhotosField } from '../photos/PhotosField.tsx';
-import { SpeciesPicker } from '../species/SpeciesPicker.tsx';
+import { DraftDoubts } from '../plausibility/DraftDoubts.tsx';
 import { CountField } from './CountField.tsx';
 import { type Draft, resolveDraft } from './draft.ts';
+import { IdentityFields } from './IdentityFields.tsx';
 import { reportMessages } from './messages.ts';
 import { PositionField } from './PositionField.tsx';
 
 interface Props {
   title: string;
+  findId: string;
+  /** Asks for a category, and lets the species stay unknown. */
+  asksForHelp: boolean;
   initial: Draft;
   /** Rejects if the device cannot store the find. The form then keeps all it holds. */
   onSave(fields: FindFields): Promise<void>;
 }
 
-export function FindForm({ title, initial, onSave }: Props) {
+export function FindForm({ title, findId, asksForHelp, initial, onSave }: Props) {
   const t = useMessages(reportMessages);
   const labels = useMessages(observationMessages);
   const language = useLanguage();
-  const { control, handleSubmit, formState, watch } = useForm({ defaultValues: initial, resolver: resolveDraft });
+  const form = useForm({ defaultValues: initial, resolver: resolveDraft, context: { asksForHelp } });
+  const { control, handleSubmit, formState, watch } = form;
   const [preparingPhotos, setPreparingPhotos] = useState(false);
   const [notStored, setNotStored] = useState(false);
 
@@ -59,11 +65,14 @@ export function FindForm({ title, initial, onSave }: Props) {
   );
   return (
     <Screen title={title} width="wide" footer={footer}>
+      <FirstReportNotice />
       <SideBySide
         first={
           <>
-            <SpeciesPicker {...useBinding(control, 'species')} />
-            <PhotosField {...useBinding(control, 'photoIds')} onBusyChange={setPreparingPhotos} />
+            <IdentityFields form={form} asksForHelp={asksForHelp} onAskMembers={() => save()}>
+              <PhotosField {...useBinding(control, 'photoIds')} onBusyChange={setPreparingPhotos} />
+            </IdentityFields>
+            <DraftDoubts findId={findId} draft={watch()} />
             <Checkbox label={t.wild} hint={t.wildHint} {...useBinding(control, 'wildConfirmed')} />
             <CountField {...useBinding(control, 'count')} />
             <DateTimeField label={t.dateTime} hint={t.danishTime} {...useBinding(control, 'observedAt')} />

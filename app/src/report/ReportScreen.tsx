@@ -8,7 +8,8 @@ import { emptyDraft } from './draft.ts';
 import { FindForm } from './FindForm.tsx';
 import { reportMessages } from './messages.ts';
 
-export function ReportScreen() {
+export function ReportScreen({ asksForHelp = false }) {
+  const t = useMessages(reportMessages);
   // Made with the form, so that a double tap on Save gives one find.
   const [id] = useState(newId);
   const [initial] = useState(emptyDraft);
@@ -18,5 +19,15 @@ export function ReportScreen() {
     router.replace(`/observations/${id}`);
   }
 
-  return <FindForm title={useMessages(reportMessages).report} initial={initial} onSave={save} />;
+  return (
+    <FindForm
+      title={asksForHelp ? t.determination : t.report}
+      findId={id}
+      asksForHelp={asksForHelp}
+      initial={initial}
+      onSave={save}
+    />
+  );
 }
+
+export const DeterminationScreen = () => <ReportScreen asksForHelp />;

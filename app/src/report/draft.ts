@@ -14,6 +14,8 @@ export interface Draft {
   species: SpeciesSummary | null;
   /** Lets the find be saved without a species. */
   categoryGroupId: GroupId | null;
+  /** Set when the species is one that recognition suggested. */
+  recognitionConfidence?: number;
   observedAt: string;
   position: Position | null;
   count: string;
@@ -59,17 +61,14 @@ function positionFault(position: Position | null): ErrorCode | undefined {
 }
 
 /** Checks a draft by the server's own rules. */
-export const resolveDraft: Resolver<Draft, unknown, FindFields> = ({
-  species,
-  categoryGroupId,
-  position,
-  wildConfirmed,
-  ...draft
-}) => {
+export const resolveDraft: Resolver<Draft, { asksForHelp: boolean }, FindFields> = (
+  { species, categoryGroupId, position, recognitionConfidence, wildConfirmed, ...draft },
+  form,
+) => {
   const groupId = species?.groupId ?? categoryGroupId;
   const count = parseNumber(draft.count);
   const faults = Object.entries({
-    species: groupId ? undefined : 'species_required',
+    ...(!groupId && (form?.asksForHelp ? { categoryGroupId: 'category_required' } : { species: 'species_required' })),
     photoIds: groupId && !species && draft.photoIds.length === 0 ? 'photo_required' : undefined,
     position: positionFault(position),
     observedAt: fault(ObservedAt, draft.observedAt),
@@ -87,7 +86,7 @@ export const resolveDraft: Resolver<Draft, unknown, FindFields> = ({
     errors: {},
     values: {
       ...draft,
-      identity: { species, categoryGroupId: groupId },
+      identity: { species, categoryGroupId: groupId, recognitionConfidence },
       position,
       count,
       note: draft.note.trim() || null,

@@ -3,8 +3,10 @@ import { defineMessages } from '../language/messages.ts';
 export const reportMessages = defineMessages({
   en: {
     report: 'Report',
+    determination: 'Species determination',
     edit: 'Edit observation',
     save: 'Save',
+    knowSpecies: 'I know the species',
     dateTime: 'Date and time',
     danishTime: 'Danish time',
     fewer: 'One fewer',
@@ -30,8 +32,10 @@ export const reportMessages = defineMessages({
   },
   da: {
     report: 'Indberet',
+    determination: 'Artsbestemmelse',
     edit: 'Rediger observation',
     save: 'Gem',
+    knowSpecies: 'Jeg kender arten',
     dateTime: 'Dato og tid',
     danishTime: 'Dansk tid',
     fewer: 'Én færre',

@@ -42,6 +42,12 @@ const editable = v.object({
     v.description('Finds the species when the server does not know speciesId.'),
   ),
   categoryGroupId: v.pipe(v.nullable(CategoryId), v.description('Used only when there is no species.')),
+  recognitionConfidence: v.pipe(
+    v.number(),
+    v.minValue(0),
+    v.maxValue(1),
+    v.description('Set when the species was chosen among the suggestions of POST /recognize.'),
+  ),
   observedAt: ObservedAt,
   lat: Latitude,
   lon: Longitude,

@@ -1,5 +1,6 @@
 import type { Command } from 'commander';
 import { type Context, openContext } from '../context.ts';
+import { clearProgress } from '../importing/progress.ts';
 import { readSettings } from '../settings.ts';
 
 /** The places where a feature can add its commands. */
@@ -14,6 +15,7 @@ export function withContext<Args extends unknown[]>(action: (context: Context, .
     try {
       await action(context, ...args);
     } finally {
+      clearProgress();
       await context.close();
     }
   };

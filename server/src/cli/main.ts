@@ -1,8 +1,15 @@
 import { Command } from 'commander';
 import manifest from '../../../package.json' with { type: 'json' };
 import { addAccountCommands } from '../accounts/commands.ts';
+import { addAreasCommands } from '../areas/commands.ts';
+import { addExportsCommands } from '../exports/commands.ts';
+import { addFetchCommand } from '../fetching/commands.ts';
 import { addHidingCommands } from '../hiding/commands.ts';
+import { addImportedFindsCommands } from '../imported-finds/commands.ts';
+import { addOperationsCommands } from '../operations/commands.ts';
 import { OperatorError } from '../operator-error.ts';
+import { addProfileCommands } from '../profile/commands.ts';
+import { addRecognitionCommands } from '../recognition/commands.ts';
 import { addSpeciesCommands } from '../species/commands.ts';
 import { addServeCommand } from './serve.ts';
 
@@ -19,7 +26,19 @@ const groups = {
   species: program.command('species').description('manage the sensitive species'),
 };
 
-for (const addCommands of [addServeCommand, addSpeciesCommands, addAccountCommands, addHidingCommands])
+for (const addCommands of [
+  addServeCommand,
+  addSpeciesCommands,
+  addAccountCommands,
+  addHidingCommands,
+  addFetchCommand,
+  addAreasCommands,
+  addImportedFindsCommands,
+  addExportsCommands,
+  addProfileCommands,
+  addOperationsCommands,
+  addRecognitionCommands,
+])
   addCommands(groups);
 
 try {

@@ -1,5 +1,6 @@
 import type { Context } from '../context.ts';
 import { writeUntilDone } from '../database/batches.ts';
+import { noteBulkChange } from '../observations/changes.ts';
 import { SENSITIVE_LIST_LOCK, sensitivityTest } from './sensitive-list.ts';
 
 const FINDS_PER_WRITE = 1000;
@@ -26,8 +27,13 @@ export async function hideFindsOfSensitiveSpecies({
         .where('speciesId', 'in', ids)
         .where('hidden', '=', 0)
         .limit(FINDS_PER_WRITE);
-      return (await trx.updateTable('observations').set({ hidden: 1 }).where('id', 'in', shown).executeTakeFirst())
-        .numUpdatedRows;
+      const { numUpdatedRows } = await trx
+        .updateTable('observations')
+        .set({ hidden: 1 })
+        .where('id', 'in', shown)
+        .executeTakeFirst();
+      if (numUpdatedRows) await noteBulkChange(trx);
+      return numUpdatedRows;
     }),
   );
 }

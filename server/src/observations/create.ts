@@ -6,6 +6,7 @@ import type { Context } from '../context.ts';
 import { flag } from '../database/columns.ts';
 import { isSensitive } from '../hiding/sensitive-list.ts';
 import { attachPhotos } from '../photos/attachments.ts';
+import { noteChangedFinds } from './changes.ts';
 import { derivedColumns } from './derived-columns.ts';
 import { identityAfter, requireEvidence } from './identity.ts';
 import { withLockedObservation } from './locking.ts';
@@ -57,6 +58,7 @@ export async function createObservation(context: Context, owner: User, report: N
     };
     await trx.insertInto('observations').values(find).execute();
     await attachPhotos(trx, find, report.photoIds);
+    await noteChangedFinds(trx, find);
     return { created: true, find };
   });
 }

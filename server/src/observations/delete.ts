@@ -3,6 +3,7 @@ import type { Context } from '../context.ts';
 import type { Trx } from '../database/database.ts';
 import { deletePhotosOf } from '../photos/attachments.ts';
 import { removePhotoFiles } from '../photos/files.ts';
+import { noteChangedFinds } from './changes.ts';
 import { withLockedObservation } from './locking.ts';
 import { requireOwner } from './ownership.ts';
 import { wasDeleted } from './queries.ts';
@@ -10,8 +11,13 @@ import { wasDeleted } from './queries.ts';
 /** Deletes a locked find and remembers its id. Gives the handles of the files to remove after the commit. */
 export async function eraseObservation(trx: Trx, id: string): Promise<string[]> {
   const unusedFiles = await deletePhotosOf(trx, id);
-  await trx.deleteFrom('observations').where('id', '=', id).execute();
+  const erased = await trx
+    .deleteFrom('observations')
+    .where('id', '=', id)
+    .returning(['speciesId', 'atlasSquare'])
+    .execute();
   await trx.insertInto('deletedObservations').values({ id, deletedAt: Date.now() }).execute();
+  await noteChangedFinds(trx, ...erased);
   return unusedFiles;
 }
 

@@ -1,4 +1,5 @@
 import type { Trx } from '../database/database.ts';
+import { noteChangedFinds } from './changes.ts';
 import { derivedColumns } from './derived-columns.ts';
 import type { ObservationEventRow, ObservationRow } from './tables.ts';
 
@@ -30,6 +31,7 @@ export async function saveVersion(
     .insertInto('observationEvents')
     .values({ ...cause, observationId: id, version: saved.version, changes, createdAt: saved.updatedAt })
     .execute();
+  await noteChangedFinds(trx, before, saved);
   return saved;
 }
 

@@ -1,0 +1,4 @@
+import { membersOnly } from '../accounts/MembersOnly.tsx';
+import { DeterminationScreen } from '../report/ReportScreen.tsx';
+
+export default membersOnly(DeterminationScreen);

@@ -1,0 +1,1 @@
+export type AreasTables = Record<never, never>;

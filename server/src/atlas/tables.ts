@@ -1,0 +1,1 @@
+export type AtlasTables = Record<never, never>;

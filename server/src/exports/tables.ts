@@ -1,0 +1,1 @@
+export type ExportsTables = Record<never, never>;

@@ -1,0 +1,41 @@
+import { once } from 'node:events';
+import { Argument } from 'commander';
+import { type CommandGroups, withContext } from '../cli/command.ts';
+import { clearProgress, consoleProgress } from '../importing/progress.ts';
+import { OperatorError } from '../operator-error.ts';
+import { runFetch } from './run.ts';
+import { readFetchStatus } from './status.ts';
+
+export const SOURCE_NAMES = ['species', 'areas', 'model', 'species-info'];
+
+export function addFetchCommand({ program }: CommandGroups) {
+  program
+    .command('fetch')
+    .description('get data from the official sources')
+    .addArgument(new Argument('[source]', 'by default all').choices(SOURCE_NAMES))
+    .option('--missing', 'only what has never been fetched')
+    .action(
+      withContext(async (context, name: string | undefined, { missing }: { missing?: boolean }) => {
+        const { sources } = await import('./sources.ts');
+        let stopping = false;
+        const interrupted = Promise.race(['SIGINT', 'SIGTERM', 'disconnect'].map((event) => once(process, event))).then(
+          () => {
+            stopping = true;
+            throw new OperatorError('Interrupted.');
+          },
+        );
+        interrupted.catch(() => {});
+        process.channel?.unref();
+
+        for (const source of sources.filter((source) => !name || source.name === name)) {
+          if (missing && (await readFetchStatus(context.db, source.name))?.succeededAt) continue;
+          const { state, message } = await runFetch(context, source, consoleProgress(), interrupted);
+          clearProgress();
+          if (state === 'done') console.log(`Fetched ${source.name}. ${message}`);
+          else console.error(`Could not fetch ${source.name}. ${message}`);
+          if (state !== 'done') process.exitCode = 1;
+          if (stopping) process.exit(1);
+        }
+      }),
+    );
+}

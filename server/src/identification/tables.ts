@@ -1,0 +1,1 @@
+export type IdentificationTables = Record<never, never>;

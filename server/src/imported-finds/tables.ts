@@ -1,0 +1,1 @@
+export type ImportedFindsTables = Record<never, never>;

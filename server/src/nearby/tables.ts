@@ -1,0 +1,1 @@
+export type NearbyTables = Record<never, never>;

@@ -1,0 +1,1 @@
+export type PlausibilityTables = Record<never, never>;

@@ -1,0 +1,1 @@
+export type RecognitionTables = Record<never, never>;

@@ -1,0 +1,1 @@
+export type SpeciesPagesTables = Record<never, never>;
