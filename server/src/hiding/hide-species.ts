@@ -18,24 +18,26 @@ export async function hideFindsOfSensitiveSpecies({
     .filter(await sensitivityTest(db, catalog))
     .flatMap(({ id, formerIds }) => [Number(id), ...formerIds]);
   if (ids.length === 0) return 0;
-  return writeUntilDone(() =>
-    db.transaction().execute(async (trx) => {
-      await lock(trx, SENSITIVE_LIST_LOCK);
-      const shown = trx
-        .selectFrom('observations')
-        .select('id')
-        .where('speciesId', 'in', ids)
-        .where('hidden', '=', 0)
-        .limit(FINDS_PER_WRITE);
-      const { numUpdatedRows } = await trx
-        .updateTable('observations')
-        .set({ hidden: 1 })
-        .where('id', 'in', shown)
-        .executeTakeFirst();
-      if (numUpdatedRows) await noteBulkChange(trx);
-      return numUpdatedRows;
-    }),
-  );
+  const unhidden = db.selectFrom('observations').select('observations.id').where('hidden', '=', 0);
+  const named = unhidden.where('speciesId', 'in', ids);
+  const suggested = unhidden
+    .innerJoin('suggestions', 'suggestions.observationId', 'observations.id')
+    .where('suggestions.speciesId', 'in', ids);
+
+  const hideAll = (finds: typeof named) =>
+    writeUntilDone(() =>
+      db.transaction().execute(async (trx) => {
+        await lock(trx, SENSITIVE_LIST_LOCK);
+        const { numUpdatedRows } = await trx
+          .updateTable('observations')
+          .set({ hidden: 1 })
+          .where('id', 'in', finds.limit(FINDS_PER_WRITE))
+          .executeTakeFirst();
+        if (numUpdatedRows) await noteBulkChange(trx);
+        return numUpdatedRows;
+      }),
+    );
+  return (await hideAll(named)) + (await hideAll(suggested));
 }
 
 export async function hideSpecies(context: Dependencies, scientificName: string): Promise<number> {

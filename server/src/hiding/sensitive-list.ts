@@ -1,4 +1,5 @@
 import type { Db } from '../database/database.ts';
+import type { ObservationRow } from '../observations/tables.ts';
 import type { Catalog, CatalogSpecies } from '../species/catalog.ts';
 import { nameKey } from '../species/names.ts';
 
@@ -24,4 +25,20 @@ export async function sensitivityTest(db: Db, catalog: Catalog): Promise<(specie
 export async function isSensitive(db: Db, catalog: Catalog, speciesId: number | null): Promise<boolean> {
   const species = catalog.byId(speciesId);
   return species !== undefined && (await sensitivityTest(db, catalog))(species);
+}
+
+/** Whether a find's species, or a standing suggestion for it, is sensitive. Then nobody can lift its hiding. */
+export async function mustStayHidden(
+  db: Db,
+  catalog: Catalog,
+  find: Pick<ObservationRow, 'id' | 'speciesId'>,
+): Promise<boolean> {
+  const suggested = await db
+    .selectFrom('suggestions')
+    .select('speciesId')
+    .where('observationId', '=', find.id)
+    .execute();
+  return [find, ...suggested]
+    .flatMap(({ speciesId }) => catalog.byId(speciesId) ?? [])
+    .some(await sensitivityTest(db, catalog));
 }

@@ -4,7 +4,7 @@ import { MAX_PHOTOS, type ObservationEdit, photoIdsAfter } from '@feltbog/core/o
 import { statusAfterEdit } from '@feltbog/core/observations/status';
 import type { Context } from '../context.ts';
 import { flag } from '../database/columns.ts';
-import { isSensitive } from '../hiding/sensitive-list.ts';
+import { mustStayHidden } from '../hiding/sensitive-list.ts';
 import { attachPhotos, deletePhotosOf, photosOf } from '../photos/attachments.ts';
 import { removePhotoFiles } from '../photos/files.ts';
 import type { Catalog } from '../species/catalog.ts';
@@ -60,7 +60,7 @@ export async function editObservation(
     const after = applyEdit(catalog, before, edit);
     // Hiding is stored: another species does not lift it, only turning Hide place off does.
     const staysHidden = edit.hidePlace ?? before.hidden === 1;
-    after.hidden = flag(staysHidden || (await isSensitive(trx, catalog, after.speciesId)));
+    after.hidden = flag(staysHidden || (await mustStayHidden(trx, catalog, after)));
 
     await attachPhotos(trx, find, after.photoIds);
     return {
