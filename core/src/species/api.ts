@@ -6,6 +6,12 @@ import { SpeciesSummary } from './species.ts';
 
 export const MAX_SEARCH_LENGTH = 100;
 
+export const ListedSpecies = v.object({
+  ...SpeciesSummary.entries,
+  thumbnailId: v.optional(v.pipe(v.string(), v.description('A photo id'))),
+});
+export type ListedSpecies = v.InferOutput<typeof ListedSpecies>;
+
 export const speciesApi = {
   groups: route({
     method: 'GET',
@@ -17,13 +23,13 @@ export const speciesApi = {
   search: route({
     method: 'GET',
     path: '/species/search',
-    summary: 'Species by Danish name, scientific name or synonym, best first',
+    summary: 'Species by Danish name, scientific name or synonym: an exact name first, then the most reported',
     access: 'anyone',
     query: v.object({
       q: v.pipe(Text, v.maxLength(MAX_SEARCH_LENGTH, 'too_long')),
       groupId: v.optional(GroupId),
       limit: v.optional(numeric(wholeNumber(1, 100)), 30),
     }),
-    response: listOf(SpeciesSummary),
+    response: listOf(ListedSpecies),
   }),
 };

@@ -1,0 +1,67 @@
+import type { ListedSpecies } from '@feltbog/core/species/api';
+import { createNameSearch, type NameSearch } from '@feltbog/core/species/name-search';
+import { rankSpecies } from '@feltbog/core/species/ranking';
+import { summarize } from '@feltbog/core/species/species';
+import type { Context } from '../context.ts';
+import type { Catalog, CatalogSpecies } from '../species/catalog.ts';
+import { type Popularity, readPopularity } from './popularity.ts';
+import { storedIds } from './stored-ids.ts';
+
+export interface RankedSpecies {
+  catalog: Catalog;
+  /** The most reported first. It stays the same array for as long as list and order do. */
+  species: CatalogSpecies[];
+  search: NameSearch<CatalogSpecies>;
+  /** A species as lists show it. */
+  listed(species: CatalogSpecies): ListedSpecies;
+}
+
+/** The pause grows with the work, so that counting and ranking take about a hundredth of the time. */
+function pauseMs({ findCounts }: Popularity, speciesCount: number) {
+  const finds = findCounts.values().reduce((sum, count) => sum + count, 0);
+  return Math.max(500, finds / 20 + speciesCount / 2);
+}
+
+function rank(catalog: Catalog, { findCounts, thumbnails }: Popularity, previous?: RankedSpecies): RankedSpecies {
+  const totals = new Map<string | undefined, number>();
+  for (const [storedId, count] of findCounts) {
+    const id = catalog.byId(storedId)?.id;
+    totals.set(id, (totals.get(id) ?? 0) + count);
+  }
+  const order = rankSpecies(catalog.species, (id) => totals.get(id) ?? 0);
+  const isUnchanged = previous?.catalog === catalog && order.every((one, index) => one === previous.species[index]);
+  const { species, search } = isUnchanged ? previous : { species: order, search: createNameSearch(order) };
+  const thumbnailOf = (one: CatalogSpecies) => storedIds(one).flatMap((id) => thumbnails.get(id) ?? [])[0];
+  return { catalog, species, search, listed: (one) => ({ ...summarize(one), thumbnailId: thumbnailOf(one) }) };
+}
+
+function watchRanking({ reader, catalog }: Context) {
+  let popularity: Popularity = { findCounts: new Map(), thumbnails: new Map() };
+  let ranked: { popularity: Popularity; value: RankedSpecies } | undefined;
+  let recountAt = 0;
+
+  async function recount() {
+    recountAt = Number.POSITIVE_INFINITY;
+    // The last counts serve until the next try.
+    popularity = await readPopularity(reader).catch(() => popularity);
+    recountAt = performance.now() + pauseMs(popularity, ranked?.value.species.length ?? 0);
+  }
+  void recount();
+
+  return async () => {
+    if (performance.now() >= recountAt) void recount();
+    const current = await catalog();
+    if (ranked?.popularity !== popularity || ranked.value.catalog !== current)
+      ranked = { popularity, value: rank(current, popularity, ranked?.value) };
+    return ranked.value;
+  };
+}
+
+const watchers = new WeakMap<Context, () => Promise<RankedSpecies>>();
+
+/** Gives the server's one ranking of the current species list. Finds are counted in the background, never waited for. */
+export function watchRankedSpecies(context: Context): () => Promise<RankedSpecies> {
+  const watcher = watchers.get(context) ?? watchRanking(context);
+  watchers.set(context, watcher);
+  return watcher;
+}
