@@ -1,1 +1,3 @@
-export const areasErrors = {};
+export const areasErrors = {
+  area_unknown: { status: 400, en: 'The server does not know this area.', da: 'Serveren kender ikke dette område.' },
+};

@@ -1,0 +1,83 @@
+import type { DENMARK } from '@feltbog/core/observations/position';
+import type { MultiPolygon, Polygon, Position } from 'geojson';
+
+export type Bounds = typeof DENMARK;
+
+/** Coordinates are whole numbers of this many to a degree, which is about a centimetre. */
+export const UNITS_PER_DEGREE = 1e7;
+
+/** Longitude and latitude in turn, ending where it began. */
+export type Ring = Int32Array;
+
+/** Polygons, each an outer ring followed by its holes. */
+export type Shape = Ring[][];
+
+export const polygonsOf = (geometry: Polygon | MultiPolygon): Position[][][] =>
+  geometry.type === 'Polygon' ? [geometry.coordinates] : geometry.coordinates;
+
+function closedRing(positions: Position[]): Ring {
+  const ring = new Int32Array(positions.length * 2 + 2);
+  positions.forEach(([lon = 0, lat = 0], index) => {
+    ring[index * 2] = Math.round(lon * UNITS_PER_DEGREE);
+    ring[index * 2 + 1] = Math.round(lat * UNITS_PER_DEGREE);
+  });
+  ring.copyWithin(-2, 0, 2);
+  const wasClosed = ring.at(-4) === ring[0] && ring.at(-3) === ring[1];
+  return wasClosed ? ring.subarray(0, -2) : ring;
+}
+
+const hasThreeCorners = (ring: Ring | undefined) => ring !== undefined && ring.length >= 8;
+
+/** Closes open rings, and drops those that enclose nothing. Winding and self-crossings do not matter. */
+export const toShape = (geometry: Polygon | MultiPolygon): Shape =>
+  polygonsOf(geometry)
+    .map((rings) => rings.map(closedRing))
+    .filter(([outer]) => hasThreeCorners(outer))
+    .map((rings) => rings.filter(hasThreeCorners));
+
+export function boundsOfRings(rings: Ring[]): Bounds {
+  let [west, south, east, north] = [Infinity, Infinity, -Infinity, -Infinity];
+  for (const ring of rings) {
+    for (let index = 0; index < ring.length; index += 2) {
+      const lon = (ring[index] as number) / UNITS_PER_DEGREE;
+      const lat = (ring[index + 1] as number) / UNITS_PER_DEGREE;
+      west = Math.min(west, lon);
+      east = Math.max(east, lon);
+      south = Math.min(south, lat);
+      north = Math.max(north, lat);
+    }
+  }
+  return { west, south, east, north };
+}
+
+export const enclosingBounds = (all: Bounds[]): Bounds =>
+  all.reduce(
+    (a, b) => ({
+      west: Math.min(a.west, b.west),
+      south: Math.min(a.south, b.south),
+      east: Math.max(a.east, b.east),
+      north: Math.max(a.north, b.north),
+    }),
+    { west: Infinity, south: Infinity, east: -Infinity, north: -Infinity },
+  );
+
+/** Base64 of 32-bit integers: for each ring its length, negative for a hole, and then the ring. */
+export function packShape(shape: Shape): string {
+  const pieces = shape.flatMap((rings) =>
+    rings.flatMap((ring, index) => [Int32Array.of(index === 0 ? ring.length : -ring.length), ring]),
+  );
+  const bytes = pieces.map(({ buffer, byteOffset, byteLength }) => new Uint8Array(buffer, byteOffset, byteLength));
+  return Buffer.concat(bytes).toString('base64');
+}
+
+export function unpackShape(packed: string): Shape {
+  const numbers = new Int32Array(new Uint8Array(Buffer.from(packed, 'base64')).buffer);
+  const shape: Shape = [];
+  for (let start = 0; start < numbers.length; ) {
+    const length = numbers[start++] as number;
+    if (length > 0) shape.push([]);
+    shape.at(-1)?.push(numbers.subarray(start, start + Math.abs(length)));
+    start += Math.abs(length);
+  }
+  return shape;
+}
