@@ -7,7 +7,7 @@ import type { Viewer } from '../http/endpoint.ts';
 import { comesFromAnotherSite, readTokenCookie, setTokenCookie } from './cookie.ts';
 import { resumeSignIn } from './sign-ins.ts';
 
-async function identify(context: Context, request: FastifyRequest, reply: FastifyReply): Promise<Viewer> {
+export async function identify(context: Context, request: FastifyRequest, reply: FastifyReply): Promise<Viewer> {
   const bearer = request.headers.authorization?.match(/^Bearer (.+)$/i)?.[1];
   if (bearer) return (await resumeSignIn(context, bearer))?.member ?? null;
 
@@ -20,18 +20,11 @@ async function identify(context: Context, request: FastifyRequest, reply: Fastif
   return signIn?.member ?? null;
 }
 
-/** Tells who is calling, and refuses them unless the route is for them. */
-export async function admit(
-  context: Context,
-  access: Access,
-  request: FastifyRequest,
-  reply: FastifyReply,
-): Promise<Viewer> {
-  const viewer = await identify(context, request, reply);
+/** Refuses the caller unless the route is for them. */
+export function requireAccess(access: Access, viewer: Viewer, request: FastifyRequest) {
   const expectedAccount = request.headers[ACCOUNT_HEADER];
   if (expectedAccount && expectedAccount !== viewer?.id) throw new Problem('sign_in_required');
-  if (access === 'anyone') return viewer;
+  if (access === 'anyone') return;
   if (!viewer) throw new Problem('sign_in_required');
   if (access !== 'member' && !hasRole(viewer, access)) throw new Problem('forbidden');
-  return viewer;
 }

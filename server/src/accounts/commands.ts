@@ -1,28 +1,22 @@
 import { ROLES, type Role } from '@feltbog/core/accounts/user';
 import { Argument } from 'commander';
 import { type CommandGroups, withContext } from '../cli/command.ts';
-import { toIso } from '../database/columns.ts';
-import type { Db } from '../database/database.ts';
-import { OperatorError } from '../operator-error.ts';
-import type { UserRow } from './tables.ts';
-import { findUserByEmail, grantRole, revokeRole } from './users.ts';
-
-async function requireUser(db: Db, email: string): Promise<UserRow> {
-  const user = await findUserByEmail(db, email.trim().toLowerCase());
-  if (!user) throw new OperatorError(`No account has the address ${email}. Its owner must sign up first.`);
-  return user;
-}
-
-/** Addresses are not verified, so the operator is shown enough to recognise the account. */
-const whose = ({ displayName, email, createdAt }: UserRow) =>
-  `${displayName} <${email}>, signed up ${toIso(createdAt)},`;
+import { logAction } from '../moderation/log.ts';
+import { requireUser, whose } from './named-account.ts';
+import { grantRole, revokeRole } from './users.ts';
 
 export function addAccountCommands({ user }: CommandGroups) {
   const changes = [
-    { name: 'grant', summary: 'give an account a role', change: grantRole, outcome: 'now has' },
-    { name: 'revoke', summary: 'take a role from an account', change: revokeRole, outcome: 'no longer has' },
-  ];
-  for (const { name, summary, change, outcome } of changes) {
+    { name: 'grant', summary: 'give an account a role', change: grantRole, action: 'roleGranted', outcome: 'now has' },
+    {
+      name: 'revoke',
+      summary: 'take a role from an account',
+      change: revokeRole,
+      action: 'roleRevoked',
+      outcome: 'no longer has',
+    },
+  ] as const;
+  for (const { name, summary, change, action, outcome } of changes) {
     user
       .command(name)
       .description(summary)
@@ -32,6 +26,7 @@ export function addAccountCommands({ user }: CommandGroups) {
         withContext(async ({ db }, email: string, role: Role) => {
           const account = await requireUser(db, email);
           await change(db, account.id, role);
+          await logAction(db, { action, actorId: null, memberId: account.id, detail: role });
           console.log(`${whose(account)} ${outcome} the role ${role}.`);
         }),
       );

@@ -2,16 +2,16 @@ import type { FastifyReply, FastifyRequest } from 'fastify';
 import { SIGN_IN_LIFETIME_MS } from './sign-ins.ts';
 
 const NAME = 'feltbog_token';
-const options = { httpOnly: true, sameSite: 'lax', secure: 'auto', path: '/api' } as const;
+export const cookieOptions = { httpOnly: true, sameSite: 'lax', secure: 'auto', path: '/api' } as const;
 
 export const readTokenCookie = (request: FastifyRequest) => request.cookies[NAME];
 
 export function setTokenCookie(reply: FastifyReply, token: string) {
-  reply.setCookie(NAME, token, { ...options, maxAge: SIGN_IN_LIFETIME_MS / 1000 });
+  reply.setCookie(NAME, token, { ...cookieOptions, maxAge: SIGN_IN_LIFETIME_MS / 1000 });
 }
 
 export function clearTokenCookie(reply: FastifyReply) {
-  reply.clearCookie(NAME, options);
+  reply.clearCookie(NAME, cookieOptions);
 }
 
 /** Browsers say where a request comes from; other clients say nothing, and have no cookie to be misused. */

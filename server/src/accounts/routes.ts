@@ -1,28 +1,26 @@
 import { accountsApi } from '@feltbog/core/accounts/api';
-import type { FastifyReply } from 'fastify';
 import type { Context } from '../context.ts';
 import { handle } from '../http/endpoint.ts';
-import { clearTokenCookie, setTokenCookie } from './cookie.ts';
-import { checkCredentials, registerUser } from './registration.ts';
-import { endSignIn, startSignIn } from './sign-ins.ts';
-import type { UserRow } from './tables.ts';
-import { describeUser } from './users.ts';
-
-async function welcome(context: Context, user: UserRow, reply: FastifyReply) {
-  const token = await startSignIn(context, user, reply.request.headers['user-agent']);
-  setTokenCookie(reply, token);
-  return { token, user: await describeUser(context.db, user) };
-}
+import { clientAddress } from '../http/request-limit.ts';
+import { spend } from '../operations/allowances.ts';
+import { clearTokenCookie } from './cookie.ts';
+import { checkCredentials } from './credentials.ts';
+import { registerUser } from './registration.ts';
+import { endSignIn } from './sign-ins.ts';
+import { welcome } from './welcome.ts';
 
 export const accountRoutes = (context: Context) => [
-  handle(accountsApi.signUp, async ({ body, reply }) => welcome(context, await registerUser(context.db, body), reply)),
+  handle(accountsApi.signUp, async ({ body, request, reply }) => {
+    await spend(context, { signUpsPerAddress: clientAddress(request) });
+    return welcome(context, await registerUser(context.db, body), reply);
+  }),
 
-  handle(accountsApi.signIn, async ({ body, reply }) =>
-    welcome(context, await checkCredentials(context.db, body), reply),
+  handle(accountsApi.signIn, async ({ body, request, reply }) =>
+    welcome(context, await checkCredentials(context, body, request), reply),
   ),
 
   handle(accountsApi.signOut, async ({ viewer, reply }) => {
-    await endSignIn(context.db, viewer.signInId);
+    await endSignIn(context.db, viewer.id, viewer.signInId);
     clearTokenCookie(reply);
   }),
 

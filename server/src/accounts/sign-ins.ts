@@ -54,6 +54,16 @@ export async function resumeSignIn(
   return { member: { ...(await describeUser(db, row)), signInId }, renewed };
 }
 
-export async function endSignIn(db: Db, signInId: string) {
-  await db.deleteFrom('signIns').where('id', '=', signInId).execute();
+export async function endSignIn(db: Db, userId: string, signInId: string) {
+  await db.deleteFrom('signIns').where('userId', '=', userId).where('id', '=', signInId).execute();
 }
+
+export async function endSignInsOf(db: Db, userId: string, exceptId = '') {
+  await db.deleteFrom('signIns').where('userId', '=', userId).where('id', '<>', exceptId).execute();
+}
+
+export const forgetLapsedSignIns = (db: Db) =>
+  db
+    .deleteFrom('signIns')
+    .where('renewedAt', '<=', Date.now() - SIGN_IN_LIFETIME_MS)
+    .execute();

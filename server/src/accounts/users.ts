@@ -3,6 +3,9 @@ import { toIso } from '../database/columns.ts';
 import type { Db } from '../database/database.ts';
 import type { UserRow } from './tables.ts';
 
+export const findUser = (db: Db, id: string) =>
+  db.selectFrom('users').selectAll().where('id', '=', id).executeTakeFirst();
+
 export const findUserByEmail = (db: Db, email: string) =>
   db.selectFrom('users').selectAll().where('email', '=', email).executeTakeFirst();
 

@@ -2,9 +2,10 @@ import { allRoutes } from '@feltbog/core/api/declaration';
 import { validate } from '@feltbog/core/api/problem';
 import { API_PREFIX, type Route } from '@feltbog/core/api/route';
 import type { FastifyInstance, FastifyReply, FastifyRequest } from 'fastify';
-import { admit } from '../accounts/access.ts';
+import { identify, requireAccess } from '../accounts/access.ts';
 import type { Context } from '../context.ts';
 import type { Endpoint, Viewer } from './endpoint.ts';
+import { createRequestLimit } from './request-limit.ts';
 import { readUpload } from './upload.ts';
 
 async function readInput(route: Route, request: FastifyRequest) {
@@ -25,7 +26,7 @@ function send(route: Route, reply: FastifyReply, answer: unknown) {
   return reply.code(created ? 201 : 200).send(value);
 }
 
-export function mountEndpoints(app: FastifyInstance, context: Context, endpoints: Endpoint[]) {
+export async function mountEndpoints(app: FastifyInstance, context: Context, endpoints: Endpoint[]) {
   const served = new Set(endpoints.map(({ route }) => route));
   const declared = new Set(allRoutes.map(({ route }) => route));
   for (const { method, path } of served.symmetricDifference(declared)) {
@@ -33,6 +34,7 @@ export function mountEndpoints(app: FastifyInstance, context: Context, endpoints
   }
 
   app.decorateRequest('viewer', null);
+  const limitRequests = await createRequestLimit(app, context.settings);
   for (const { route, handler } of endpoints) {
     app.route({
       method: route.method,
@@ -40,7 +42,10 @@ export function mountEndpoints(app: FastifyInstance, context: Context, endpoints
       // Before the body is read, so that a stranger's upload is refused at once.
       async onRequest(request, reply) {
         reply.header('cache-control', 'private, no-store');
-        request.setDecorator('viewer', await admit(context, route.access, request, reply));
+        const viewer = await identify(context, request, reply);
+        request.setDecorator('viewer', viewer);
+        await limitRequests(request);
+        requireAccess(route.access, viewer, request);
       },
       async handler(request, reply) {
         const call = {

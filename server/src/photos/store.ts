@@ -1,31 +1,22 @@
-import { mkdir, open, readFile, rm, writeFile } from 'node:fs/promises';
-import { dirname, join } from 'node:path';
+import { join } from 'node:path';
+import { urlSetting } from '../operations/settings.ts';
 import type { Settings } from '../settings.ts';
+import { folderStore } from './folder-store.ts';
+import { s3Store } from './s3-store.ts';
 
 export interface PhotoStore {
-  /** Resolves once the file would survive a power cut. */
+  kind: 'folder' | 's3';
+  /** Resolves once the file would survive a power cut. Until then, nothing is seen under the key. */
   put(key: string, bytes: Buffer): Promise<void>;
   get(key: string): Promise<Buffer | undefined>;
+  has(key: string): Promise<boolean>;
   remove(key: string): Promise<void>;
+  keys(): AsyncIterable<string>;
 }
 
-function folderStore(root: string): PhotoStore {
-  return {
-    async put(key, bytes) {
-      const path = join(root, key);
-      await mkdir(dirname(path), { recursive: true });
-      await writeFile(path, bytes, { flush: true });
-      if (process.platform === 'win32') return;
-      await using folder = await open(dirname(path));
-      await folder.sync();
-    },
-    get: (key) =>
-      readFile(join(root, key)).catch((error) => {
-        if (error.code === 'ENOENT') return undefined;
-        throw error;
-      }),
-    remove: (key) => rm(join(root, key), { force: true }),
-  };
-}
+export const photoFolder = (dataDir: string) => join(dataDir, 'photos');
 
-export const openPhotoStore = ({ dataDir }: Settings): PhotoStore => folderStore(join(dataDir, 'photos'));
+export function openPhotoStore(settings: Settings): PhotoStore {
+  const bucket = settings.demo ? undefined : urlSetting(settings, 'FELTBOG_S3_URL');
+  return bucket ? s3Store(bucket, settings.env) : folderStore(photoFolder(settings.dataDir));
+}

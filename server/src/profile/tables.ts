@@ -1,1 +1,5 @@
-export type ProfileTables = Record<never, never>;
+import type { Instant } from '../database/columns.ts';
+
+export interface ProfileTables {
+  passwordResets: { tokenHash: string; userId: string; expiresAt: Instant };
+}
