@@ -5,6 +5,7 @@ import { buildWebsite } from './build.ts';
 import { installChromiumIfMissing } from './chromium.ts';
 import { findPostgres } from './postgres.ts';
 import { run } from './run.ts';
+import { fetchModelIfMissing } from './test-model.ts';
 
 const vitest = (project: string, args: string[]) => run('vitest', ['run', '--project', project, ...args]);
 
@@ -14,6 +15,7 @@ const steps: Record<string, (args: string[]) => unknown> = {
     run('tsc', ['-p', '.']);
     run('tsc', ['-p', 'app']);
   },
+  model: fetchModelIfMissing,
   unit: (args) => vitest('unit', args),
   sqlite: (args) => vitest('sqlite', args),
   postgres: (args) =>

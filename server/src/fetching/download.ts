@@ -9,37 +9,45 @@ import { request, ServiceError } from './request.ts';
 interface Download {
   url: string | URL;
   path: string;
+  /** Leaves out what comes before this byte. */
+  firstByte?: number;
   maxBytes: number;
   progress: Progress;
 }
 
 /** Asks for the rest of a partial file, unless the file has changed at the source since. */
-async function requestRest(settings: Settings, url: string | URL, partial: string) {
+async function requestRest(settings: Settings, { url, firstByte = 0 }: Download, partial: string) {
   const validator = await readFile(`${partial}.validator`, 'utf8').catch(() => '');
   const { size } = await stat(partial).catch(() => ({ size: 0 }));
   // One byte is fetched again, because a range that starts at the end of the file is refused.
-  const start = validator ? Math.max(0, size - 1) : 0;
-  const range = start > 0 && { range: `bytes=${start}-`, 'if-range': validator };
-  const response = await request(settings, url, { headers: { 'accept-encoding': 'identity', ...range } });
+  const kept = validator ? Math.max(0, size - 1) : 0;
+  const headers = {
+    'accept-encoding': 'identity',
+    ...(firstByte + kept > 0 && { range: `bytes=${firstByte + kept}-` }),
+    ...(kept > 0 && { 'if-range': validator }),
+  };
+  const response = await request(settings, url, { headers });
   await writeFile(`${partial}.validator`, response.headers.get('etag') ?? response.headers.get('last-modified') ?? '');
-  return { response, start: response.status === 206 ? start : 0 };
+  return response.status === 206 ? { response, start: kept, unwanted: 0 } : { response, start: 0, unwanted: firstByte };
 }
 
 /** The file appears at `path` only when it is whole. After an interruption, the next call goes on from where it was. */
-export async function download(settings: Settings, { url, path, maxBytes, progress }: Download) {
+export async function download(settings: Settings, wanted: Download) {
+  const { url, path, maxBytes, progress } = wanted;
   const partial = `${path}.partial`;
   await mkdir(dirname(path), { recursive: true });
-  const { response, start } = await requestRest(settings, url, partial);
-  const total = start + Number(response.headers.get('content-length') ?? Number.NaN);
+  const { response, start, unwanted } = await requestRest(settings, wanted, partial);
+  const total = start - unwanted + Number(response.headers.get('content-length') ?? Number.NaN);
 
   async function* counted() {
-    let done = start;
+    let done = start - unwanted;
     for await (const chunk of response.body ?? []) {
+      yield chunk.subarray(Math.max(0, -done));
       done += chunk.length;
-      if (done > maxBytes || total > maxBytes)
+      if (done > maxBytes || total > maxBytes) {
         throw new ServiceError(url, `is larger than ${Math.round(maxBytes / 1024 ** 2)} MB.`);
-      progress(`Downloading ${basename(path)}`, done, total);
-      yield chunk;
+      }
+      progress(`Downloading ${basename(path)}`, Math.max(0, done), total);
     }
   }
 

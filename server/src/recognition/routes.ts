@@ -1,3 +1,24 @@
+import { recognitionApi } from '@feltbog/core/recognition/api';
+import { summarize } from '@feltbog/core/species/species';
 import type { Context } from '../context.ts';
+import { handle } from '../http/endpoint.ts';
+import { createEncoder } from './encoder.ts';
+import { isModelInstalled } from './model-files.ts';
+import { watchReferences } from './references.ts';
+import { coveredSpecies, suggest } from './suggestions.ts';
 
-export const recognitionRoutes = (_context: Context) => [];
+export function recognitionRoutes({ db, settings, catalog }: Context) {
+  const encoder = createEncoder(settings);
+  const references = watchReferences(db);
+  return [
+    handle(recognitionApi.describe, async () => ({
+      available: isModelInstalled(settings),
+      species: coveredSpecies(await catalog()).map(summarize),
+    })),
+
+    handle(recognitionApi.recognize, async ({ file, body: { allowedNames, focusX: x, focusY: y } }) => {
+      const look = await encoder.look(file, x === undefined || y === undefined ? undefined : { x, y });
+      return suggest(await catalog(), look, await references(), allowedNames);
+    }),
+  ];
+}

@@ -1,0 +1,1 @@
+export const openLocalFile = async (uri: string) => (await fetch(uri)).blob();

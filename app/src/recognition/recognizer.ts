@@ -1,0 +1,44 @@
+import {
+  RECOGNITION_TIMEOUT_MS,
+  recognitionApi,
+  type Spot,
+  type Suggestion,
+  Suggestions,
+} from '@feltbog/core/recognition/api';
+import * as v from 'valibot';
+import { api } from '../api/client.ts';
+import { openLocalFile } from './local-file';
+
+export interface ButterflyRecognizer {
+  /** `focus` says where in the photo a small butterfly is. */
+  identify(photoUri: string, allowedNames: string[], focus?: Spot): Promise<Suggestion[]>;
+}
+
+/** Recognition on Feltbog's own server. */
+export const serverRecognizer: ButterflyRecognizer = {
+  async identify(photoUri, allowedNames, focus) {
+    const answer = await api(recognitionApi.recognize, {
+      file: await openLocalFile(photoUri),
+      body: {
+        allowedNames: JSON.stringify(allowedNames),
+        ...(focus && { focusX: focus.x.toFixed(3), focusY: focus.y.toFixed(3) }),
+      },
+      signal: timeLimit(),
+      timeoutMs: RECOGNITION_TIMEOUT_MS,
+    });
+    return v.parse(
+      v.pipe(
+        Suggestions,
+        v.everyItem(({ scientificName }) => allowedNames.includes(scientificName)),
+      ),
+      answer,
+    );
+  },
+};
+
+/** An upload otherwise times out only when it stalls. Phones lack AbortSignal.timeout. */
+function timeLimit(): AbortSignal {
+  const controller = new AbortController();
+  setTimeout(() => controller.abort(), RECOGNITION_TIMEOUT_MS);
+  return controller.signal;
+}

@@ -1,0 +1,81 @@
+import { type ChildProcess, fork } from 'node:child_process';
+import { once } from 'node:events';
+import { fileURLToPath } from 'node:url';
+import { Problem } from '@feltbog/core/api/problem';
+import type { Spot } from '@feltbog/core/recognition/api';
+import { decodePhoto } from '../photos/encoding.ts';
+import type { Settings } from '../settings.ts';
+import type { Look, Picture } from './looking.ts';
+import { graphPath, isModelInstalled } from './model-files.ts';
+
+/** More would wait past the app's 20 s. */
+export const MAX_QUEUED_PHOTOS = 8;
+const IDLE_LIFETIME_MS = 15 * 60_000;
+const DECODED_SIDE = 1600;
+
+export interface Job {
+  picture: Picture;
+  focus?: Spot;
+}
+
+export type Encoder = ReturnType<typeof createEncoder>;
+
+function startProcess(settings: Settings): ChildProcess {
+  // ONNX Runtime would otherwise send telemetry.
+  const env = { ...settings.env, ORT_DISABLE_TELEMETRY: '1' };
+  return fork(fileURLToPath(new URL('./encoder-process.ts', import.meta.url)), [graphPath(settings)], {
+    env,
+    execArgv: [],
+    serialization: 'advanced',
+  });
+}
+
+/** Looks at one photo at a time. The model is loaded for the first, and dropped after a quiet while. */
+export function createEncoder(settings: Settings) {
+  let child: ChildProcess | undefined;
+  let idleTimer: NodeJS.Timeout | undefined;
+  let queued = 0;
+  let lastJob: Promise<unknown> = Promise.resolve();
+
+  function stop() {
+    clearTimeout(idleTimer);
+    child?.kill();
+    child = undefined;
+  }
+
+  async function run(job: Job): Promise<Look> {
+    clearTimeout(idleTimer);
+    if (!child?.connected) child = startProcess(settings);
+    const running = child;
+    running.channel?.ref();
+    const finished = new AbortController();
+    const ended = once(running, 'exit', finished).then(() => Promise.reject(new Problem('recognition_unavailable')));
+    running.send(job);
+    try {
+      return (await Promise.race([once(running, 'message', finished), ended]))[0];
+    } finally {
+      finished.abort();
+      idleTimer = setTimeout(stop, IDLE_LIFETIME_MS).unref();
+      // An idle model must not keep the server's process alive.
+      running.unref();
+      running.channel?.unref();
+    }
+  }
+
+  return {
+    async look(image: Buffer, focus?: Spot): Promise<Look> {
+      if (queued >= MAX_QUEUED_PHOTOS) throw new Problem('recognition_busy');
+      queued++;
+      try {
+        const picture = await decodePhoto(image, DECODED_SIDE, 'photo');
+        if (!isModelInstalled(settings)) throw new Problem('recognition_unavailable');
+        const job = lastJob.then(() => run({ picture, focus }));
+        lastJob = job.catch(() => {});
+        return await job;
+      } finally {
+        queued--;
+      }
+    },
+    [Symbol.dispose]: stop,
+  };
+}
