@@ -1,6 +1,7 @@
-import { resolve } from 'node:path';
+import { join, resolve } from 'node:path';
 
 const OPEN_FREE_MAP = 'https://tiles.openfreemap.org/styles/liberty';
+const HARMLESS_IN_DEMO = ['FELTBOG_LOG_LEVEL', 'FELTBOG_MAP_STYLE', 'FELTBOG_MODEL_HUB', 'FELTBOG_RATE_LIMITS'];
 
 export interface Settings {
   dataDir: string;
@@ -21,12 +22,22 @@ export interface SettingOptions {
   demo?: boolean;
 }
 
+/** A demo leaves out the database, photo store and mail of the real installation, and shares only its models. */
+function demoEnv(env: NodeJS.ProcessEnv, dataDir: string): NodeJS.ProcessEnv {
+  const kept = Object.entries(env).filter(
+    ([name]) => HARMLESS_IN_DEMO.includes(name) || !/^(FELTBOG|DATABASE|SMTP|S3|AWS)_/.test(name),
+  );
+  return { ...Object.fromEntries(kept), FELTBOG_MODELS: env.FELTBOG_MODELS || join(dataDir, 'models') };
+}
+
 export function readSettings(
   { data, offline = false, demo = false }: SettingOptions,
-  env: NodeJS.ProcessEnv,
+  given: NodeJS.ProcessEnv,
 ): Settings {
+  const dataDir = resolve(data ?? (given.FELTBOG_DATA || 'data'));
+  const env = demo ? demoEnv(given, dataDir) : given;
   return {
-    dataDir: resolve(data ?? (env.FELTBOG_DATA || 'data')),
+    dataDir: demo ? join(dataDir, 'demo') : dataDir,
     databaseUrl: env.DATABASE_URL || undefined,
     offline,
     demo,

@@ -29,6 +29,7 @@ export function addFetchCommand({ program }: CommandGroups) {
 
         for (const source of sources.filter((source) => !name || source.name === name)) {
           if (missing && (await readFetchStatus(context.db, source.name))?.succeededAt) continue;
+          console.log(`Fetching ${source.name}.`);
           const { state, message } = await runFetch(context, source, consoleProgress(), interrupted);
           clearProgress();
           if (state === 'done') console.log(`Fetched ${source.name}. ${message}`);
