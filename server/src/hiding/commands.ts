@@ -2,7 +2,7 @@ import { foldNames } from '@feltbog/core/species/name-folding';
 import { type CommandGroups, withContext } from '../cli/command.ts';
 import { OperatorError } from '../operator-error.ts';
 import type { Catalog, CatalogSpecies } from '../species/catalog.ts';
-import { hideSpecies } from './hide-species.ts';
+import { listSpecies } from './list-editing.ts';
 
 const label = ({ danishName, scientificName }: CatalogSpecies) =>
   danishName ? `${danishName} (${scientificName})` : scientificName;
@@ -26,7 +26,7 @@ export function addHidingCommands({ species }: CommandGroups) {
     .action(
       withContext(async (context, words: string[]) => {
         const sensitive = requireSpecies(await context.catalog(), words.join(' '));
-        const hidden = await hideSpecies(context, sensitive.scientificName);
+        const hidden = await listSpecies(context, null, sensitive.scientificName);
         console.log(`${label(sensitive)} is on the sensitive list. Finds newly hidden: ${hidden}.`);
       }),
     );

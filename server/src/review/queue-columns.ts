@@ -1,0 +1,44 @@
+import type { Doubt } from '@feltbog/core/plausibility/doubt';
+import { type SqlBool, sql } from 'kysely';
+import type { Flag } from '../database/columns.ts';
+import type { Db } from '../database/database.ts';
+import type { ObservationRow } from '../observations/tables.ts';
+
+/**
+ * What the queue is ordered and filtered by. The columns are on `observations`, so that a partial index can list the
+ * finds whose assessment is older than their version, and no writer of finds has to know of them.
+ */
+export interface Assessment {
+  /** JSON. */
+  doubts: string | null;
+  doubtLevel: number;
+  hasPhoto: Flag;
+  assessedVersion: number;
+}
+
+export type AssessedRow = ObservationRow & Assessment;
+
+export const withAssessments = (db: Db) =>
+  db.$omitTables<'observations'>().$extendTables<{ observations: AssessedRow }>();
+
+// Partial indexes repeat the words of these two.
+export const awaitsReview = sql<SqlBool>`status = 'identified' and "sourceName" is null`;
+export const awaitsAssessment = sql<SqlBool>`${awaitsReview} and "assessedVersion" < version`;
+
+export const MAX_DOUBT_LEVEL = 4;
+
+const weights: Record<Doubt['kind'], number> = {
+  season: 2,
+  range: 2,
+  redListed: 2,
+  count: 1,
+  rare: 1,
+  duplicate: 1,
+  accuracy: 1,
+};
+
+export const doubtLevel = (doubts: Doubt[]) =>
+  Math.min(
+    MAX_DOUBT_LEVEL,
+    doubts.reduce((sum, { kind }) => sum + weights[kind], 0),
+  );
