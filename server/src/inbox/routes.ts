@@ -1,3 +1,13 @@
+import { inboxApi } from '@feltbog/core/inbox/api';
 import type { Context } from '../context.ts';
+import { handle } from '../http/endpoint.ts';
+import { readCursor } from '../http/paging.ts';
+import { countUnread, markRead, pageOfNotices } from './inbox.ts';
 
-export const inboxRoutes = (_context: Context) => [];
+export const inboxRoutes = (context: Context) => [
+  handle(inboxApi.list, ({ viewer, query }) => pageOfNotices(context, viewer, query.limit, readCursor(query.cursor))),
+
+  handle(inboxApi.unread, async ({ viewer }) => ({ count: await countUnread(context.db, viewer) })),
+
+  handle(inboxApi.markRead, ({ viewer, body }) => markRead(context.db, viewer, body.through)),
+];

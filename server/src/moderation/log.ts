@@ -1,7 +1,10 @@
 import { randomUUID } from 'node:crypto';
-import type { LoggedAction } from '@feltbog/core/moderation/log';
-import { flag } from '../database/columns.ts';
+import type { List } from '@feltbog/core/api/schemas';
+import type { LogEntry, LoggedAction } from '@feltbog/core/moderation/log';
+import { lookUpMembers } from '../accounts/public-names.ts';
+import { flag, toIso } from '../database/columns.ts';
 import type { Db } from '../database/database.ts';
+import { type Cursor, toPage } from '../http/paging.ts';
 
 interface Deed {
   action: LoggedAction;
@@ -18,4 +21,29 @@ export async function logAction(db: Db, deed: Deed) {
     .insertInto('loggedActions')
     .values({ id: randomUUID(), ...deed, byCommandLine: flag(deed.actorId === null), createdAt: Date.now() })
     .execute();
+}
+
+export async function pageOfLog(db: Db, limit: number, after?: Cursor): Promise<List<LogEntry>> {
+  let query = db.selectFrom('loggedActions').selectAll();
+  if (after) query = query.where(({ eb, refTuple, tuple }) => eb(refTuple('createdAt', 'id'), '<', tuple(...after)));
+  const rows = await query
+    .orderBy('createdAt', 'desc')
+    .orderBy('id', 'desc')
+    .limit(limit + 1)
+    .execute();
+  const { items, nextCursor } = toPage(rows, limit, ({ createdAt, id }) => [createdAt, id]);
+  const named = await lookUpMembers(
+    db,
+    items.flatMap(({ actorId, memberId }) => [actorId, memberId]),
+  );
+  return {
+    nextCursor,
+    items: items.map(({ actorId, memberId, byCommandLine, createdAt, ...entry }) => ({
+      ...entry,
+      actor: named(actorId),
+      byCommandLine: byCommandLine === 1,
+      member: named(memberId),
+      createdAt: toIso(createdAt),
+    })),
+  };
 }

@@ -5,6 +5,7 @@ import { unreviewedStatus } from '@feltbog/core/observations/status';
 import type { Context } from '../context.ts';
 import { flag } from '../database/columns.ts';
 import { isSensitive } from '../hiding/sensitive-list.ts';
+import { keepRecognition } from '../identification/recognised.ts';
 import { attachPhotos } from '../photos/attachments.ts';
 import { noteChangedFinds } from './changes.ts';
 import { derivedColumns } from './derived-columns.ts';
@@ -58,6 +59,7 @@ export async function createObservation(context: Context, owner: User, report: N
     };
     await trx.insertInto('observations').values(find).execute();
     await attachPhotos(trx, find, report.photoIds);
+    await keepRecognition(trx, find, report);
     await noteChangedFinds(trx, find);
     return { created: true, find };
   });

@@ -5,6 +5,8 @@ import { statusAfterEdit } from '@feltbog/core/observations/status';
 import type { Context } from '../context.ts';
 import { flag } from '../database/columns.ts';
 import { mustStayHidden } from '../hiding/sensitive-list.ts';
+import { keepRecognition } from '../identification/recognised.ts';
+import { noticeAcceptance } from '../inbox/notices.ts';
 import { attachPhotos, deletePhotosOf, photosOf } from '../photos/attachments.ts';
 import { removePhotoFiles } from '../photos/files.ts';
 import type { Catalog } from '../species/catalog.ts';
@@ -58,10 +60,12 @@ export async function editObservation(
 
     const before = { ...find, photoIds: (await photosOf(trx, [id])).map((photo) => photo.id) };
     const after = applyEdit(catalog, before, edit);
+    await keepRecognition(trx, after, edit);
     // Hiding is stored: another species does not lift it, only turning Hide place off does.
     const staysHidden = edit.hidePlace ?? before.hidden === 1;
     after.hidden = flag(staysHidden || (await mustStayHidden(trx, catalog, after)));
 
+    if (after.speciesId !== before.speciesId) await noticeAcceptance(trx, catalog, after);
     await attachPhotos(trx, find, after.photoIds);
     return {
       unusedFiles: await deletePhotosOf(trx, id, after.photoIds),

@@ -1,9 +1,9 @@
 import type { User } from '@feltbog/core/accounts/user';
 import { Problem } from '@feltbog/core/api/problem';
 import type { ObservationRow } from './tables.ts';
-import { viewOf } from './visibility.ts';
+import { assertVisible } from './visibility.ts';
 
 export function requireOwner(find: ObservationRow | undefined, member: User): asserts find is ObservationRow {
-  if (!find || viewOf(find, member) === 'none') throw new Problem('not_found');
+  assertVisible(find, member);
   if (find.ownerId !== member.id) throw new Problem('not_owner');
 }

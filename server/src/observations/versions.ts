@@ -1,4 +1,5 @@
 import type { Trx } from '../database/database.ts';
+import { noticeDecision } from '../inbox/notices.ts';
 import { noteChangedFinds } from './changes.ts';
 import { derivedColumns } from './derived-columns.ts';
 import type { ObservationEventRow, ObservationRow } from './tables.ts';
@@ -31,6 +32,7 @@ export async function saveVersion(
     .insertInto('observationEvents')
     .values({ ...cause, observationId: id, version: saved.version, changes, createdAt: saved.updatedAt })
     .execute();
+  if (cause.kind === 'reviewed') await noticeDecision(trx, before, saved);
   await noteChangedFinds(trx, before, saved);
   return saved;
 }

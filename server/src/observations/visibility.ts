@@ -5,6 +5,7 @@ import type { ExactObservation, Observation } from '@feltbog/core/observations/o
 import type { PhotoSummary } from '@feltbog/core/photos/photo';
 import { type SpeciesSummary, summarize } from '@feltbog/core/species/species';
 import { type SqlBool, sql } from 'kysely';
+import { lookUpMembers } from '../accounts/public-names.ts';
 import type { Context } from '../context.ts';
 import { toIso } from '../database/columns.ts';
 import type { Db } from '../database/database.ts';
@@ -12,7 +13,7 @@ import { photosOf } from '../photos/attachments.ts';
 import { findObservation } from './queries.ts';
 import type { ObservationRow } from './tables.ts';
 
-type Onlooker = Pick<User, 'id' | 'roles'> | null;
+export type Onlooker = Pick<User, 'id' | 'roles'> | null;
 
 /** The finds that count in public figures by species, square and month. */
 export const countsPublicly = sql<SqlBool>`status <> 'rejected' and "speciesId" is not null`;
@@ -31,13 +32,21 @@ export function viewOf(
   return find.speciesId === null ? 'square' : 'exact';
 }
 
+/** Whether naming this member beside this find would tell the viewer who observed a hidden one. */
+export const isUnnamedObserver = (find: Parameters<typeof viewOf>[0], memberId: string | null, viewer: Onlooker) =>
+  memberId === find.ownerId && find.hidden === 1 && viewOf(find, viewer) !== 'exact';
+
 export const observedMonth = ({ observedOn, timePrecision }: Pick<ObservationRow, 'observedOn' | 'timePrecision'>) =>
   observedOn.slice(0, timePrecision === 'year' ? 4 : 7);
 
 /** A find that the viewer may not see is one that does not exist. */
+export function assertVisible(find: ObservationRow | undefined, viewer: Onlooker): asserts find is ObservationRow {
+  if (!find || viewOf(find, viewer) === 'none') throw new Problem('not_found');
+}
+
 export async function requireVisible(db: Db, id: string, viewer: Onlooker): Promise<ObservationRow> {
   const find = await findObservation(db, id);
-  if (!find || viewOf(find, viewer) === 'none') throw new Problem('not_found');
+  assertVisible(find, viewer);
   return find;
 }
 
@@ -84,13 +93,6 @@ function present(find: ObservationRow, view: Observation['view'], { species, obs
   return { view, ...withoutPoint, lat, lon, accuracyM, positionSource, hidePlace: find.hidePlace === 1 };
 }
 
-async function observersOf(db: Db, finds: ObservationRow[]): Promise<Map<string | null, PublicMember>> {
-  const ids = [...new Set(finds.flatMap(({ ownerId }) => ownerId ?? []))];
-  const members =
-    ids.length === 0 ? [] : await db.selectFrom('users').select(['id', 'displayName']).where('id', 'in', ids).execute();
-  return new Map(members.map((member) => [member.id, member]));
-}
-
 type Dependencies = Pick<Context, 'db' | 'catalog'>;
 
 /** Each find as the viewer may see it. Those that they may not see are left out. */
@@ -99,9 +101,12 @@ export async function showObservations(
   finds: ObservationRow[],
   viewer: Onlooker,
 ): Promise<Observation[]> {
-  const [{ byId }, observers, photos] = await Promise.all([
+  const [{ byId }, named, photos] = await Promise.all([
     catalog(),
-    observersOf(db, finds),
+    lookUpMembers(
+      db,
+      finds.map(({ ownerId }) => ownerId),
+    ),
     photosOf(
       db,
       finds.map(({ id }) => id),
@@ -114,10 +119,21 @@ export async function showObservations(
     const species = byId(find.speciesId);
     return present(find, view, {
       species: species ? summarize(species) : null,
-      observer: observers.get(find.ownerId) ?? null,
+      observer: named(find.ownerId),
       photos: (photosByFind.get(find.id) ?? []).map(({ observationId: _, ...photo }) => photo),
     });
   });
+}
+
+/** For rows that refer to finds. Gives null for those that the viewer may not see. */
+export async function lookUpObservations(context: Dependencies, ids: (string | null)[], viewer: Onlooker) {
+  const wanted = ids.flatMap((id) => id ?? []);
+  const rows =
+    wanted.length === 0
+      ? []
+      : await context.db.selectFrom('observations').selectAll().where('id', 'in', wanted).execute();
+  const shown = await showObservations(context, rows, viewer);
+  return (id: string | null) => shown.find((find) => find.id === id) ?? null;
 }
 
 export async function showObservation(

@@ -1,0 +1,45 @@
+import type { Role } from '@feltbog/core/accounts/user';
+import type { List } from '@feltbog/core/api/schemas';
+import type { ManagedMember } from '@feltbog/core/moderation/api';
+import { type SqlBool, sql } from 'kysely';
+import { toIso } from '../database/columns.ts';
+import type { Db } from '../database/database.ts';
+import { readCursor, toPage } from '../http/paging.ts';
+
+interface Search {
+  q?: string;
+  only?: Role | 'suspended';
+  cursor?: string;
+  limit: number;
+}
+
+/** SQLite's lower() knows only ASCII. */
+const searchedText = sql`replace(replace(replace(lower("displayName"), 'Æ', 'æ'), 'Ø', 'ø'), 'Å', 'å') || ' ' || email`;
+
+const containing = (text: string) => `%${text.toLowerCase().replace(/[!%_]/g, '!$&')}%`;
+
+export async function pageOfMembers(db: Db, { q, only, cursor, limit }: Search): Promise<List<ManagedMember>> {
+  const after = readCursor(cursor);
+  let query = db.selectFrom('users').select(['id', 'displayName', 'email', 'suspendedAt', 'createdAt']);
+  if (q) query = query.where(sql<SqlBool>`${searchedText} like ${containing(q)} escape '!'`);
+  if (only === 'suspended') query = query.where('suspendedAt', 'is not', null);
+  else if (only) query = query.where('id', 'in', db.selectFrom('userRoles').select('userId').where('role', '=', only));
+  if (after) query = query.where(({ eb, refTuple, tuple }) => eb(refTuple('createdAt', 'id'), '<', tuple(...after)));
+  const rows = await query
+    .orderBy('createdAt', 'desc')
+    .orderBy('id', 'desc')
+    .limit(limit + 1)
+    .execute();
+
+  const granted = await db.selectFrom('userRoles').selectAll().orderBy('role').execute();
+  const { items, nextCursor } = toPage(rows, limit, ({ createdAt, id }) => [createdAt, id]);
+  return {
+    nextCursor,
+    items: items.map(({ suspendedAt, createdAt, ...member }) => ({
+      ...member,
+      roles: granted.filter(({ userId }) => userId === member.id).map(({ role }) => role),
+      suspended: suspendedAt !== null,
+      createdAt: toIso(createdAt),
+    })),
+  };
+}
