@@ -1,5 +1,8 @@
+import { existsSync } from 'node:fs';
 import { join } from 'node:path';
 import type { Kysely, Transaction } from 'kysely';
+import { OperatorError } from '../operator-error.ts';
+import { photoFolder } from '../photos/store.ts';
 import type { Settings } from '../settings.ts';
 import { openPostgres } from './postgres.ts';
 import type { Schema } from './schema.ts';
@@ -20,6 +23,20 @@ export interface Database {
   close(): Promise<void>;
 }
 
-export function openDatabase({ databaseUrl, dataDir }: Pick<Settings, 'databaseUrl' | 'dataDir'>): Database {
-  return databaseUrl ? openPostgres(databaseUrl) : openSqlite(join(dataDir, 'feltbog.sqlite'));
+type Location = Pick<Settings, 'databaseUrl' | 'dataDir'>;
+
+export const sqliteFile = (dataDir: string) => join(dataDir, 'feltbog.sqlite');
+
+export const connectDatabase = ({ databaseUrl, dataDir }: Location): Database =>
+  databaseUrl ? openPostgres(databaseUrl) : openSqlite(sqliteFile(dataDir));
+
+/** Connects, but will not begin a new database beside the photos of one that has been lost. */
+export function openDatabase(location: Location): Database {
+  const { databaseUrl, dataDir } = location;
+  if (!databaseUrl && existsSync(photoFolder(dataDir)) && !existsSync(sqliteFile(dataDir))) {
+    throw new OperatorError(
+      `${dataDir} has photos but no database. Set DATABASE_URL, restore a backup, or choose another data folder.`,
+    );
+  }
+  return connectDatabase(location);
 }
