@@ -21,7 +21,11 @@ import { newInstallation, startServer } from './support/server.ts';
 // The source is always SQLite, so the run on PostgreSQL moves a server from the one to the other.
 const source = await startServer({ DATABASE_URL: '' });
 const owner = await source.member('reviewer');
-const find = await owner.report({ photoIds: [await owner.photoId()], note: 'Rødhals "🐦"\n\\', lat: 56.123456789012345 });
+const find = await owner.report({
+  photoIds: [await owner.photoId()],
+  note: 'Rødhals "🐦"\n\\',
+  lat: 56 + 1 / 7,
+});
 await owner.patch(`/observations/${find.id}`, { version: 1, count: 2 });
 await source.context.db.deleteFrom('sensitiveSpecies').execute();
 
@@ -40,7 +44,10 @@ async function contentsOf({ db, engine }) {
   const tables = {};
   for (const table of await listTables(db, engine)) {
     const { rows } = await sql`select * from ${sql.table(table)}`.execute(db);
-    tables[table] = rows.filter(({ name }) => name !== 'lastBackupAt').map((row) => JSON.stringify(row)).sort();
+    tables[table] = rows
+      .filter(({ name }) => name !== 'lastBackupAt')
+      .map((row) => JSON.stringify(row))
+      .sort();
   }
   return tables;
 }
@@ -122,10 +129,10 @@ test('what members do during a backup leaves no photo without its files', async 
   const doomed = await member.report({ photoIds: [await member.photoId()] });
   const storage = storageAt(server.env);
   const { keys } = storage.photoStore;
-  let late;
+  const late = { id: crypto.randomUUID() };
   storage.photoStore.keys = async function* () {
     await member.delete(`/observations/${doomed.id}`);
-    late = await member.report({ photoIds: [await member.photoId()] });
+    await member.report({ ...late, photoIds: [await member.photoId()] });
     yield* keys();
   };
   expect((await backUp(storage, scratch('busy.tar'), noProgress)).lost).toEqual([]);
@@ -139,7 +146,10 @@ test('a photo that has lost its files is reported, and the rest is still saved',
   const server = await startServer();
   const { id, storageHandle } = (await (await server.member()).upload()).body;
   await rm(join(server.env.FELTBOG_DATA, 'photos', fileKey(storageHandle, 'medium')));
-  expect(await server.cli('backup', scratch('lacking.tar'))).toMatchObject({ code: 1, stderr: expect.stringContaining(id) });
+  expect(await server.cli('backup', scratch('lacking.tar'))).toMatchObject({
+    code: 1,
+    stderr: expect.stringContaining(id),
+  });
   expect(existsSync(scratch('lacking.tar'))).toBe(true);
 });
 
@@ -154,7 +164,9 @@ test('a backup from an older version is migrated, and one from a newer is refuse
 
   for (const change of [{ format: 2 }, { migrations: ['999-future'] }]) {
     const path = scratch(`newer-${Object.keys(change)}.tar`);
-    await writeArchive(path, (add) => add('feltbog-backup.json', Buffer.from(JSON.stringify({ format: 1, ...change }))));
+    await writeArchive(path, (add) =>
+      add('feltbog-backup.json', Buffer.from(JSON.stringify({ format: 1, ...change }))),
+    );
     await expect(restore(storageAt(await newInstallation()), path, noProgress)).rejects.toThrow('newer Feltbog');
   }
 });

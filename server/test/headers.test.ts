@@ -6,13 +6,18 @@ import { newInstallation, startServer } from './support/server.ts';
 const server = await startServer();
 const { visitor } = server;
 
-test.each(['/api/v1/groups', '/api/v1/nothing', '/api/docs', '/report'])('%s has the security headers', async (path) => {
-  const { headers } = await fetch(server.address + path);
-  expect(headers.get('content-security-policy')).toMatch(/default-src 'none';script-src 'self';.*frame-ancestors 'none'/);
-  expect(headers.get('content-security-policy')).not.toMatch(/https?:|upgrade/);
-  expect(headers.get('x-content-type-options')).toBe('nosniff');
-  expect(headers.get('strict-transport-security')).toBeNull();
-});
+test.each(['/api/v1/groups', '/api/v1/nothing', '/api/docs', '/report'])(
+  '%s has the security headers',
+  async (path) => {
+    const { headers } = await fetch(server.address + path);
+    expect(headers.get('content-security-policy')).toMatch(
+      /default-src 'none';script-src 'self';.*frame-ancestors 'none'/,
+    );
+    expect(headers.get('content-security-policy')).not.toMatch(/https?:|upgrade/);
+    expect(headers.get('x-content-type-options')).toBe('nosniff');
+    expect(headers.get('strict-transport-security')).toBeNull();
+  },
+);
 
 test('behind an HTTPS proxy the cookies are Secure, and the browser is told to keep to HTTPS', async () => {
   const { email } = await server.member();
@@ -39,7 +44,10 @@ test('the log is JSON, and holds no password, token, address or position', async
   await apiClient(logging.address).post('/auth/sign-in', `{"password": "${PASSWORD}"`);
   await logging.stop();
 
-  const lines = logging.output().split('\n').filter((line) => line.startsWith('{'));
+  const lines = logging
+    .output()
+    .split('\n')
+    .filter((line) => line.startsWith('{'));
   expect(lines.map((line) => JSON.parse(line))).toContainEqual(
     expect.objectContaining({ level: 'info', method: 'POST', route: '/api/v1/observations', status: 201 }),
   );

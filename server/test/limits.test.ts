@@ -33,7 +33,9 @@ test('guessing stops after ten, also side by side, and locks nobody else out', a
   expect((await signInFrom('198.51.100.2', member.email, PASSWORD)).status).toBe(200);
   expect((await signInFrom('198.51.100.1', member.email, PASSWORD, { cookie })).status).toBe(200);
   expect((await signInFrom('198.51.100.1', classmate.email, PASSWORD)).status).toBe(200);
-  expect((await visitor.send('GET', '/account', undefined, { authorization: `Bearer ${cookie.split('=')[1]}` })).status).toBe(401);
+  expect(
+    (await visitor.send('GET', '/account', undefined, { authorization: `Bearer ${cookie.split('=')[1]}` })).status,
+  ).toBe(401);
 
   vi.setSystemTime(Date.now() + 16 * 60_000);
   expect((await signInFrom('198.51.100.1', member.email, PASSWORD)).status).toBe(200);

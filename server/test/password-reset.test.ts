@@ -82,7 +82,9 @@ test('an unknown address gets no mail, and a mail that fails is not reported as 
 test('with no mail set up, an admin or the operator makes the link, and it is logged', async () => {
   const plain = await startServer();
   const [member, admin] = [await plain.member('reviewer'), await plain.member('admin')];
-  expect((await plain.visitor.post('/auth/forgot-password', { email: member.email })).body.code).toBe('mail_not_set_up');
+  expect((await plain.visitor.post('/auth/forgot-password', { email: member.email })).body.code).toBe(
+    'mail_not_set_up',
+  );
   expect((await member.post(`/admin/members/${admin.user.id}/reset-link`)).status).toBe(403);
 
   const { path } = (await admin.post(`/admin/members/${member.user.id}/reset-link`)).body;

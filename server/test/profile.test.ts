@@ -53,7 +53,8 @@ test('changing the address takes the password and a free address', async () => {
 test('changing the password ends every sign-in and begins a new one', async () => {
   const member = await server.member();
   const elsewhere = await signInAgain(member);
-  const change = async (password, newPassword) => (await member.put('/account/password', { password, newPassword })).body;
+  const change = async (password, newPassword) =>
+    (await member.put('/account/password', { password, newPassword })).body;
   expect(await change('a wrong guess', NEW_PASSWORD)).toMatchObject({ code: 'wrong_password', field: 'password' });
   expect(await change(PASSWORD, 'password1234')).toMatchObject({ code: 'password_common', field: 'newPassword' });
   const renewed = apiClient(server.address, (await change(PASSWORD, NEW_PASSWORD)).token);
@@ -89,7 +90,8 @@ test("the download holds a member's finds, photos, suggestions and comments, and
 
   const zip = await fromBufferPromise((await member.get('/account/data')).body);
   const files = {};
-  for await (const entry of zip.eachEntry()) files[entry.fileName] = await buffer(await zip.openReadStreamPromise(entry));
+  for await (const entry of zip.eachEntry())
+    files[entry.fileName] = await buffer(await zip.openReadStreamPromise(entry));
   const read = (name) => JSON.parse(files[`${name}.json`]);
   expect(read('account')).toMatchObject({ email: member.email, signIns: [{ current: true }] });
   expect(read('finds')).toMatchObject([{ lat: 56.1572, note: 'Ved åen', photoIds: [photoId] }]);

@@ -19,7 +19,9 @@ export async function refuseNewer(what: 'database' | 'backup', migrations: strin
   const known = await migrationFiles();
   const unknown = migrations.find((name) => !known.has(name));
   if (unknown) {
-    throw new OperatorError(`This ${what} belongs to a newer Feltbog (it has the migration ${unknown}). Upgrade Feltbog.`);
+    throw new OperatorError(
+      `This ${what} belongs to a newer Feltbog (it has the migration ${unknown}). Upgrade Feltbog.`,
+    );
   }
 }
 

@@ -17,6 +17,7 @@ const LIMITS = {
   signUpsPerAddress: { max: 200, periodMs: HOUR_MS, code: 'rate_limited' },
   resetMailsPerAccount: { max: 5, periodMs: HOUR_MS, code: 'rate_limited' },
   resetMailsPerAddress: { max: 60, periodMs: HOUR_MS, code: 'rate_limited' },
+  postsPerMember: { max: 1000, periodMs: HOUR_MS, code: 'rate_limited' },
   dataDownloadsPerMember: { max: 10, periodMs: HOUR_MS, code: 'rate_limited' },
   uploadBytesPerMember: { max: 3 * GB, periodMs: DAY_MS, code: 'upload_limit' },
   uploadBytesPerAddress: { max: 20 * GB, periodMs: DAY_MS, code: 'upload_limit' },

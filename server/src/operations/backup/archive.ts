@@ -48,7 +48,8 @@ export async function writeArchive<Result>(path: string, fill: (add: AddEntry) =
 
 /** Only a reader who comes to the end knows that the entries were whole. */
 export async function* readArchive(path: string): AsyncGenerator<Entry> {
-  const damaged = () => new OperatorError(`${path} is not a whole Feltbog backup: it is damaged, cut short or something else.`);
+  const damaged = () =>
+    new OperatorError(`${path} is not a whole Feltbog backup: it is damaged, cut short or something else.`);
   const extract = tar.extract();
   const file = createReadStream(path).on('error', (error) => extract.destroy(error));
   file.pipe(extract as unknown as NodeJS.WritableStream);

@@ -75,7 +75,8 @@ async function findPhotosWithoutFiles(snapshot: Db, { engine, reader, photoStore
     const isStillInUse = (await findPhoto(reader, id))?.storageHandle === storageHandle;
     (isStillInUse ? lost : deletedMeanwhile).push(id);
   }
-  for await (const rows of readTable(snapshot, engine, 'photos')) await Readable.from(rows).forEach(check, FILES_AT_ONCE);
+  for await (const rows of readTable(snapshot, engine, 'photos'))
+    await Readable.from(rows).forEach(check, FILES_AT_ONCE);
   return { deletedMeanwhile, lost };
 }
 
