@@ -1,5 +1,4 @@
 import { setTimeout } from 'node:timers/promises';
-import * as fc from 'fast-check';
 import { expect, onTestFinished, test, vi } from 'vitest';
 import { apiClient, signUp } from './support/client.ts';
 import { serveInProcess } from './support/command-line.ts';
@@ -18,10 +17,10 @@ test(`${ROUNDS} rounds of kill -9 lose no acknowledged find, and leave none with
   const acknowledged = [];
   const resent = [];
 
-  for (const delayMs of fc.sample(fc.noBias(fc.nat(300)), { seed: 8, numRuns: ROUNDS })) {
+  for (let round = 0; round < ROUNDS; round++) {
     const load = startReporting(server.address, token);
     await vi.waitUntil(() => load.acknowledged.length >= 3, { timeout: 20_000, interval: 5 });
-    await setTimeout(delayMs);
+    await setTimeout((round * 97) % 300);
     await server.stop('SIGKILL');
     await load.stop();
 
