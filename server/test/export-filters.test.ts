@@ -4,7 +4,7 @@ import { reviseSpeciesList } from '../src/species/generations.ts';
 import { blankRecord } from '../src/species/merge.ts';
 import { readCsv } from './support/export-readers.ts';
 import { startServer } from './support/server.ts';
-import { replaceFinds } from './support/stored-finds.ts';
+import { replaceFinds } from './support/exported-finds.ts';
 
 const server = await startServer();
 const { visitor } = server;

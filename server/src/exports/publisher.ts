@@ -1,10 +1,9 @@
+import { publicOrigin } from '../operations/settings.ts';
 import type { Settings } from '../settings.ts';
 
 const DESCRIPTION =
   'Observations of wild animals, plants and fungi in Denmark, from the citizen-science app Feltbog. ' +
   'Finds of sensitive species, and those whose observer has hidden the place, are given by month and 10 km square.';
-
-export const siteUrlOf = ({ env }: Settings) => env.FELTBOG_URL?.replace(/\/+$/, '') || undefined;
 
 /** What a Darwin Core Archive says of the dataset and of who stands behind it. */
 export function publisherOf(settings: Settings) {
@@ -15,7 +14,7 @@ export function publisherOf(settings: Settings) {
     organization: env.FELTBOG_PUBLISHER || 'Feltbog',
     contactName: env.FELTBOG_PUBLISHER_CONTACT || undefined,
     email: env.FELTBOG_PUBLISHER_EMAIL || undefined,
-    url: siteUrlOf(settings),
+    url: publicOrigin(settings),
   };
 }
 

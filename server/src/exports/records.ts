@@ -2,7 +2,7 @@ import { setImmediate } from 'node:timers/promises';
 import type { Context } from '../context.ts';
 import { viewOf } from '../observations/visibility.ts';
 import type { FindRecord } from './columns.ts';
-import { siteUrlOf } from './publisher.ts';
+import { publicOrigin } from '../operations/settings.ts';
 import { RECORD_SOURCE_COLUMNS, toRecord } from './record.ts';
 import { scanFinds } from './scan.ts';
 import type { Selection } from './selection.ts';
@@ -40,7 +40,7 @@ export async function* readRecords(
   signal?: AbortSignal,
 ): AsyncGenerator<FindRecord[]> {
   const { db } = context;
-  const siteUrl = siteUrlOf(context.settings);
+  const siteUrl = publicOrigin(context.settings);
   const taxonomies = lookupTable(async (ids: number[]) => readTaxonomies(db, await context.catalog(), ids));
   const observers = lookupTable(async (ids: string[]) => {
     const members = await db.selectFrom('users').select(['id', 'displayName']).where('id', 'in', ids).execute();

@@ -4,6 +4,7 @@ import { type FindFilter, redListCategories } from '@feltbog/core/exports/filter
 import type { Point } from '@feltbog/core/observations/position';
 import { type RawBuilder, sql } from 'kysely';
 import type { Context } from '../context.ts';
+import { countsPublicly } from '../observations/visibility.ts';
 import type { Catalog } from '../species/catalog.ts';
 import { areaFilter } from './area-filter.ts';
 import { isOneOf } from './number-lists.ts';
@@ -53,6 +54,13 @@ function speciesIdsOf(catalog: Catalog, { speciesId, redList }: FindFilter): num
   return species.flatMap(({ id, formerIds }) => [Number(id), ...formerIds]);
 }
 
+/** The atlas index lacks the finds that have no species yet. */
+function inSquare(code: string, status: FindFilter['status']): Narrowing {
+  const condition = sql`"atlasSquare" = ${code}`;
+  if (status === 'all' || status === 'pendingId') return { condition };
+  return { condition: sql`${countsPublicly} and ${condition}`, index: 'observationsBySquare' };
+}
+
 export async function selectFinds(context: Context, filter: FindFilter, exact: boolean): Promise<Selection> {
   const { status, groupId, atlasSquare, origin, from, to } = filter;
   if (from && to && to < from) throw new Problem('dates_reversed', 'to');
@@ -62,7 +70,7 @@ export async function selectFinds(context: Context, filter: FindFilter, exact: b
   const narrowings = [
     { condition: status === 'all' ? sql`status <> 'rejected'` : sql`status = ${sql.lit(status)}` },
     groupId && { condition: sql`"groupId" = ${groupId}` },
-    atlasSquare && { condition: sql`"atlasSquare" = ${atlasSquare}` },
+    atlasSquare && inSquare(atlasSquare, status),
     origin && { condition: origin === 'own' ? sql`"sourceName" is null` : sql`"sourceName" is not null` },
     speciesIds && { condition: isOneOf('speciesId', speciesIds), index: 'observationsBySpecies' },
     area?.narrowing,

@@ -1,22 +1,21 @@
-import { stringify } from 'csv-stringify/sync';
-import { HEADINGS } from '../columns.ts';
+// Danish Excel splits at semicolons, reads a decimal comma, and takes a file for UTF-8 only if it has a BOM.
+// The fields are written here because csv-stringify alone needs longer than the rest of an export together.
+import { type Cell, HEADINGS } from '../columns.ts';
 import type { Writer } from './writer.ts';
 
-// Danish Excel splits at semicolons, reads a decimal comma, and takes a file for UTF-8 only if it has a BOM.
-const danishExcel = {
-  delimiter: ';',
-  record_delimiter: '\r\n',
-  quoted_match: /[\r\n]/,
-  escape_formulas: true,
-  cast: { number: (value: number) => String(value).replace('.', ',') },
-};
+const NEEDS_QUOTES = /[;"\r\n]/;
+const MIGHT_BE_FORMULA = /^[=+\-@\t\r＝＋－＠]/;
+
+function toField(value: Cell): string {
+  if (value === null) return '';
+  if (typeof value === 'number') return Number.isInteger(value) ? `${value}` : `${value}`.replace('.', ',');
+  const text = MIGHT_BE_FORMULA.test(value) ? `'${value}` : value;
+  return NEEDS_QUOTES.test(text) ? `"${text.replaceAll('"', '""')}"` : text;
+}
 
 export const writeCsv: Writer = async function* (batches) {
-  yield stringify([HEADINGS], { ...danishExcel, bom: true });
+  yield `\uFEFF${HEADINGS.join(';')}\r\n`;
   for await (const records of batches) {
-    yield stringify(
-      records.map((record) => HEADINGS.map((heading) => record[heading])),
-      danishExcel,
-    );
+    yield records.map((record) => `${HEADINGS.map((heading) => toField(record[heading])).join(';')}\r\n`).join('');
   }
 };
