@@ -3,8 +3,8 @@ import { areaIdOf, publishAreas } from '../src/areas/publish.ts';
 import { reviseSpeciesList } from '../src/species/generations.ts';
 import { blankRecord } from '../src/species/merge.ts';
 import { readCsv } from './support/export-readers.ts';
-import { startServer } from './support/server.ts';
 import { replaceFinds } from './support/exported-finds.ts';
+import { startServer } from './support/server.ts';
 
 const server = await startServer();
 const { visitor } = server;

@@ -9,8 +9,8 @@ import { MAX_DOWNLOADS_PER_ADDRESS } from '../src/exports/downloads.ts';
 import { writeXlsx } from '../src/exports/formats/xlsx.ts';
 import { zipOf } from '../src/exports/formats/zip.ts';
 import { needDwcaReader, needOgrinfo, ogrinfo, readArchive, readCsv } from './support/export-readers.ts';
-import { startServer } from './support/server.ts';
 import { replaceFinds } from './support/exported-finds.ts';
+import { startServer } from './support/server.ts';
 
 const NOTE = '=SUM(1,2); så "Rødhals"\nanden linje <&>';
 const DWC = 'http://rs.tdwg.org/dwc/terms/';

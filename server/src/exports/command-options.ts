@@ -22,6 +22,11 @@ const OPTION_OF_FIELD: Record<string, string> = {
 
 const MAX_SUGGESTIONS = 10;
 
+async function speciesIdNamed(context: Context, name: string): Promise<string> {
+  const catalog = await context.catalog();
+  return (catalog.byId(name) ?? requireSpecies(catalog, name)).id;
+}
+
 async function areaIdNamed(context: Context, name: string, option: 'area' | 'municipality'): Promise<string> {
   if (v.safeParse(AreaId, name).success) return name;
   const similar = (await askAreas(context, ({ search }) => search({ q: name, limit: 200 }))).filter(
@@ -37,10 +42,9 @@ async function areaIdNamed(context: Context, name: string, option: 'area' | 'mun
 /** The command line takes names where the API takes ids. */
 export async function selectByOptions(context: Context, options: ExportOptions): Promise<Selection> {
   const { species, group, area, municipality, square, exactPlaces = false, ...sameNames } = options;
-  const catalog = await context.catalog();
   const filter = {
     ...sameNames,
-    speciesId: species && (catalog.byId(species) ?? requireSpecies(catalog, species)).id,
+    speciesId: species && (await speciesIdNamed(context, species)),
     groupId: group,
     areaId: area && (await areaIdNamed(context, area, 'area')),
     municipalityId: municipality && (await areaIdNamed(context, municipality, 'municipality')),

@@ -1,22 +1,21 @@
 import { finished, Readable } from 'node:stream';
-import { Problem } from '@feltbog/core/api/problem';
 import { danishDate } from '@feltbog/core/calendar/danish-time';
 import { exportFileName, MEDIA_TYPES } from '@feltbog/core/exports/formats';
 import type { FastifyReply } from 'fastify';
 import type { Context } from '../context.ts';
-import { type ExportJob, exportFinds } from './export-finds.ts';
-import type { Chunks } from './formats/writer.ts';
-import { readRecords } from './records.ts';
+import { LimitReached } from '../operations/allowances.ts';
+import { type ExportJob, exportFinds, STALL_LIMIT_MS } from './export-finds.ts';
+import type { Piece } from './export-worker.ts';
 
 export const MAX_DOWNLOADS_PER_ADDRESS = 4;
 const MAX_DOWNLOADS = 12;
-const STALL_LIMIT_MS = 120_000;
+const RETRY_AFTER_MS = 30_000;
 
-async function* unlessStalled(chunks: Chunks, onStall: () => void) {
-  for await (const chunk of chunks) {
+async function* unlessStalled(pieces: AsyncIterable<Piece> | Piece[], onStall: () => void) {
+  for await (const { bytes } of pieces) {
     const timer = setTimeout(onStall, STALL_LIMIT_MS);
     try {
-      yield chunk;
+      yield bytes;
     } finally {
       clearTimeout(timer);
     }
@@ -31,8 +30,7 @@ export function createDownloads(context: Context) {
     const place = { address: reply.request.ip };
     const fromSameAddress = [...running].filter(({ address }) => address === place.address);
     if (running.size >= MAX_DOWNLOADS || fromSameAddress.length >= MAX_DOWNLOADS_PER_ADDRESS) {
-      reply.header('retry-after', 30);
-      throw new Problem('rate_limited');
+      throw new LimitReached('rate_limited', RETRY_AFTER_MS);
     }
     running.add(place);
     const ended = new AbortController();
@@ -45,14 +43,11 @@ export function createDownloads(context: Context) {
 
   return async (reply: FastifyReply, job: ExportJob): Promise<Readable> => {
     // Fastify answers HEAD by reading the whole body and throwing it away.
-    const chunks =
-      reply.request.method === 'HEAD'
-        ? []
-        : await exportFinds(context, job, readRecords(context, job.selection, takePlace(reply)));
+    const pieces = reply.request.method === 'HEAD' ? [] : await exportFinds(context, job, takePlace(reply));
     const fileName = exportFileName(job.format, danishDate(Date.now()), job.selection.exact);
     reply.type(MEDIA_TYPES[job.format]).header('content-disposition', `attachment; filename="${fileName}"`);
     return Readable.from(
-      unlessStalled(chunks, () => reply.raw.destroy()),
+      unlessStalled(pieces, () => reply.raw.destroy()),
       { objectMode: false },
     );
   };

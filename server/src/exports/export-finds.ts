@@ -1,24 +1,26 @@
+import { randomUUID } from 'node:crypto';
 import { danishDate } from '@feltbog/core/calendar/danish-time';
 import type { ExportFormat } from '@feltbog/core/exports/formats';
+import { Piscina } from 'piscina';
 import type { Context } from '../context.ts';
 import { logAction } from '../moderation/log.ts';
-import type { FindRecord } from './columns.ts';
-import { writeCsv } from './formats/csv.ts';
-import { writeDarwinCore } from './formats/darwin-core.ts';
-import { writeGeoJson } from './formats/geojson.ts';
-import { writeGeoPackage } from './formats/geopackage.ts';
-import type { Writer } from './formats/writer.ts';
-import { writeXlsx } from './formats/xlsx.ts';
+import type { Order, Piece } from './export-worker.ts';
 import { publisherOf } from './publisher.ts';
 import type { Selection } from './selection.ts';
 
-const writers: Record<ExportFormat, Writer> = {
-  csv: writeCsv,
-  xlsx: writeXlsx,
-  geojson: writeGeoJson,
-  gpkg: writeGeoPackage,
-  zip: writeDarwinCore,
-};
+/** How long a file's receiver may leave a piece unread. */
+export const STALL_LIMIT_MS = 120_000;
+
+// All exports share one thread, so that they take one core at most and never hold up a member's report.
+const thread = new Piscina({
+  filename: new URL('./export-worker.ts', import.meta.url).href,
+  minThreads: 0,
+  maxThreads: 1,
+  concurrentTasksPerWorker: 100,
+  atomics: 'disabled',
+  idleTimeout: 2 * STALL_LIMIT_MS,
+  resourceLimits: { maxYoungGenerationSizeMb: 48 },
+});
 
 export interface ExportJob {
   selection: Selection;
@@ -27,22 +29,43 @@ export interface ExportJob {
   actorId: string | null;
 }
 
-/** The chunks of a file. An export with exact places is logged before the first of them exists. */
+async function* piecesFromThread(order: Order, signal: AbortSignal): AsyncGenerator<Piece> {
+  const id = randomUUID();
+  const stop = () => thread.run(id, { name: 'stop' }).catch(() => {});
+  await thread.run({ id, order }, { name: 'start' });
+  signal.addEventListener('abort', stop);
+  try {
+    while (!signal.aborted) {
+      const piece: Piece | undefined = await thread.run(id, { name: 'next' });
+      if (!piece) return;
+      yield piece;
+    }
+  } finally {
+    signal.removeEventListener('abort', stop);
+    await stop();
+    signal.throwIfAborted();
+  }
+}
+
+/** The pieces of a file. An export with exact places is logged before the first of them exists. */
 export async function exportFinds(
   { db, settings, identity }: Context,
-  { selection: { exact, filter }, format, actorId }: ExportJob,
-  records: AsyncIterable<FindRecord[]>,
+  { selection, format, actorId }: ExportJob,
+  signal: AbortSignal,
 ) {
+  const { exact, filter } = selection;
   if (exact) {
     const conditions = Object.entries(filter).flatMap(([name, value]) =>
       value && name !== 'places' ? `${name}=${value}` : [],
     );
     await logAction(db, { action: 'exactExport', actorId, detail: [format, ...conditions].join(' ') });
   }
-  return writers[format](records, {
+  const facts = {
     date: danishDate(Date.now()),
     datasetId: identity.id,
     publisher: publisherOf(settings),
     ownFindsOnly: filter.origin === 'own',
-  });
+  };
+  const storage = { databaseUrl: settings.databaseUrl, dataDir: settings.dataDir };
+  return piecesFromThread({ storage, selection, format, facts }, signal);
 }

@@ -1,14 +1,12 @@
 import { randomUUID } from 'node:crypto';
 import { open, rename, rm } from 'node:fs/promises';
 import { extname } from 'node:path';
-import { pipeline } from 'node:stream/promises';
 import { EXPORT_FORMATS } from '@feltbog/core/exports/formats';
 import type { Context } from '../context.ts';
 import { consoleProgress } from '../importing/progress.ts';
 import { OperatorError } from '../operator-error.ts';
 import { type ExportOptions, selectByOptions } from './command-options.ts';
 import { exportFinds } from './export-finds.ts';
-import { readRecords } from './records.ts';
 
 function formatOf(file: string) {
   const format = EXPORT_FORMATS.find((ending) => extname(file).toLowerCase() === `.${ending}`);
@@ -24,25 +22,22 @@ export async function exportToFile(context: Context, file: string, options: Expo
   const interrupted = new AbortController();
   process.once('SIGINT', () => interrupted.abort(new OperatorError('Interrupted. No file was written.')));
 
-  let count = 0;
-  async function* countedRecords() {
-    for await (const records of readRecords(context, selection, interrupted.signal)) {
-      count += records.length;
-      progress('Finds written', count);
-      yield records;
-    }
-  }
-
   const partial = `${file}.${randomUUID()}.part`;
   const output = await open(partial, 'wx', selection.exact ? 0o600 : 0o666).catch(({ code }) => {
     throw new OperatorError(`${file} cannot be written (${code}). Check that its folder exists and is yours.`);
   });
   try {
-    const chunks = await exportFinds(context, { selection, format, actorId: null }, countedRecords());
-    await pipeline(chunks, output.createWriteStream({ flush: true }));
+    let count = 0;
+    for await (const piece of await exportFinds(context, { selection, format, actorId: null }, interrupted.signal)) {
+      await output.appendFile(piece.bytes);
+      count = piece.findsSoFar;
+      progress('Finds written', count);
+    }
+    await output.sync();
     await rename(partial, file);
+    return count;
   } finally {
+    await output.close();
     await rm(partial, { force: true });
   }
-  return count;
 }

@@ -1,6 +1,7 @@
 import type { FindFilter } from '@feltbog/core/exports/filter';
-import { type SqlBool, sql } from 'kysely';
+import { sql } from 'kysely';
 import type { Cursor } from '../http/paging.ts';
+import { allOf } from './narrowings.ts';
 
 /**
  * What finds are sorted and filtered by: YYYYMMDD, with zeros for what is unknown or hidden.
@@ -28,5 +29,5 @@ export function withinDays({ from = '0000-01-01', to = '9999-12-31' }: FindFilte
   if (exact) {
     conditions.push(sql`(hidden = 0 or "calendarDay" is null or "observedOn" between ${from} and ${to})`);
   }
-  return sql<SqlBool>`${sql.join(conditions, sql` and `)}`;
+  return allOf(conditions);
 }

@@ -11,7 +11,7 @@ const AREA_BATCH_SIZE = 500;
 const MAP_BATCH_SIZE = 2501;
 
 export async function pageOfFinds(context: Context, selection: Selection, limit: number, after?: Cursor) {
-  const batchSize = selection.contains ? AREA_BATCH_SIZE : limit + 1;
+  const batchSize = selection.areas.length > 0 ? AREA_BATCH_SIZE : limit + 1;
   const finds = await firstFinds(scanFinds(context, selection, { batchSize, after }), limit + 1);
   const { items, nextCursor } = toPage(finds, limit, cursorOf);
   return { items: await showObservations(context, items, selection.onlooker), nextCursor };

@@ -1,5 +1,4 @@
 import { squareCentre } from '@feltbog/core/atlas/grid';
-import { danishClock } from '@feltbog/core/calendar/danish-time';
 import type { Observation } from '@feltbog/core/observations/observation';
 import type { Point } from '@feltbog/core/observations/position';
 import { groupName } from '@feltbog/core/species/groups';
@@ -8,6 +7,7 @@ import type { FindRecord } from './columns.ts';
 import { licenseAddress } from './licenses.ts';
 import type { Scanned } from './scan.ts';
 import type { Taxonomy } from './taxonomy.ts';
+import { timeOfDay } from './time-of-day.ts';
 
 export const RECORD_SOURCE_COLUMNS = [
   'ownerId',
@@ -33,7 +33,6 @@ export type ExportedFind = Scanned<(typeof RECORD_SOURCE_COLUMNS)[number]>;
 
 /** From the centre of a 10 km square to its corners. */
 const SQUARE_UNCERTAINTY_M = 7072;
-const HOUR_MS = 3_600_000;
 
 const WITHHELD = {
   generalised: 'Hidden place: position, day, observer, count and remarks are withheld',
@@ -47,13 +46,6 @@ function centreOf(square: string): Point {
   const centre = centres.get(square) ?? squareCentre(square);
   centres.set(square, centre);
   return centre;
-}
-
-/** Danish clock time with its offset, which tells the two 02:30s of an autumn night apart. */
-function timeOfDay(instant: number): string {
-  const clock = danishClock(instant);
-  const offsetHours = (Number(clock.slice(11, 13)) - Math.floor(instant / HOUR_MS)) % 24;
-  return `${clock.slice(11)}+0${(offsetHours + 24) % 24}:00`;
 }
 
 const toCentimetres = (degrees: number) => Math.round(degrees * 1e7) / 1e7;

@@ -1,23 +1,13 @@
 import { setImmediate } from 'node:timers/promises';
-import type { Context } from '../context.ts';
+import type { Database } from '../database/database.ts';
 import { viewOf } from '../observations/visibility.ts';
 import type { FindRecord } from './columns.ts';
-import { publicOrigin } from '../operations/settings.ts';
 import { RECORD_SOURCE_COLUMNS, toRecord } from './record.ts';
 import { scanFinds } from './scan.ts';
 import type { Selection } from './selection.ts';
 import { readTaxonomies } from './taxonomy.ts';
 
-/** Small enough to be written out in a few milliseconds, which is how long other requests wait. */
-const BATCH_SIZE = 500;
-
-let lastTurn: Promise<unknown> = Promise.resolve();
-
-/** However many exports are running, they write one batch between them for each turn of the event loop. */
-function nextTurn() {
-  lastTurn = lastTurn.then(() => setImmediate());
-  return lastTurn;
-}
+const BATCH_SIZE = 1000;
 
 /** Reads each key once, when a batch first names it. */
 function lookupTable<Key, Value>(read: (keys: Key[]) => Promise<[Key, Value][]>) {
@@ -33,34 +23,31 @@ function lookupTable<Key, Value>(read: (keys: Key[]) => Promise<[Key, Value][]>)
   };
 }
 
-/** The rows of an export, in batches that are never empty. */
+/** The rows of an export, in batches that are never empty. It blocks its thread while SQLite reads. */
 export async function* readRecords(
-  context: Context,
+  { db, engine }: Database,
   selection: Selection,
-  signal?: AbortSignal,
+  siteUrl: string | undefined,
+  signal: AbortSignal,
 ): AsyncGenerator<FindRecord[]> {
-  const { db } = context;
-  const siteUrl = publicOrigin(context.settings);
-  const taxonomies = lookupTable(async (ids: number[]) => readTaxonomies(db, await context.catalog(), ids));
+  const taxonomies = lookupTable((ids: number[]) => readTaxonomies(db, ids));
   const observers = lookupTable(async (ids: string[]) => {
     const members = await db.selectFrom('users').select(['id', 'displayName']).where('id', 'in', ids).execute();
     return members.map(({ id, displayName }): [string, string] => [id, displayName]);
   });
 
-  for await (const finds of scanFinds(context, selection, {
-    columns: RECORD_SOURCE_COLUMNS,
-    batchSize: BATCH_SIZE,
-    readAhead: true,
-  })) {
+  const options = { columns: RECORD_SOURCE_COLUMNS, batchSize: BATCH_SIZE, readAhead: engine === 'postgres' };
+  for await (const finds of scanFinds({ reader: db, engine }, selection, options)) {
+    // Lets the thread's other exports have a turn, and hears if this one is called off.
+    await setImmediate(undefined, { signal });
     await taxonomies.load(finds.map(({ speciesId }) => speciesId));
     await observers.load(finds.map(({ ownerId }) => ownerId));
-    await nextTurn();
-    signal?.throwIfAborted();
-    const records = finds.flatMap((find) => {
+    const records = [];
+    for (const find of finds) {
       const view = viewOf(find, selection.onlooker);
       const related = { taxonomy: taxonomies.get(find.speciesId), observer: observers.get(find.ownerId), siteUrl };
-      return view === 'none' ? [] : toRecord(find, view, related);
-    });
+      if (view !== 'none') records.push(toRecord(find, view, related));
+    }
     if (records.length > 0) yield records;
   }
 }

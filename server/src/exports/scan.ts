@@ -1,8 +1,10 @@
 import { sql } from 'kysely';
+import { toRegion } from '../areas/region.ts';
 import type { Context } from '../context.ts';
 import type { Cursor } from '../http/paging.ts';
 import type { ObservationRow } from '../observations/tables.ts';
 import { listedDay, withinDays } from './listed-day.ts';
+import { allOf, type Narrowing, narrowingsOf } from './narrowings.ts';
 import type { Selection } from './selection.ts';
 
 const MAX_SORTED_FINDS = 10_000;
@@ -19,7 +21,7 @@ export const cursorOf = ({ listedDay, id }: Scanned<never>): Cursor => [listedDa
  * A few finds are best looked up and sorted, and many are best read in the order of an index. PostgreSQL has
  * statistics to choose by. SQLite would sort a million finds again for every batch, so it is told.
  */
-async function indexHint({ reader, engine }: Dependencies, { narrowings }: Selection) {
+async function indexHint({ reader, engine }: Dependencies, narrowings: Narrowing[]) {
   if (engine === 'postgres') return sql``;
   for (const { condition, index } of narrowings) {
     if (!index) continue;
@@ -48,12 +50,11 @@ export async function* scanFinds<Column extends keyof ObservationRow>(
   selection: Selection,
   { columns, batchSize, after, readAhead }: Options<Column>,
 ): AsyncGenerator<Scanned<Column>[]> {
-  const { filter, exact, narrowings, contains } = selection;
-  const condition = sql.join(
-    narrowings.map((narrowing) => narrowing.condition),
-    sql` and `,
-  );
-  const hint = await indexHint(context, selection);
+  const { filter, exact, areas } = selection;
+  const narrowings = narrowingsOf(selection);
+  const condition = allOf(narrowings.map((narrowing) => narrowing.condition));
+  const regions = areas.map(({ shape }) => toRegion(shape));
+  const hint = await indexHint(context, narrowings);
   const selected = columns ? sql.join(['id', 'lat', 'lon', ...columns].map((name) => sql.id(name))) : sql`*`;
   async function read(cursor?: Cursor) {
     const query = sql<Scanned<Column>>`
@@ -68,7 +69,7 @@ export async function* scanFinds<Column extends keyof ObservationRow>(
     const ahead = last && readAhead ? read(cursorOf(last)) : undefined;
     // A failure is thrown when the batch is wanted, and not at all if it never is.
     ahead?.catch(() => {});
-    yield contains ? rows.filter(contains) : rows;
+    yield rows.filter((find) => regions.every((region) => region.contains(find)));
     if (!last) return;
     rows = await (ahead ?? read(cursorOf(last)));
   }

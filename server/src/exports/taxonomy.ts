@@ -1,28 +1,34 @@
 import type { Taxon } from '@feltbog/core/species/species';
 import type { Db } from '../database/database.ts';
-import type { Catalog, CatalogSpecies } from '../species/catalog.ts';
 import { selectCurrentSpecies } from '../species/generations.ts';
+import type { SpeciesRow } from '../species/tables.ts';
 
-export interface Taxonomy extends CatalogSpecies {
-  rank: string | undefined;
+const COLUMNS = ['scientificName', 'danishName', 'groupId', 'redList', 'rank'] as const;
+
+export interface Taxonomy extends Pick<SpeciesRow, (typeof COLUMNS)[number]> {
   kingdom: string | undefined;
   family: string | undefined;
 }
 
-/** Each species with its rank and higher taxa, which the catalog does not keep in memory. */
-export async function readTaxonomies(db: Db, catalog: Catalog, ids: number[]): Promise<[number, Taxonomy][]> {
-  const currentIds = ids.map((id) => Number(catalog.byId(id)?.id ?? id));
-  const rows = await selectCurrentSpecies(db)
-    .select(['id', 'rank', 'classification'])
-    .where('id', 'in', currentIds)
-    .execute();
-  const rowById = new Map(rows.map((row) => [String(row.id), row]));
-  return ids.flatMap((id) => {
-    const species = catalog.byId(id);
-    if (!species) return [];
-    const row = rowById.get(species.id);
-    const classification: Taxon[] = JSON.parse(row?.classification ?? '[]');
-    const nameAt = (wanted: string) => classification.find(({ rank }) => rank === wanted)?.name;
-    return [[id, { ...species, rank: row?.rank, kingdom: nameAt('kingdom'), family: nameAt('family') }]];
+const readRows = async (db: Db, ids: number[]) =>
+  ids.length === 0
+    ? []
+    : selectCurrentSpecies(db)
+        .select(['id', 'mergedInto', 'classification', ...COLUMNS])
+        .where('id', 'in', ids)
+        .execute();
+
+/** Each species with its higher taxa. A merged id gives its successor. */
+export async function readTaxonomies(db: Db, ids: number[]): Promise<[number, Taxonomy][]> {
+  const rows = await readRows(db, ids);
+  const successors = await readRows(
+    db,
+    rows.flatMap(({ mergedInto }) => mergedInto ?? []),
+  );
+  return rows.map((row) => {
+    const { classification, ...species } = successors.find(({ id }) => id === row.mergedInto) ?? row;
+    const taxa: Taxon[] = JSON.parse(classification);
+    const nameAt = (wanted: string) => taxa.find(({ rank }) => rank === wanted)?.name;
+    return [row.id, { ...species, kingdom: nameAt('kingdom'), family: nameAt('family') }];
   });
 }
