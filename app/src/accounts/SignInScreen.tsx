@@ -38,6 +38,7 @@ export function SignInScreen() {
         onSubmitEditing={submit}
       />
       <Button kind="main" label={t.signIn} busy={form.formState.isSubmitting} onPress={submit} />
+      <Button kind="plain" label={t.forgotPassword} href="/forgot-password" />
       <Section title={t.newHere}>
         <Button label={t.signUp} onPress={() => router.replace({ pathname: '/sign-up', params: { next } })} />
       </Section>

@@ -6,7 +6,7 @@ import { api } from '../api/client.ts';
 import { Button } from '../design/Button.tsx';
 import { Checkbox } from '../design/Checkbox.tsx';
 import { FormText, submitter, useBinding } from '../design/form.tsx';
-import { Section } from '../design/layout.tsx';
+import { Column, Row, Section } from '../design/layout.tsx';
 import { Screen } from '../design/Screen.tsx';
 import { useMessages } from '../language/messages.ts';
 import { emailInput, PhotoLicenseChoice, usePasswordInput } from './fields.tsx';
@@ -44,7 +44,13 @@ export function SignUpScreen() {
         {...usePasswordInput('new-password')}
       />
       <PhotoLicenseChoice {...useBinding(control, 'photoLicense')} />
-      <Checkbox label={t.acceptTerms} hint={t.termsHint} {...useBinding(control, 'acceptTerms')} />
+      <Column gap="none">
+        <Checkbox label={t.acceptTerms} hint={t.termsHint} {...useBinding(control, 'acceptTerms')} />
+        <Row wrap style={{ justifyContent: 'center' }}>
+          <Button kind="plain" label={t.pages.terms} href="/terms" />
+          <Button kind="plain" label={t.pages.privacy} href="/privacy" />
+        </Row>
+      </Column>
       <Button kind="main" label={t.signUp} busy={form.formState.isSubmitting} onPress={submit} />
       <Section title={t.haveAccount}>
         <Button label={t.signIn} onPress={() => router.replace({ pathname: '/sign-in', params: { next } })} />

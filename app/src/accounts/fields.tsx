@@ -34,6 +34,7 @@ export function usePasswordInput(autoComplete: 'current-password' | 'new-passwor
 }
 
 export function PhotoLicenseChoice(props: {
+  hint?: string;
   value: PhotoLicense | undefined;
   onChange(license: PhotoLicense | undefined): void;
 }) {

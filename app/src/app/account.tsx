@@ -1,4 +1,4 @@
-import { AccountScreen } from '../accounts/AccountScreen.tsx';
 import { membersOnly } from '../accounts/MembersOnly.tsx';
+import { AccountScreen } from '../profile/AccountScreen.tsx';
 
 export default membersOnly(AccountScreen);

@@ -17,7 +17,10 @@ export const FIND_FATES = ['erase', 'keep'] as const;
 export type FindFate = (typeof FIND_FATES)[number];
 
 export const AccountDeletion = v.object({
-  finds: v.pipe(v.picklist(FIND_FATES), v.description('`keep` leaves the finds and their photos without a name')),
+  finds: v.pipe(
+    v.picklist(FIND_FATES, 'fate_required'),
+    v.description('`keep` leaves the finds and their photos without a name'),
+  ),
   password: GivenPassword,
 });
 

@@ -4,6 +4,11 @@ export const profileErrors = {
     en: 'This link has been used or has expired. Ask for a new one.',
     da: 'Linket er brugt eller udløbet. Bed om et nyt.',
   },
+  fate_required: {
+    status: 400,
+    en: 'Choose what is to become of your finds.',
+    da: 'Vælg, hvad der skal ske med dine fund.',
+  },
   wrong_password: { status: 403, en: 'The password is wrong.', da: 'Adgangskoden er forkert.' },
   mail_not_set_up: {
     status: 409,

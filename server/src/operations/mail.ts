@@ -9,7 +9,7 @@ export type Mailer = (mail: { to: string; subject: string; text: string }) => Pr
 
 /** Undefined when no mail is set up. */
 export function openMailer(settings: Settings): Mailer | undefined {
-  const url = settings.demo ? undefined : urlSetting(settings, 'FELTBOG_SMTP_URL', ['smtps:', 'smtp:']);
+  const url = urlSetting(settings, 'FELTBOG_SMTP_URL', ['smtps:', 'smtp:']);
   if (!url) return undefined;
   const from = settings.env.FELTBOG_MAIL_FROM;
   if (!from || !publicOrigin(settings))

@@ -17,6 +17,6 @@ export interface PhotoStore {
 export const photoFolder = (dataDir: string) => join(dataDir, 'photos');
 
 export function openPhotoStore(settings: Settings): PhotoStore {
-  const bucket = settings.demo ? undefined : urlSetting(settings, 'FELTBOG_S3_URL');
+  const bucket = urlSetting(settings, 'FELTBOG_S3_URL');
   return bucket ? s3Store(bucket, settings.env) : folderStore(photoFolder(settings.dataDir));
 }

@@ -1,6 +1,7 @@
-import { type PassThrough, Readable } from 'node:stream';
-import { ZipFile } from 'yazl';
+import { Readable } from 'node:stream';
+import { danishDate } from '@feltbog/core/calendar/danish-time';
 import type { Context } from '../context.ts';
+import { type ZipEntry, zipOf } from '../exports/formats/zip.ts';
 import type { Member } from '../http/endpoint.ts';
 import { fileKey } from '../photos/files.ts';
 import { personalRecords } from './personal-records.ts';
@@ -15,30 +16,16 @@ async function* jsonArray(items: AsyncIterable<unknown> | Iterable<unknown>) {
   yield '\n]\n';
 }
 
-async function fill(zip: ZipFile, context: Context, member: Member) {
-  /** Waits until the reader has come to this file, so only one is held in memory. */
-  const add = (name: string, content: AsyncIterable<string> | Buffer) =>
-    new Promise((resolve, reject) =>
-      zip.addReadStreamLazy(name, { compress: name.endsWith('.json') }, (provide) =>
-        provide(null, Readable.from(content).on('error', reject).on('end', resolve)),
-      ),
-    );
-
+async function* entriesOf(context: Context, member: Member): AsyncIterable<ZipEntry> {
   const { account, lists, photos } = await personalRecords(context, member);
-  await add('account.json', Buffer.from(JSON.stringify(account, null, 2)));
-  for (const [name, items] of Object.entries(lists)) await add(`${name}.json`, jsonArray(items));
+  yield { name: 'account.json', content: [JSON.stringify(account, null, 2)] };
+  for (const [name, items] of Object.entries(lists)) yield { name: `${name}.json`, content: jsonArray(items) };
   for (const { id, storageHandle } of photos) {
     const jpeg = await context.photoStore.get(fileKey(storageHandle, 'full'));
-    if (jpeg) await add(`photos/${id}.jpg`, jpeg);
+    if (jpeg) yield { name: `photos/${id}.jpg`, content: [jpeg] };
   }
-  zip.end();
 }
 
-/** A zip of everything that a member has put in. A failure breaks the stream, so no partial file looks whole. */
-export function personalArchive(context: Context, member: Member): Readable {
-  const zip = new ZipFile();
-  const output = zip.outputStream as PassThrough;
-  const fail = (error: Error) => output.destroy(error);
-  fill(zip.on('error', fail), context, member).catch(fail);
-  return output;
-}
+/** A zip of everything that a member has put in, read as it is sent. */
+export const personalArchive = (context: Context, member: Member) =>
+  Readable.from(zipOf(entriesOf(context, member), danishDate(Date.now())), { objectMode: false });

@@ -2,6 +2,7 @@ import type { Context } from '../context.ts';
 import { type Instant, toIso } from '../database/columns.ts';
 import type { Member } from '../http/endpoint.ts';
 import { type Cursor, readCursor } from '../http/paging.ts';
+import { blockedMembers } from '../moderation/blocks.ts';
 import { pageOfOwnObservations } from '../observations/queries.ts';
 import { showObservations } from '../observations/visibility.ts';
 import { listSignIns } from './sign-in-list.ts';
@@ -69,6 +70,7 @@ export async function personalRecords(context: Context, member: Member) {
       comments: comments.map(dated),
       reviews: reviews.map(dated),
       flags: flags.map(dated),
+      blocked: await blockedMembers(reader, member.id),
       photos: photos.map(({ id, observationId, license, uploadedAt }) => ({
         file: `photos/${id}.jpg`,
         observationId,

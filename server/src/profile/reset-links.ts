@@ -44,12 +44,12 @@ export async function resetPassword(db: Db, token: string, newPassword: string) 
     .selectAll()
     .where('tokenHash', '=', hashOf(token))
     .executeTakeFirst();
-  if (!link || link.expiresAt <= Date.now()) throw new Problem('reset_link_invalid');
+  if (!link || link.expiresAt <= Date.now()) throw new Problem('reset_link_invalid', 'token');
 
   const passwordHash = await hashNewPassword(newPassword, 'newPassword');
   return db.transaction().execute(async (trx) => {
     const used = await trx.deleteFrom('passwordResets').where('tokenHash', '=', link.tokenHash).executeTakeFirst();
-    if (!used.numDeletedRows) throw new Problem('reset_link_invalid');
+    if (!used.numDeletedRows) throw new Problem('reset_link_invalid', 'token');
     const user = await replacePassword(trx, link.userId, passwordHash);
     if (user.suspendedAt !== null) throw new Problem('account_suspended');
     return user;
