@@ -1,1 +1,17 @@
-export const nearbyErrors = {};
+export const nearbyErrors = {
+  radius_out_of_range: {
+    status: 400,
+    en: 'The radius must be a whole number of metres from 100 to 5000.',
+    da: 'Radius skal være et helt antal meter fra 100 til 5000.',
+  },
+  days_out_of_range: {
+    status: 400,
+    en: 'The number of days must be a whole number from 0 to 30.',
+    da: 'Antallet af dage skal være et helt tal fra 0 til 30.',
+  },
+  not_a_calendar_date: {
+    status: 400,
+    en: 'Give a date that exists, as YYYY-MM-DD.',
+    da: 'Angiv en dato, der findes, som ÅÅÅÅ-MM-DD.',
+  },
+};

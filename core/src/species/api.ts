@@ -12,6 +12,8 @@ export const ListedSpecies = v.object({
 });
 export type ListedSpecies = v.InferOutput<typeof ListedSpecies>;
 
+const choice = { groupId: v.optional(GroupId), limit: v.optional(numeric(wholeNumber(1, 100)), 30) };
+
 export const speciesApi = {
   groups: route({
     method: 'GET',
@@ -25,11 +27,15 @@ export const speciesApi = {
     path: '/species/search',
     summary: 'Species by Danish name, scientific name or synonym: an exact name first, then the most reported',
     access: 'anyone',
-    query: v.object({
-      q: v.pipe(Text, v.maxLength(MAX_SEARCH_LENGTH, 'too_long')),
-      groupId: v.optional(GroupId),
-      limit: v.optional(numeric(wholeNumber(1, 100)), 30),
-    }),
+    query: v.object({ q: v.pipe(Text, v.maxLength(MAX_SEARCH_LENGTH, 'too_long')), ...choice }),
+    response: listOf(ListedSpecies),
+  }),
+  mostReported: route({
+    method: 'GET',
+    path: '/species/most-reported',
+    summary: 'The species with the most finds',
+    access: 'anyone',
+    query: v.object(choice),
     response: listOf(ListedSpecies),
   }),
 };

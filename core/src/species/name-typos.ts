@@ -1,3 +1,7 @@
+import type { NameIndex } from './name-index.ts';
+
+const MAX_CANDIDATES = 500;
+
 /** Where a match of `query` that starts at `start` ends, allowing one wrong, missing, extra or swapped letter. */
 function endOfNearMatch(text: string, start: number, query: string): number | undefined {
   let same = 0;
@@ -13,21 +17,30 @@ function endOfNearMatch(text: string, start: number, query: string): number | un
 }
 
 /**
- * Calls `onMatch` for the places in `text` that are one typo away from `query`, until it returns false.
- * One typo leaves one half of the query intact, so only the places where a half occurs are examined.
+ * The lines with something one typo away from `query`: whole names first, then beginnings, endings and the rest.
+ * A typo leaves one half of the query intact, unless it swaps the middle letters, so only those places are examined.
  */
-export function findNearMatches(text: string, query: string, onMatch: (start: number, end: number) => boolean) {
+export function linesWithTypo({ text, scan }: NameIndex, query: string): number[] {
   const middle = Math.floor(query.length / 2);
-  const halves = [
-    { half: query.slice(0, middle), offsets: [0] },
-    { half: query.slice(middle + 1), offsets: [middle + 1, middle, middle + 2] },
+  const swapped = query.slice(0, middle - 1) + query[middle] + query[middle - 1] + query.slice(middle + 1);
+  const anchors = [
+    { needle: swapped, offsets: [0] },
+    { needle: query.slice(0, middle), offsets: [0] },
+    { needle: query.slice(middle), offsets: [middle, middle - 1, middle + 1] },
   ];
-  for (const { half, offsets } of halves) {
-    for (let at = text.indexOf(half); at !== -1; at = text.indexOf(half, at + 1)) {
+  const scores = new Map<number, number>();
+  for (const { needle, offsets } of anchors) {
+    const most = scores.size + MAX_CANDIDATES;
+    scan(needle, (position, line) => {
       for (const offset of offsets) {
-        const end = at < offset ? undefined : endOfNearMatch(text, at - offset, query);
-        if (end !== undefined && !onMatch(at - offset, end)) return;
+        const start = position - offset;
+        const end = start < 1 ? undefined : endOfNearMatch(text, start, query);
+        if (end === undefined) continue;
+        const score = 2 * Number('|;'.includes(text.charAt(start - 1))) + Number('#$'.includes(text.charAt(end)));
+        scores.set(line, Math.max(scores.get(line) ?? 0, score));
       }
-    }
+      return scores.size < most;
+    });
   }
+  return [...scores].sort(([lineA, scoreA], [lineB, scoreB]) => scoreB - scoreA || lineA - lineB).map(([line]) => line);
 }

@@ -12,6 +12,8 @@ export interface RankedSpecies {
   /** The most reported first. It stays the same array for as long as list and order do. */
   species: CatalogSpecies[];
   search: NameSearch<CatalogSpecies>;
+  /** As last counted. */
+  findCount(speciesId: string): number;
   /** A species as lists show it. */
   listed(species: CatalogSpecies): ListedSpecies;
 }
@@ -28,11 +30,18 @@ function rank(catalog: Catalog, { findCounts, thumbnails }: Popularity, previous
     const id = catalog.byId(storedId)?.id;
     totals.set(id, (totals.get(id) ?? 0) + count);
   }
-  const order = rankSpecies(catalog.species, (id) => totals.get(id) ?? 0);
+  const findCount = (id: string) => totals.get(id) ?? 0;
+  const order = rankSpecies(catalog.species, findCount);
   const isUnchanged = previous?.catalog === catalog && order.every((one, index) => one === previous.species[index]);
   const { species, search } = isUnchanged ? previous : { species: order, search: createNameSearch(order) };
   const thumbnailOf = (one: CatalogSpecies) => storedIds(one).flatMap((id) => thumbnails.get(id) ?? [])[0];
-  return { catalog, species, search, listed: (one) => ({ ...summarize(one), thumbnailId: thumbnailOf(one) }) };
+  return {
+    catalog,
+    species,
+    search,
+    findCount,
+    listed: (one) => ({ ...summarize(one), thumbnailId: thumbnailOf(one) }),
+  };
 }
 
 function watchRanking({ reader, catalog }: Context) {

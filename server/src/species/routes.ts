@@ -14,5 +14,12 @@ export function speciesRoutes(context: Context) {
       const { search, listed } = await rankedSpecies();
       return wholeList(search({ text: q, groupId, limit }).map(listed));
     }),
+
+    handle(speciesApi.mostReported, async ({ query: { groupId, limit } }) => {
+      const { species, findCount, listed } = await rankedSpecies();
+      const inGroup = species.values().filter((one) => !groupId || one.groupId === groupId);
+      const top = inGroup.take(limit).filter(({ id }) => findCount(id) > 0);
+      return wholeList(top.map(listed).toArray());
+    }),
   ];
 }

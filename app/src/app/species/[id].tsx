@@ -1,0 +1,1 @@
+export { SpeciesScreen as default } from '../../species-pages/SpeciesScreen.tsx';

@@ -1,0 +1,25 @@
+import type { SpeciesPage } from '@feltbog/core/species-pages/species-page';
+import { Button } from '../design/Button.tsx';
+import { Row, Section } from '../design/layout.tsx';
+import { Text } from '../design/Text.tsx';
+import { useLanguage, useMessages } from '../language/messages.ts';
+import { speciesMessages } from './messages.ts';
+
+export function Description({ species: { description, descriptions, descriptionSource } }: { species: SpeciesPage }) {
+  const t = useMessages(speciesMessages);
+  const inOwnLanguage = descriptions[useLanguage()];
+  if (!description || !descriptionSource) return null;
+  const { name, link, license, modelWritten } = descriptionSource;
+  const origin = modelWritten ? t.modelWritten : `${t.source}: ${[name, license].filter(Boolean).join(', ')}.`;
+  return (
+    <Section title={t.description}>
+      <Text selectable>{inOwnLanguage ?? description}</Text>
+      <Row wrap gap="none" style={{ justifyContent: 'space-between' }}>
+        <Text variant="small" color="muted">
+          {inOwnLanguage ? origin : `${origin} ${t.otherLanguage}`}
+        </Text>
+        {link ? <Button kind="plain" label={name} href={link} /> : null}
+      </Row>
+    </Section>
+  );
+}

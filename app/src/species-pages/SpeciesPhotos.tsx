@@ -1,0 +1,83 @@
+import type { CreditedPhoto } from '@feltbog/core/species-pages/species-page';
+import { useState } from 'react';
+import { ScrollView, useWindowDimensions } from 'react-native';
+import { Button } from '../design/Button.tsx';
+import { Column, Row } from '../design/layout.tsx';
+import { Sheet } from '../design/Sheet.tsx';
+import { Text } from '../design/Text.tsx';
+import { Touchable } from '../design/Touchable.tsx';
+import { space, useColors } from '../design/theme.ts';
+import { useMessages } from '../language/messages.ts';
+import { photoMessages } from '../photos/messages.ts';
+import { PhotoImage } from '../photos/PhotoImage.tsx';
+import { speciesMessages } from './messages.ts';
+
+function Credit({ photo: { author, license, source, observationId } }: { photo: CreditedPhoto }) {
+  const t = useMessages(speciesMessages);
+  const by = author ?? (source ? undefined : t.aMember);
+  return (
+    <Row wrap gap="none" style={{ justifyContent: 'space-between' }}>
+      <Text variant="small" color="muted">
+        {t.photoBy}: {[by, license].filter(Boolean).join(', ')}
+      </Text>
+      <Button kind="plain" label={source?.name ?? t.seeFind} href={source?.link ?? `/observations/${observationId}`} />
+    </Row>
+  );
+}
+
+/** One photo large with its credit, and all of them small to choose from. */
+export function SpeciesPhotos({ photos }: { photos: CreditedPhoto[] }) {
+  const t = useMessages(photoMessages);
+  const colors = useColors();
+  const { height } = useWindowDimensions();
+  const [chosenId, setChosenId] = useState<string>();
+  const [enlarged, setEnlarged] = useState(false);
+  const chosen = photos.find(({ id }) => id === chosenId) ?? photos[0];
+  if (!chosen) return null;
+  const labelOf = (photo: CreditedPhoto) => t.photo(photos.indexOf(photo) + 1, photos.length);
+
+  return (
+    <Column gap="none">
+      <Touchable onPress={() => setEnlarged(true)}>
+        <PhotoImage
+          id={chosen.id}
+          size="medium"
+          label={labelOf(chosen)}
+          style={{ width: '100%', aspectRatio: 4 / 3 }}
+        />
+      </Touchable>
+      <Credit photo={chosen} />
+      {photos.length > 1 && (
+        <ScrollView horizontal role="radiogroup" contentContainerStyle={{ gap: space.s }}>
+          {photos.map((photo) => (
+            <Touchable
+              key={photo.id}
+              role="radio"
+              aria-label={labelOf(photo)}
+              aria-checked={photo === chosen}
+              onPress={() => setChosenId(photo.id)}
+            >
+              <PhotoImage
+                id={photo.id}
+                size="thumb"
+                label=""
+                style={{ width: 68, height: 68, borderColor: colors.ink, borderWidth: photo === chosen ? 3 : 0 }}
+              />
+            </Touchable>
+          ))}
+        </ScrollView>
+      )}
+      {enlarged && (
+        <Sheet wide title={labelOf(chosen)} onClose={() => setEnlarged(false)}>
+          <PhotoImage
+            id={chosen.id}
+            size="full"
+            label={labelOf(chosen)}
+            contain
+            style={{ width: '100%', height: height * 0.7 }}
+          />
+        </Sheet>
+      )}
+    </Column>
+  );
+}
