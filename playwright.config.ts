@@ -12,6 +12,8 @@ export default defineConfig({
   use: {
     launchOptions: chromiumLaunchOptions(),
     actionTimeout: 30_000,
+    // A worker would copy the whole website for each test, and hide requests from page.route.
+    serviceWorkers: 'block',
     locale: 'en-GB',
     viewport: { width: 390, height: 844 },
     permissions: ['geolocation'],

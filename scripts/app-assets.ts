@@ -30,7 +30,13 @@ const drawIcon = (size: number, path: string) =>
   sharp(fromRoot('app/assets/icon.svg')).resize(size).removeAlpha().toFile(fromRoot(path));
 
 export async function writeAppAssets() {
-  await Promise.all([writeOutline(), copyMapWorker(), drawIcon(1024, 'app/assets/icon.png')]);
+  await mkdir(fromRoot('app/public/icons'), { recursive: true });
+  await Promise.all([
+    writeOutline(),
+    copyMapWorker(),
+    drawIcon(1024, 'app/assets/icon.png'),
+    ...[192, 512].map((size) => drawIcon(size, `app/public/icons/${size}.png`)),
+  ]);
 }
 
 if (import.meta.main) await writeAppAssets();

@@ -6,7 +6,13 @@ import { writeAppAssets } from './app-assets.ts';
 import { fromRoot, run } from './run.ts';
 
 const STAMP = fromRoot('app/dist/.source-hash');
-const SOURCES = ['core/src/**', 'app/{src,public,assets}/**', 'app/app.config.ts', 'scripts/*', 'package-lock.json'];
+const SOURCES = [
+  'core/src/**',
+  'app/{src,public,assets,service-worker}/**',
+  'app/app.config.ts',
+  'scripts/*',
+  'package-lock.json',
+];
 
 async function hashSources(): Promise<string> {
   const hash = createHash('sha256');
@@ -25,12 +31,32 @@ async function precompress(path: string) {
   );
 }
 
+/** The worker lists every file of the website with its hash, so that any change makes it a new version. */
+async function writeServiceWorker() {
+  const [{ getManifest }, { build }] = await Promise.all([import('workbox-build'), import('esbuild')]);
+  const { manifestEntries, warnings } = await getManifest({
+    globDirectory: fromRoot('app/dist'),
+    globPatterns: ['**/*'],
+    globIgnores: ['metadata.json'],
+    maximumFileSizeToCacheInBytes: 10 * 1024 * 1024,
+  });
+  if (warnings.length > 0) throw new Error(warnings.join('\n'));
+  await build({
+    entryPoints: [fromRoot('app/service-worker/main.ts')],
+    outfile: fromRoot('app/dist/service-worker.js'),
+    bundle: true,
+    minify: true,
+    define: { WEBSITE_FILES: JSON.stringify(manifestEntries), 'process.env.NODE_ENV': '"production"' },
+  });
+}
+
 /** Builds the website into app/dist, unless it is already built from these sources. */
 export async function buildWebsite() {
   await writeAppAssets();
   const hash = await hashSources();
   if (hash === (await readFile(STAMP, 'utf8').catch(() => ''))) return;
   run('expo', ['export', '--platform', 'web', '--max-workers', '2'], { cwd: 'app' });
+  await writeServiceWorker();
   const compressible = await Array.fromAsync(glob('**/*.{js,mjs,css,html,ttf}', { cwd: fromRoot('app/dist') }));
   await Promise.all(compressible.map((path) => precompress(fromRoot(`app/dist/${path}`))));
   await writeFile(STAMP, hash);

@@ -2,8 +2,10 @@ import { accountsApi, type SignedIn } from '@feltbog/core/accounts/api';
 import { Problem } from '@feltbog/core/api/problem';
 import { api, apiAs } from '../api/client.ts';
 import { queryClient } from '../api/queries.ts';
+import { listenToOtherTabs, tellOtherTabs } from '../device/tabs';
 import { keepToken, readToken } from '../device/token';
 import { refreshInstallation } from '../installation/installation.ts';
+import { clearOutboxCopies } from '../outbox/current-outbox.ts';
 import { useSession } from './session.ts';
 
 export async function loadSession() {
@@ -22,7 +24,12 @@ async function changeSession(installationId: string | null, signedIn: SignedIn |
   });
   // What may be seen of a find depends on who is looking.
   void queryClient.resetQueries();
+  tellOtherTabs('session');
 }
+
+/** A browser's tabs share one cookie, so they must agree on who is signed in. */
+export const followOtherTabs = () =>
+  listenToOtherTabs('session', () => loadSession().then(() => queryClient.resetQueries()));
 
 /** Starts the session that a sign-in or sign-up call gives. */
 export async function beginSession(call: () => Promise<SignedIn>) {
@@ -30,7 +37,11 @@ export async function beginSession(call: () => Promise<SignedIn>) {
   await changeSession(installation.id, await call());
 }
 
-export const forgetSession = () => changeSession(null, null);
+/** Unsent finds stay. So do the copies of sent ones if the sign-in had ended, since a restore may have lost them. */
+export async function forgetSession() {
+  if (!useSession.getState().ended) await clearOutboxCopies();
+  await changeSession(null, null);
+}
 
 /** Fails without the server: a sign-in that has not been ended there would still work. */
 export async function signOut() {

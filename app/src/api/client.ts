@@ -3,18 +3,18 @@ import { Problem } from '@feltbog/core/api/problem';
 import { ACCOUNT_HEADER } from '@feltbog/core/api/route';
 import { useSession } from '../accounts/session.ts';
 import { serverAddress } from './server-address.ts';
-import { httpTransport } from './transport.ts';
+import { httpTransport, outboxTransport } from './transport.ts';
 
 export function authHeaders(): Record<string, string> {
   const { token } = useSession.getState();
   return token ? { authorization: `Bearer ${token}` } : {};
 }
 
-function clientWith(headers: Record<string, string>): ApiClient {
+function clientWith(transport: typeof httpTransport, headers: Record<string, string>): ApiClient {
   return async (route, input) => {
     const session = useSession.getState();
     try {
-      return await createApiClient(httpTransport(serverAddress(), { ...authHeaders(), ...headers }))(route, input);
+      return await createApiClient(transport(serverAddress(), { ...authHeaders(), ...headers }))(route, input);
     } catch (error) {
       const signInEnded = error instanceof Problem && error.code === 'sign_in_required';
       if (signInEnded && session.user && session.signedInAt === useSession.getState().signedInAt)
@@ -25,7 +25,7 @@ function clientWith(headers: Record<string, string>): ApiClient {
 }
 
 /** Calls a route as whoever is signed in. It throws Problem for a refusal and Unreachable for silence. */
-export const api = clientWith({});
+export const api = clientWith(httpTransport, {});
 
 /** A client whose calls the server refuses unless this very account is signed in. */
-export const apiAs = (accountId: string) => clientWith({ [ACCOUNT_HEADER]: accountId });
+export const apiAs = (accountId: string) => clientWith(outboxTransport, { [ACCOUNT_HEADER]: accountId });

@@ -1,30 +1,29 @@
-import type { HttpRequest, Transport } from '@feltbog/core/api/client';
+import type { Transport } from '@feltbog/core/api/client';
 import { cookiePolicy } from '../device/token';
-
-function toFormData({ field, file, fields }: NonNullable<HttpRequest['upload']>) {
-  const form = new FormData();
-  for (const [name, value] of Object.entries(fields)) form.append(name, value);
-  form.append(field, file, 'photo.jpg');
-  return form;
-}
+import { sendPhoto } from '../device/upload';
+import { toFormData } from '../device/upload-types.ts';
+import { unlessStalled } from './stall.ts';
 
 export function httpTransport(address: string, headers: Record<string, string>): Transport {
-  return async ({ method, url, json, upload, timeoutMs, signal }) => {
-    const controller = new AbortController();
-    const abort = () => controller.abort();
-    const timer = setTimeout(abort, timeoutMs);
-    signal?.addEventListener('abort', abort);
-    try {
+  return ({ method, url, json, upload, ...limits }) =>
+    unlessStalled(limits, async (signal) => {
       const response = await fetch(address + url, {
         method,
         headers: json ? { ...headers, 'content-type': 'application/json' } : headers,
         body: upload ? toFormData(upload) : json,
         credentials: cookiePolicy,
-        signal: controller.signal,
+        signal,
       });
       return { status: response.status, text: await response.text() };
-    } finally {
-      clearTimeout(timer);
-    }
-  };
+    });
+}
+
+/** Lets the upload of a photo from the device's storage take as long as it keeps moving, which `fetch` cannot tell. */
+export function outboxTransport(address: string, headers: Record<string, string>): Transport {
+  return ({ upload, ...request }) =>
+    upload
+      ? unlessStalled(request, (signal, onProgress) =>
+          sendPhoto({ url: address + request.url, headers, upload, signal, onProgress }),
+        )
+      : httpTransport(address, headers)(request);
 }

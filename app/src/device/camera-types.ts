@@ -2,7 +2,12 @@ import { PHOTO_SIZES } from '@feltbog/core/photos/photo';
 
 export type PhotoSource = 'camera' | 'library';
 
+/** By their EXIF names, with dates as the camera wrote them. */
+export type ExifTags = Record<string, unknown>;
+
 export interface PickedPhoto {
+  /** Those of the original file, since resizing drops them. */
+  readTags(): Promise<ExifTags>;
   /** Upright and resized. Rejects with a Problem if the file cannot be read. */
   toJpeg(): Promise<Uint8Array<ArrayBuffer>>;
 }

@@ -26,6 +26,7 @@ export const pickPhotos: PickPhotos = async (source, limit) => {
           mediaTypes: 'images',
           allowsMultipleSelection: true,
           selectionLimit: limit,
+          exif: true,
         });
-  return (assets ?? []).map(({ uri }) => ({ toJpeg: () => toJpeg(uri) }));
+  return (assets ?? []).map(({ uri, exif }) => ({ readTags: async () => exif ?? {}, toJpeg: () => toJpeg(uri) }));
 };

@@ -1,6 +1,11 @@
 import { Problem } from '@feltbog/core/api/problem';
 import { JPEG_QUALITY, type PickPhotos, uploadSize } from './camera-types.ts';
 
+async function readTags(file: File) {
+  const { parse } = await import('exifr/dist/lite.esm.js');
+  return (await parse(await file.arrayBuffer(), { reviveValues: false })) ?? {};
+}
+
 async function toJpeg(file: File) {
   const bitmap = await createImageBitmap(file).catch(() => {
     throw new Problem(/hei[cf]$/i.test(file.type || file.name) ? 'photo_heic' : 'photo_unreadable');
@@ -28,7 +33,7 @@ export const pickPhotos: PickPhotos = (source) =>
     });
     if (source === 'camera') input.setAttribute('capture', 'environment');
     const finish = () => {
-      resolve([...(input.files ?? [])].map((file) => ({ toJpeg: () => toJpeg(file) })));
+      resolve([...(input.files ?? [])].map((file) => ({ readTags: () => readTags(file), toJpeg: () => toJpeg(file) })));
       input.remove();
     };
     input.addEventListener('change', finish);

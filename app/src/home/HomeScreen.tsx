@@ -8,8 +8,11 @@ import { ListRow } from '../design/ListRow.tsx';
 import { Column, Panel, Row, Section } from '../design/layout.tsx';
 import { Screen } from '../design/Screen.tsx';
 import { Text } from '../design/Text.tsx';
+import { NewVersionNotice } from '../installation/NewVersionNotice.tsx';
 import { defineMessages, useLanguage, useMessages } from '../language/messages.ts';
 import { destinationsFor } from '../navigation/destinations.ts';
+import { OutboxStatus } from '../outbox/OutboxStatus.tsx';
+import { DraftOffers } from '../report/DraftOffers.tsx';
 import { usePreferences } from '../settings/preferences.ts';
 import { ServerSetting } from '../settings/ServerSetting.tsx';
 import { DestinationTile } from './DestinationTile.tsx';
@@ -47,6 +50,9 @@ export function HomeScreen() {
         {tiles('main')}
         {tiles('record')}
       </Row>
+      <OutboxStatus />
+      <DraftOffers />
+      <NewVersionNotice />
       {inSection('explore').length > 0 && (
         <Section title={t.explore}>
           <Row wrap>{tiles('explore')}</Row>

@@ -2,24 +2,59 @@ import { useIsFocused } from 'expo-router';
 import { useEffect, useState } from 'react';
 import { watchLocation } from '../device/location';
 import type { Fix, LocationFailure } from '../device/location-types.ts';
+import { watchForeground } from '../device/network.ts';
 
 /** A device often starts by offering where it last was. */
 const MAX_FIX_AGE_MS = 30_000;
 
+interface Location {
+  fix?: Fix;
+  failure?: LocationFailure;
+}
+
+/** A device at rest may fall silent, so it is asked anew. If it stays silent, its last fix is withdrawn. */
+function followLocation(update: (change: (current: Location) => Location) => void): () => void {
+  let timer: ReturnType<typeof setTimeout> | undefined;
+  const watch = () => watchLocation(onFix, onFailure);
+  let stop = watch();
+
+  function onFix(fix: Fix) {
+    if (Date.now() - fix.measuredAt > MAX_FIX_AGE_MS) return;
+    update(() => ({ fix }));
+    clearTimeout(timer);
+    timer = setTimeout(() => {
+      stop();
+      stop = watch();
+      timer = setTimeout(() => update(() => ({ failure: 'unavailable' })), MAX_FIX_AGE_MS);
+    }, MAX_FIX_AGE_MS);
+  }
+
+  function onFailure(failure: LocationFailure) {
+    update((current) => (current.fix && failure === 'unavailable' ? current : { failure }));
+  }
+
+  return () => {
+    clearTimeout(timer);
+    stop();
+  };
+}
+
 /** The device's position, followed while `enabled` and the screen is in front. */
-export function useLocation(enabled = true): { fix?: Fix; failure?: LocationFailure } {
-  const [state, setState] = useState<{ fix?: Fix; failure?: LocationFailure }>({});
+export function useLocation(enabled = true): Location {
+  const [location, setLocation] = useState<Location>({});
   const watching = useIsFocused() && enabled;
   useEffect(() => {
     if (!watching) return;
-    const stop = watchLocation(
-      (fix) => Date.now() - fix.measuredAt <= MAX_FIX_AGE_MS && setState({ fix }),
-      (failure) => setState((current) => (current.fix && failure === 'unavailable' ? current : { failure })),
+    const stop = followLocation(setLocation);
+    // Timers stand still while the phone is in a pocket.
+    const stopWatchingForeground = watchForeground(() =>
+      setLocation((current) => (current.fix && Date.now() - current.fix.measuredAt > MAX_FIX_AGE_MS ? {} : current)),
     );
     return () => {
       stop();
-      setState({});
+      stopWatchingForeground();
+      setLocation({});
     };
   }, [watching]);
-  return state;
+  return location;
 }

@@ -2,16 +2,25 @@ import { Problem } from '@feltbog/core/api/problem';
 import { useQuery } from '@tanstack/react-query';
 import { useUser } from '../accounts/session.ts';
 import { useLive } from '../api/use-live.ts';
-import { useQueuedFinds } from '../outbox/current-outbox.ts';
 import { localView } from '../outbox/local-view.ts';
+import { useOutbox } from '../outbox/outbox-state.ts';
 import { findQuery } from './queries.ts';
 
-/** A find as this user should see it: with their unsent changes, if there are any. */
+/** A find as this user should see it: with their unsent changes, and from the device's copy while the server is silent. */
 export function useFind(id: string) {
   const user = useUser();
-  const queued = useQueuedFinds().find((find) => find.id === id);
-  const { data, error, refetch } = useQuery({ ...findQuery(id), ...useLive(), enabled: !queued });
+  const queued = useOutbox((state) => state.queued.find((find) => find.id === id));
+  const copy = useOutbox((state) => state.sent.find(({ find }) => find.id === id)?.find);
+  const { data, error, refetch, isPending } = useQuery({ ...findQuery(id), ...useLive(), enabled: !queued });
   const isGone = error instanceof Problem && error.code === 'not_found';
-  const fromServer = isGone ? undefined : data;
-  return { data: queued && user ? localView(queued, user) : fromServer, error, refetch, queued };
+  // Another tab may have sent a newer version, and a member whose sign-in has ended is shown less by the server.
+  const isCopyBetter = copy && (data?.view !== 'exact' || data.version < copy.version);
+  const sent = isGone ? undefined : isCopyBetter ? copy : data;
+  return {
+    data: queued && user ? localView(queued, user) : sent,
+    error,
+    refetch,
+    queued,
+    isAwaitingServer: isPending && !queued,
+  };
 }

@@ -1,78 +1,52 @@
-import { Unreachable } from '@feltbog/core/api/client';
-import { onlineManager } from '@tanstack/react-query';
-import { create } from 'zustand';
 import { accountScope, useSession } from '../accounts/session.ts';
-import { apiAs } from '../api/client.ts';
-import { newId } from '../device/ids.ts';
-import { storage } from '../device/storage';
-import { toastError } from '../language/errors.ts';
-import { rememberFind } from '../observations/queries.ts';
-import { createOutbox, type Outbox } from './outbox.ts';
-import type { QueuedFind } from './queued-find.ts';
+import { openOutbox } from './open-outbox.ts';
+import type { Outbox } from './outbox.ts';
+import { EMPTY, useOutbox } from './outbox-state.ts';
 
-const RETRY_INTERVAL_MS = 15_000;
+export const useQueuedFinds = () => useOutbox(({ queued }) => queued);
 
-const useCurrent = create<{ scope: string | null; outbox: Outbox | null; finds: QueuedFind[] }>(() => ({
-  scope: null,
-  outbox: null,
-  finds: [],
-}));
-
-export const useQueuedFinds = () => useCurrent(({ finds }) => finds);
+let current: ReturnType<typeof openOutbox> | undefined;
 
 /** The outbox of the signed-in account. */
 export function outbox(): Outbox {
-  const current = useCurrent.getState().outbox;
   if (!current) throw new Error('Nobody is signed in');
-  return current;
+  return current.outbox;
 }
 
-export function sendQueuedFinds() {
-  if (!useSession.getState().ended) void useCurrent.getState().outbox?.send();
+/** Sends what is waiting, and then brings the device's copies up to date. */
+export async function catchUpOutbox() {
+  const opened = current?.outbox;
+  await opened?.send();
+  await opened?.refreshCopies();
 }
 
-function openOutbox(scope: string, accountId: string): Outbox {
-  const isCurrent = () => useCurrent.getState().scope === scope;
-  let lastError = '';
-  return createOutbox({
-    scope,
-    storage,
-    newId,
-    api: apiAs(accountId),
-    onChange: (finds) => isCurrent() && useCurrent.setState({ finds }),
-    onSent(id, find) {
-      lastError = '';
-      if (isCurrent()) rememberFind(id, find);
-    },
-    onError(error) {
-      const isNews = String(error) !== lastError && (onlineManager.isOnline() || !(error instanceof Unreachable));
-      lastError = String(error);
-      if (isNews) toastError(error);
-    },
-  });
+export const clearOutboxCopies = async () => current?.outbox.clearCopies();
+
+function closeOutbox() {
+  current?.close();
+  current = undefined;
+  useOutbox.setState(EMPTY);
 }
 
 function followSession() {
   const session = useSession.getState();
   const scope = accountScope(session);
-  if (scope !== useCurrent.getState().scope) {
-    useCurrent.setState({
-      scope,
-      finds: [],
-      outbox: scope && session.user ? openOutbox(scope, session.user.id) : null,
-    });
-  }
-  void useCurrent.getState().outbox?.send();
+  if (scope === current?.scope) return;
+  closeOutbox();
+  if (scope && session.user) current = openOutbox(scope, session.user.id);
 }
 
-export function startOutbox(): () => void {
+/** Keeps the outbox of whoever is signed in open. Gives the way to stop. */
+export async function startOutbox(): Promise<() => void> {
   followSession();
-  const timer = setInterval(sendQueuedFinds, RETRY_INTERVAL_MS);
-  const unsubscribe = useSession.subscribe(
-    (session, previous) => session.signedInAt !== previous.signedInAt && followSession(),
-  );
+  const unsubscribe = useSession.subscribe((session, previous) => {
+    if (session.signedInAt === previous.signedInAt) return;
+    followSession();
+    catchUpOutbox().catch(() => {});
+  });
+  await current?.loaded;
   return () => {
-    clearInterval(timer);
     unsubscribe();
+    closeOutbox();
   };
 }

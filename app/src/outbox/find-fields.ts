@@ -44,7 +44,15 @@ function comparable(fields: FindFields, field: WholeField) {
 export const changedFields = (from: FindFields, to: FindFields) =>
   WHOLE_FIELDS.filter((field) => comparable(from, field) !== comparable(to, field));
 
-const without = (ids: string[], others: string[]) => ids.filter((id) => !others.includes(id));
+/** The fields that two sides have both changed since `base`, and not to the same thing. */
+export function clashingFields(base: FindFields, mine: FindFields, theirs: FindFields): WholeField[] {
+  const alsoIn = (fields: WholeField[]) => (field: WholeField) => fields.includes(field);
+  return changedFields(mine, theirs)
+    .filter(alsoIn(changedFields(base, mine)))
+    .filter(alsoIn(changedFields(base, theirs)));
+}
+
+export const without = (ids: string[], others: string[]) => ids.filter((id) => !others.includes(id));
 
 /** Makes the same change to `target` that was made from `from` to `to`. */
 export function replay(from: FindFields, to: FindFields, target: FindFields): FindFields {

@@ -1,91 +1,170 @@
-import { Unreachable } from '@feltbog/core/api/client';
-import { Problem } from '@feltbog/core/api/problem';
 import type { ExactObservation } from '@feltbog/core/observations/observation';
-import { type FindFields, fieldsOf, replay } from './find-fields.ts';
+import type { DeviceStorage } from '../device/storage-types.ts';
+import { type Holdings, openDevicePhotos, thumbnailId } from './device-photos.ts';
+import { openDrafts } from './drafts.ts';
+import { type FindFields, fieldsOf, type WholeField } from './find-fields.ts';
 import { openQueue } from './queue.ts';
-import { type QueuedFind, syncStateOf } from './queued-find.ts';
-import { type SenderDependencies, sendFind } from './sender.ts';
+import { edited, enqueued, FRESH_START, type QueuedFind, settled, syncStateOf } from './queued-find.ts';
+import { createRounds, type RoundDependencies } from './send-round.ts';
+import { openSentFinds } from './sent-finds.ts';
 
-export interface OutboxDependencies extends SenderDependencies {
+export interface OutboxDependencies extends Omit<RoundDependencies, 'queue' | 'photos' | 'onAnswer'> {
+  storage: DeviceStorage;
   scope: string;
-  onChange(finds: QueuedFind[]): void;
-  onError(error: unknown): void;
+  /** Runs work while no other tab runs its own. */
+  exclusively(work: () => Promise<void>): Promise<void>;
+  /** Asks for a call of `sendDue` after a delay, in place of any that was asked for before. */
+  wake(delayMs: number): void;
+  /** Undefined if the server no longer has the photo. */
+  downloadThumbnail(photoId: string): Promise<Uint8Array<ArrayBuffer> | undefined>;
+  /** Told which part of the holdings has changed, and is awaited. It must not reject. */
+  onChange(part: keyof Holdings): Promise<void>;
+  onSent(id: string, find: ExactObservation | null): void;
 }
 
 export type Outbox = ReturnType<typeof createOutbox>;
 
-/** Not the find's fault, so it costs none of its tries; and the next find would fare no better. */
-const pausesQueue = (error: unknown) =>
-  error instanceof Unreachable || (error instanceof Problem && [401, 429, 503].includes(error.status));
-
-const FRESH_START = { failures: 0, refusal: null };
-
 /** Holds one account's writes on the device until the server has them. Each save is on disk when it resolves. */
 export function createOutbox(dependencies: OutboxDependencies) {
-  const { storage, scope, onChange, onError } = dependencies;
-  const queue = openQueue(storage, scope, onChange);
-  let sending: Promise<void> = Promise.resolve();
+  const { api, storage, scope, newId, exclusively, wake, maySend, onChange, onSent } = dependencies;
+  const queue = openQueue(storage, scope, () => onChange('queued'));
+  const sentFinds = openSentFinds(storage, scope, () => onChange('sent'));
+  const drafts = openDrafts(storage, scope, () => onChange('drafts'));
+  const photos = openDevicePhotos(storage, scope);
+  const read = { drafts: drafts.list, queued: queue.list, sent: sentFinds.list };
 
-  async function sendAll() {
-    const finds = await queue.list();
-    onChange(finds);
-    for (const { id } of finds.filter((find) => syncStateOf(find) === 'local')) {
-      try {
-        await sendFind(dependencies, queue, id);
-      } catch (error) {
-        onError(error);
-        if (pausesQueue(error)) return;
-        const refusal = error instanceof Problem && error.status < 500 ? error.code : null;
-        await queue.change(id, (find) =>
-          refusal ? { ...find, refusal, attempt: null } : { ...find, failures: find.failures + 1 },
-        );
-      }
-    }
+  // Read in the order in which a photo moves, so that it cannot slip between two reads.
+  const tidy = async (urgent: boolean, released?: string[]) =>
+    photos.tidy(
+      { drafts: await read.drafts(), queued: await read.queued(), sent: await read.sent() },
+      urgent,
+      released,
+    );
+
+  /** A full device gets one more try, after the photos that the server already has are cleared. */
+  const withRoom = <Result>(write: () => Promise<Result>) => write().catch(() => tidy(true).then(write));
+
+  async function onAnswer(id: string, find: ExactObservation | null) {
+    await withRoom(() => sentFinds.keep(id, find));
+    onSent(id, find);
   }
 
-  function send() {
-    sending = sending.then(sendAll).catch(onError);
-    return sending;
+  const rounds = createRounds({ ...dependencies, queue, photos, onAnswer });
+  let running = Promise.resolve();
+  function inTurn(work: () => Promise<void>) {
+    const result = running.then(() => exclusively(work));
+    running = result.catch(() => {});
+    return result;
+  }
+
+  let waitingRound: Promise<void> | undefined;
+  function sendDue() {
+    waitingRound ??= inTurn(async () => {
+      waitingRound = undefined;
+      const delayMs = await rounds.run();
+      if (delayMs !== undefined && !waitingRound) wake(delayMs);
+    });
+    return waitingRound;
   }
 
   async function save(id: string, change: (find: QueuedFind | undefined) => QueuedFind | undefined) {
-    await queue.put(id, change);
-    void send();
+    await withRoom(() => queue.put(id, change));
+    rounds.hurry(id);
+    wake(0);
   }
 
-  const enqueue = (id: string, base: ExactObservation | null, wanted: FindFields): QueuedFind => ({
-    id,
-    queuedAt: Date.now(),
-    base,
-    wanted,
-    deleted: false,
-    attempt: null,
-    ...FRESH_START,
-  });
+  const queuedOrNew = (queued: QueuedFind | undefined, shown: ExactObservation) =>
+    queued ?? enqueued(shown.id, shown, fieldsOf(shown));
+
+  const retry = (id: string) => save(id, (find) => find && { ...find, ...FRESH_START });
+
+  /** Queues a find as a report that the server has not seen, with the photos that the device still has. */
+  async function reportAnew(id: string, fields: FindFields) {
+    const stored = await photos.storedIds();
+    const photoIds = fields.photoIds.filter((id) => stored.has(id) || stored.has(thumbnailId(id)));
+    await save(id, (find) => (find?.deleted ? find : enqueued(id, null, { ...fields, photoIds })));
+  }
 
   return {
-    send,
+    read,
+    drafts,
+    sendDue,
 
-    create: (id: string, fields: FindFields) => save(id, (find) => find ?? enqueue(id, null, fields)),
+    /** Sends at once, whatever is waiting. */
+    send() {
+      rounds.hurry();
+      return sendDue();
+    },
+
+    addPhoto: (id: string, jpeg: Uint8Array<ArrayBuffer>) => withRoom(() => photos.put(id, jpeg)),
+
+    /** The same id again, as from a draft that was open in two tabs, is an edit of the same find. */
+    async create(id: string, fields: FindFields) {
+      const sent = await sentFinds.get(id);
+      await save(id, (queued) => {
+        const find = sent ? queuedOrNew(queued, sent) : queued;
+        return find ? edited(find, find.wanted, fields) : enqueued(id, null, fields);
+      });
+    },
 
     /** Saves what the member changed since `shown`, the find as it stood on their screen. */
     edit: (shown: ExactObservation, changes: Partial<FindFields>) =>
-      save(shown.id, (queued) => {
-        const from = fieldsOf(shown);
-        const find = queued ?? enqueue(shown.id, shown, from);
-        return { ...find, wanted: replay(from, { ...from, ...changes }, find.wanted), ...FRESH_START };
-      }),
+      save(shown.id, (find) => edited(queuedOrNew(find, shown), fieldsOf(shown), { ...fieldsOf(shown), ...changes })),
 
     remove: (shown: ExactObservation) =>
-      save(shown.id, (find) => ({
-        ...(find ?? enqueue(shown.id, shown, fieldsOf(shown))),
-        deleted: true,
-        ...FRESH_START,
-      })),
+      save(shown.id, (find) => ({ ...queuedOrNew(find, shown), deleted: true, clashes: [], ...FRESH_START })),
 
-    retry: (id: string) => save(id, (find) => find && { ...find, ...FRESH_START }),
+    cancelDeletion: (id: string) => save(id, (find) => find && { ...find, deleted: false, ...FRESH_START }),
+
+    settle: (id: string, field: WholeField, keep: 'mine' | 'theirs') =>
+      save(id, (find) => find && settled(find, field, keep)),
+
+    retry,
+
+    async retryAll() {
+      for (const find of await queue.list()) if (syncStateOf(find) === 'failed') await retry(find.id);
+    },
 
     /** Gives up the unsent changes, and keeps what the server has. */
     discard: (id: string) => queue.change(id, () => undefined),
+
+    /** Keeps a find that was deleted elsewhere, under a new id. Gives that id. */
+    async saveAsNew(id: string) {
+      const find = await queue.change(id, (find) => ({ successorId: newId(), ...find }));
+      if (!find?.successorId) return undefined;
+      await reportAnew(find.successorId, find.wanted);
+      await queue.change(id, () => undefined);
+      return find.successorId;
+    },
+
+    /** Sends a find again that the server has lost, with any unsent changes. */
+    async resend(id: string) {
+      const sent = await sentFinds.get(id);
+      const fields = (await queue.get(id))?.wanted ?? (sent && fieldsOf(sent));
+      if (fields) await reportAnew(id, fields);
+    },
+
+    forgetLost: (id: string) => sentFinds.keep(id, null),
+
+    /** Brings the copies of sent finds and their thumbnails up to date, and clears photos that are no longer needed. */
+    async refreshCopies() {
+      if (!maySend()) return;
+      // In turn with sending, so that an old page cannot bring back a find that was just deleted.
+      await inTurn(() => sentFinds.refresh(api));
+      await tidy(false);
+      const stored = await photos.storedIds();
+      for (const id of (await read.sent()).flatMap(({ find, lost }) => (lost ? [] : find.photoIds))) {
+        if (stored.has(thumbnailId(id)) || !maySend()) continue;
+        const jpeg = await dependencies.downloadThumbnail(id);
+        if (jpeg) await photos.put(thumbnailId(id), jpeg);
+      }
+    },
+
+    /** Leaves only what is unsent on the device. */
+    async clearCopies() {
+      const photoIds = (await read.sent()).flatMap(({ find }) => find.photoIds);
+      await sentFinds.clear();
+      await tidy(true, photoIds);
+    },
   };
 }

@@ -8,16 +8,17 @@ import { Notice } from '../design/Notice.tsx';
 import { pickPhotos } from '../device/camera';
 import type { PhotoSource } from '../device/camera-types.ts';
 import { newId } from '../device/ids.ts';
-import { storage } from '../device/storage';
 import { codeText } from '../language/errors.ts';
 import { useLanguage, useMessages } from '../language/messages.ts';
+import { outbox } from '../outbox/current-outbox.ts';
 import { photoMessages } from './messages.ts';
+import { bestOrigin, type PhotoOrigin, photoOrigin } from './photo-origin.ts';
 
 interface Props {
   /** How many more photos the find can take. */
   room: number;
-  /** The photos are in the device's own storage by now. */
-  onAdd(photoIds: string[]): void;
+  /** The photos are in the device's own storage by now. Only those from the library have an origin. */
+  onAdd(photoIds: string[], origin?: PhotoOrigin): void;
   onBusyChange?(busy: boolean): void;
 }
 
@@ -34,16 +35,18 @@ export function AddPhotos({ room, onAdd, onBusyChange }: Props) {
     setWorking(source);
     onBusyChange?.(true);
     const ids: string[] = [];
+    const origins: PhotoOrigin[] = [];
     for (const photo of picked.slice(0, room)) {
       try {
         const id = newId();
-        await storage.putPhoto(id, await photo.toJpeg());
+        await outbox().addPhoto(id, await photo.toJpeg());
         ids.push(id);
+        if (source === 'library') origins.push(photoOrigin(await photo.readTags().catch(() => ({}))));
       } catch (error) {
         setTrouble(error instanceof Problem ? codeText(error.code, language) : t.storageFull);
       }
     }
-    if (ids.length > 0) onAdd(ids);
+    if (ids.length > 0) onAdd(ids, bestOrigin(origins));
     setWorking(undefined);
     onBusyChange?.(false);
   }

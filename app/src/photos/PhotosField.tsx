@@ -8,15 +8,17 @@ import { useMessages } from '../language/messages.ts';
 import { AddPhotos } from './AddPhotos.tsx';
 import { photoMessages } from './messages.ts';
 import { PhotoImage } from './PhotoImage.tsx';
+import type { PhotoOrigin } from './photo-origin.ts';
 
 interface Props {
   value: string[];
   onChange(photoIds: string[]): void;
+  onAdd(photoIds: string[], origin?: PhotoOrigin): void;
   onBusyChange(busy: boolean): void;
   error?: string;
 }
 
-export function PhotosField({ value, onChange, onBusyChange, error }: Props) {
+export function PhotosField({ value, onChange, onAdd, onBusyChange, error }: Props) {
   const t = useMessages(photoMessages);
   return (
     <Field label={`${t.photos} (${value.length}/${MAX_PHOTOS})`} error={error}>
@@ -43,11 +45,7 @@ export function PhotosField({ value, onChange, onBusyChange, error }: Props) {
           ))}
         </Row>
       )}
-      <AddPhotos
-        room={MAX_PHOTOS - value.length}
-        onAdd={(ids) => onChange([...value, ...ids])}
-        onBusyChange={onBusyChange}
-      />
+      <AddPhotos room={MAX_PHOTOS - value.length} onAdd={onAdd} onBusyChange={onBusyChange} />
     </Field>
   );
 }

@@ -3,45 +3,56 @@ import type { ExactObservation } from '@feltbog/core/observations/observation';
 import { router, useLocalSearchParams } from 'expo-router';
 import { useState } from 'react';
 import { useUser } from '../accounts/session.ts';
+import { Notice } from '../design/Notice.tsx';
 import { Screen } from '../design/Screen.tsx';
-import { Failure, QueryView } from '../design/states.tsx';
+import { Failure, Loading } from '../design/states.tsx';
 import { useMessages } from '../language/messages.ts';
 import { useFind } from '../observations/use-find.ts';
 import { outbox } from '../outbox/current-outbox.ts';
-import { type FindFields, fieldsOf } from '../outbox/find-fields.ts';
+import type { StoredDraft } from '../outbox/drafts.ts';
+import { fieldsOf } from '../outbox/find-fields.ts';
+import { useOutbox } from '../outbox/outbox-state.ts';
+import { DiscardDraftButton } from './DraftOffers.tsx';
 import { draftOf } from './draft.ts';
 import { FindForm } from './FindForm.tsx';
 import { reportMessages } from './messages.ts';
 
-function EditForm({ title, find }: { title: string; find: ExactObservation }) {
-  // Changes are counted from what the form opened with, whatever arrives from the server meanwhile.
-  const [shown] = useState(find);
-
-  async function save(fields: FindFields) {
-    await outbox().edit(shown, fields);
-    router.dismissTo(`/observations/${shown.id}`);
-  }
-
+/** Changes are counted from what the form first showed, whatever arrives from the server meanwhile. */
+function EditForm({ shown, kept }: { shown: ExactObservation; kept?: StoredDraft }) {
+  const t = useMessages(reportMessages);
+  const leave = () => router.dismissTo(`/observations/${shown.id}`);
   return (
     <FindForm
-      title={title}
+      title={t.edit}
       findId={shown.id}
       asksForHelp={!shown.species}
-      initial={draftOf(fieldsOf(shown))}
-      onSave={save}
-    />
+      initial={kept?.draft ?? draftOf(fieldsOf(shown))}
+      shown={shown}
+      store={(fields) => outbox().edit(shown, fields)}
+      onSaved={leave}
+    >
+      {kept && (
+        <Notice text={t.editRestored}>
+          <DiscardDraftButton findId={shown.id} onDiscarded={leave} />
+        </Notice>
+      )}
+    </FindForm>
   );
 }
 
 export function EditScreen() {
   const title = useMessages(reportMessages).edit;
-  const query = useFind(useLocalSearchParams<{ id: string }>().id);
+  const { id } = useLocalSearchParams<{ id: string }>();
+  const { data, error, refetch, isAwaitingServer } = useFind(id);
   const user = useUser();
-  if (query.data?.view === 'exact' && query.data.ownerId === user?.id)
-    return <EditForm title={title} find={query.data} />;
-  return (
-    <Screen title={title}>
-      <QueryView query={query}>{() => <Failure error={new Problem('not_owner')} onRetry={query.refetch} />}</QueryView>
-    </Screen>
-  );
+  const loaded = useOutbox((state) => state.loaded);
+  const [opened, setOpened] = useState<Parameters<typeof EditForm>[0]>();
+  if (opened?.shown.id === id) return <EditForm key={id} {...opened} />;
+
+  const kept = useOutbox.getState().drafts.find(({ findId, shown }) => findId === id && shown);
+  const own = data?.view === 'exact' && data.ownerId === user?.id ? data : undefined;
+  const shown = kept?.shown ?? (isAwaitingServer ? undefined : own);
+  if (loaded && shown) setOpened({ shown, kept });
+  const failure = data ? !own && new Problem('not_owner') : error;
+  return <Screen title={title}>{failure ? <Failure error={failure} onRetry={refetch} /> : <Loading />}</Screen>;
 }

@@ -1,19 +1,18 @@
 import type { SpeciesSummary } from '@feltbog/core/species/species';
 import { type ReactNode, useState } from 'react';
-import type { UseFormReturn } from 'react-hook-form';
 import { Button } from '../design/Button.tsx';
 import { useBinding } from '../design/form.tsx';
 import { Row } from '../design/layout.tsx';
 import { useMessages } from '../language/messages.ts';
-import type { FindFields } from '../outbox/find-fields.ts';
 import { AutoIdentify } from '../recognition/AutoIdentify.tsx';
 import { SpeciesPicker } from '../species/SpeciesPicker.tsx';
 import { CategoryPicker } from './CategoryPicker.tsx';
-import type { Draft } from './draft.ts';
+import type { DraftForm } from './draft.ts';
 import { reportMessages } from './messages.ts';
+import { useRecentSpecies } from './outing.ts';
 
 interface Props {
-  form: UseFormReturn<Draft, { asksForHelp: boolean }, FindFields>;
+  form: DraftForm;
   asksForHelp: boolean;
   onAskMembers(): void;
   /** The photos, which come before recognition. */
@@ -26,6 +25,7 @@ export function IdentityFields({ form: { control, setValue, watch }, asksForHelp
   const species = useBinding(control, 'species');
   const category = useBinding(control, 'categoryGroupId');
   const [knowsSpecies, setKnowsSpecies] = useState(false);
+  const recent = useRecentSpecies();
   const isUnknown = asksForHelp && !species.value;
 
   function choose(chosen: SpeciesSummary | null, confidence?: number) {
@@ -36,7 +36,7 @@ export function IdentityFields({ form: { control, setValue, watch }, asksForHelp
   return (
     <>
       {isUnknown && <CategoryPicker {...category} />}
-      {(!isUnknown || knowsSpecies) && <SpeciesPicker {...species} onChange={choose} />}
+      {(!isUnknown || knowsSpecies) && <SpeciesPicker {...species} onChange={choose} recent={recent} />}
       {children}
       {isUnknown && category.value && (
         <AutoIdentify

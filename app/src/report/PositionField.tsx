@@ -2,7 +2,7 @@ import { atlasSquare } from '@feltbog/core/atlas/grid';
 import { GOOD_ACCURACY_M, isInDenmark, type Point, type Position } from '@feltbog/core/observations/position';
 import Keyboard from 'lucide-react-native/icons/keyboard';
 import LocateFixed from 'lucide-react-native/icons/locate-fixed';
-import { useEffect, useEffectEvent, useState } from 'react';
+import { useState } from 'react';
 import { Button } from '../design/Button.tsx';
 import { Choice } from '../design/Choice.tsx';
 import { Field } from '../design/Field.tsx';
@@ -14,10 +14,10 @@ import { useLanguage, useMessages } from '../language/messages.ts';
 import { CoordinateFields } from '../maps/CoordinateFields.tsx';
 import { boundsAround, circleShape } from '../maps/geometry.ts';
 import { MapView } from '../maps/MapView.tsx';
-import { useLocation } from '../maps/use-location.ts';
 import { useStreetMarginM } from '../maps/use-street-margin.ts';
 import { observationMessages } from '../observations/messages.ts';
 import { reportMessages } from './messages.ts';
+import type { GpsPosition } from './use-gps-position.ts';
 
 const RADII_M = [10, 25, 100, 500, 1000];
 const DEFAULT_RADIUS_M = 25;
@@ -26,29 +26,21 @@ interface Props {
   value: Position | null;
   onChange(position: Position | null): void;
   error?: string;
+  gps: GpsPosition;
 }
 
-/** Follows the GPS if it starts without a position, until the member places the pin. */
-export function PositionField({ value, onChange, error }: Props) {
+export function PositionField({ value, onChange, error, gps }: Props) {
   const t = useMessages(reportMessages);
   const labels = useMessages(observationMessages);
   const language = useLanguage();
-  const [following, setFollowing] = useState(value === null);
   const [typing, setTyping] = useState(false);
   // Dragging the pin must not move the map under the finger, so the map has a centre of its own.
   const [centre, setCentre] = useState<Point | null>(value);
-  const { fix, failure } = useLocation(following);
-
-  const takeFix = useEffectEvent((position: Position) => {
-    onChange(position);
-    setCentre(position);
-  });
-  useEffect(() => {
-    if (fix && following) takeFix({ lat: fix.lat, lon: fix.lon, accuracyM: fix.accuracyM, positionSource: 'gps' });
-  }, [fix, following]);
+  if (value && value.positionSource !== 'hand' && (value.lat !== centre?.lat || value.lon !== centre.lon))
+    setCentre(value);
 
   function place(point: Point | null) {
-    setFollowing(false);
+    gps.stop();
     onChange(
       point && {
         ...point,
@@ -82,7 +74,7 @@ export function PositionField({ value, onChange, error }: Props) {
         shapes={value ? [circleShape(value, value.accuracyM)] : []}
       />
       {summary && <Text variant="strong">{summary.filter(Boolean).join(' · ')}</Text>}
-      {following && !fix && <Notice tone={failure ? 'warning' : 'neutral'} text={t[failure ?? 'locating']} />}
+      {gps.status && <Notice tone={gps.status === 'locating' ? 'neutral' : 'warning'} text={t[gps.status]} />}
       {value?.positionSource === 'gps' && value.accuracyM > GOOD_ACCURACY_M && (
         <Notice tone="warning" text={t.poorAccuracy} />
       )}
@@ -96,7 +88,7 @@ export function PositionField({ value, onChange, error }: Props) {
       )}
       {typing && <CoordinateFields value={value} onChange={enter} />}
       <Row wrap>
-        {!following && <Button kind="plain" label={t.useGps} icon={LocateFixed} onPress={() => setFollowing(true)} />}
+        {!gps.isLive && <Button kind="plain" label={t.useGps} icon={LocateFixed} onPress={gps.follow} />}
         {!typing && <Button kind="plain" label={t.typeCoordinates} icon={Keyboard} onPress={() => setTyping(true)} />}
       </Row>
     </Field>

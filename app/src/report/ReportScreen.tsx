@@ -1,32 +1,84 @@
-import { router } from 'expo-router';
-import { useState } from 'react';
+import { groupName } from '@feltbog/core/species/groups';
+import { summarize } from '@feltbog/core/species/species';
+import { router, useLocalSearchParams } from 'expo-router';
+import { useMemo, useState } from 'react';
+import { Screen } from '../design/Screen.tsx';
+import { Loading } from '../design/states.tsx';
 import { newId } from '../device/ids.ts';
-import { useMessages } from '../language/messages.ts';
+import { protectStorage } from '../device/installed-app';
+import { showToast } from '../device/toast';
+import { useLanguage, useMessages } from '../language/messages.ts';
+import { useDeviceNames } from '../name-list/device-names.ts';
 import { outbox } from '../outbox/current-outbox.ts';
 import type { FindFields } from '../outbox/find-fields.ts';
+import { useOutbox } from '../outbox/outbox-state.ts';
+import { speciesLabel } from '../species/SpeciesName.tsx';
+import { DraftOffers } from './DraftOffers.tsx';
 import { emptyDraft } from './draft.ts';
 import { FindForm } from './FindForm.tsx';
 import { reportMessages } from './messages.ts';
+import { isOnOuting, noteReport } from './outing.ts';
 
-export function ReportScreen({ asksForHelp = false }) {
+// The id is made with the form, so that a double tap on Save gives one find.
+const newReport = (speciesId?: string) => ({
+  findId: newId(),
+  draft: { ...emptyDraft(), wildConfirmed: isOnOuting() },
+  isLive: true,
+  speciesId,
+});
+
+function Report({ title, asksForHelp }: { title: string; asksForHelp: boolean }) {
   const t = useMessages(reportMessages);
-  // Made with the form, so that a double tap on Save gives one find.
-  const [id] = useState(newId);
-  const [initial] = useState(emptyDraft);
+  const language = useLanguage();
+  const params = useLocalSearchParams<{ speciesId?: string; draft?: string }>();
+  const [{ findId, draft, isLive, speciesId }, setReport] = useState(() => {
+    const kept = useOutbox.getState().drafts.find(({ findId }) => findId === params.draft);
+    return kept ? { ...kept, isLive: false, speciesId: undefined } : newReport(params.speciesId);
+  });
+  const names = useDeviceNames();
+  const presetSpecies = useMemo(() => {
+    const species = speciesId && names.species.find(({ id }) => id === speciesId);
+    return species ? summarize(species) : undefined;
+  }, [names, speciesId]);
 
-  async function save(fields: FindFields) {
-    await outbox().create(id, fields);
-    router.replace(`/observations/${id}`);
+  async function store(fields: FindFields) {
+    await outbox().create(findId, fields);
+    // The find is safe by now, whatever becomes of these.
+    noteReport().catch(() => {});
+    protectStorage();
+  }
+
+  function next({ identity: { species, categoryGroupId } }: FindFields) {
+    showToast(t.saved(species ? speciesLabel(species) : groupName(categoryGroupId)[language]), 'done');
+    setReport(newReport());
   }
 
   return (
     <FindForm
-      title={asksForHelp ? t.determination : t.report}
-      findId={id}
+      key={findId}
+      title={title}
+      findId={findId}
       asksForHelp={asksForHelp}
-      initial={initial}
-      onSave={save}
-    />
+      initial={draft}
+      isLive={isLive}
+      presetSpecies={presetSpecies}
+      store={store}
+      onSaved={() => router.replace(`/observations/${findId}`)}
+      onNext={next}
+    >
+      <DraftOffers openFindId={findId} />
+    </FindForm>
+  );
+}
+
+export function ReportScreen({ asksForHelp = false }) {
+  const t = useMessages(reportMessages);
+  const title = asksForHelp ? t.determination : t.report;
+  if (useOutbox(({ loaded }) => loaded)) return <Report title={title} asksForHelp={asksForHelp} />;
+  return (
+    <Screen title={title}>
+      <Loading />
+    </Screen>
   );
 }
 

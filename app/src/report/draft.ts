@@ -1,10 +1,10 @@
 import type { ErrorCode } from '@feltbog/core/api/errors';
 import { issueCode } from '@feltbog/core/api/problem';
-import { Count, type LifeStage, Note, ObservedAt, WildConfirmed } from '@feltbog/core/observations/fields';
+import { Count, type LifeStage, MAX_PHOTOS, Note, ObservedAt, WildConfirmed } from '@feltbog/core/observations/fields';
 import { AccuracyM, isInDenmark, type Position } from '@feltbog/core/observations/position';
 import type { GroupId } from '@feltbog/core/species/groups';
 import type { SpeciesSummary } from '@feltbog/core/species/species';
-import type { Resolver } from 'react-hook-form';
+import type { Resolver, UseFormReturn } from 'react-hook-form';
 import * as v from 'valibot';
 import { parseNumber } from '../language/format.ts';
 import type { FindFields } from '../outbox/find-fields.ts';
@@ -26,6 +26,8 @@ export interface Draft {
   wildConfirmed: boolean;
 }
 
+export type DraftForm = UseFormReturn<Draft, { asksForHelp: boolean }, FindFields>;
+
 export const emptyDraft = (): Draft => ({
   species: null,
   categoryGroupId: null,
@@ -38,6 +40,12 @@ export const emptyDraft = (): Draft => ({
   hidePlace: false,
   wildConfirmed: false,
 });
+
+/** Whether the member has said anything of their own yet. The device fills in the time and the GPS position. */
+export const isBegun = ({ species, categoryGroupId, photoIds, note, count, position }: Draft) =>
+  Boolean(
+    species || categoryGroupId || photoIds.length || note || count !== '1' || position?.positionSource === 'hand',
+  );
 
 export function draftOf({ identity: { species, categoryGroupId }, count, note, ...fields }: FindFields): Draft {
   return {
@@ -60,6 +68,12 @@ function positionFault(position: Position | null): ErrorCode | undefined {
   return isInDenmark(position) ? fault(AccuracyM, position.accuracyM) : 'outside_denmark';
 }
 
+/** Photos added on two devices may together be too many. */
+function photosFault(photoIds: string[], isRequest: boolean): ErrorCode | undefined {
+  if (photoIds.length > MAX_PHOTOS) return 'too_many_photos';
+  return isRequest && photoIds.length === 0 ? 'photo_required' : undefined;
+}
+
 /** Checks a draft by the server's own rules. */
 export const resolveDraft: Resolver<Draft, { asksForHelp: boolean }, FindFields> = (
   { species, categoryGroupId, position, recognitionConfidence, wildConfirmed, ...draft },
@@ -69,7 +83,7 @@ export const resolveDraft: Resolver<Draft, { asksForHelp: boolean }, FindFields>
   const count = parseNumber(draft.count);
   const faults = Object.entries({
     ...(!groupId && (form?.asksForHelp ? { categoryGroupId: 'category_required' } : { species: 'species_required' })),
-    photoIds: groupId && !species && draft.photoIds.length === 0 ? 'photo_required' : undefined,
+    photoIds: photosFault(draft.photoIds, Boolean(groupId && !species)),
     position: positionFault(position),
     observedAt: fault(ObservedAt, draft.observedAt),
     count: fault(Count, count),

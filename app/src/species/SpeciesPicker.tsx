@@ -1,4 +1,5 @@
 import { MAX_SEARCH_LENGTH } from '@feltbog/core/species/api';
+import { foldNames } from '@feltbog/core/species/name-folding';
 import type { SpeciesSummary } from '@feltbog/core/species/species';
 import { useState } from 'react';
 import { Button } from '../design/Button.tsx';
@@ -11,13 +12,14 @@ import { TextField } from '../design/TextField.tsx';
 import { useInstallation } from '../installation/installation.ts';
 import { defineMessages, useMessages } from '../language/messages.ts';
 import { GroupIcon } from './GroupIcon.tsx';
-import { SpeciesName } from './SpeciesName.tsx';
+import { SpeciesName, speciesLabel } from './SpeciesName.tsx';
 import { useSpeciesSearch } from './use-species-search.ts';
 
 const messages = defineMessages({
   en: {
     species: 'Species',
     placeholder: 'Danish or scientific name',
+    recent: 'Recent species',
     change: 'Change',
     changeSpecies: 'Change species',
     noMatch: 'No species has that name.',
@@ -26,6 +28,7 @@ const messages = defineMessages({
   da: {
     species: 'Art',
     placeholder: 'Dansk eller videnskabeligt navn',
+    recent: 'Seneste arter',
     change: 'Skift',
     changeSpecies: 'Skift art',
     noMatch: 'Ingen art har det navn.',
@@ -39,12 +42,19 @@ interface Props {
   value: SpeciesSummary | null;
   onChange(species: SpeciesSummary | null): void;
   error?: string;
+  /** Offered before anything is typed, and first among the matches. */
+  recent?: SpeciesSummary[];
 }
 
-export function SpeciesPicker({ value, onChange, error }: Props) {
+export function SpeciesPicker({ value, onChange, error, recent = [] }: Props) {
   const t = useMessages(messages);
   const [text, setText] = useState('');
-  const matches = useSpeciesSearch(text, SHOWN_MATCHES);
+  const found = useSpeciesSearch(text, SHOWN_MATCHES);
+  const isRecent = ({ id }: SpeciesSummary) => recent.some((species) => species.id === id);
+  // A name typed in full stays first, so that Enter never picks another species.
+  const leads = (species: SpeciesSummary) =>
+    isRecent(species) || foldNames(speciesLabel(species)) === foldNames(text.trim());
+  const matches = [...found.filter(leads), ...found.filter((species) => !leads(species))];
   const starterOnly = useInstallation(({ known }) => known?.speciesList.starterOnly ?? true);
 
   function choose(species: SpeciesSummary) {
@@ -79,6 +89,13 @@ export function SpeciesPicker({ value, onChange, error }: Props) {
         autoComplete="off"
         autoCorrect={false}
       />
+      {text.trim() === '' && recent.length > 0 && (
+        <Row wrap role="group" aria-label={t.recent}>
+          {recent.map((species) => (
+            <Button key={species.id} label={speciesLabel(species)} onPress={() => choose(species)} />
+          ))}
+        </Row>
+      )}
       {text.trim() !== '' && (
         <Column gap="none">
           {matches.map((species) => (
@@ -97,7 +114,7 @@ export function SpeciesPicker({ value, onChange, error }: Props) {
           )}
         </Column>
       )}
-      {starterOnly && <Notice text={t.starterOnly} />}
+      {starterOnly && (text !== '' || recent.length === 0) && <Notice text={t.starterOnly} />}
     </Column>
   );
 }

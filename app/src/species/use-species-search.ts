@@ -1,21 +1,21 @@
 import { speciesApi } from '@feltbog/core/species/api';
 import type { GroupId } from '@feltbog/core/species/groups';
-import { createNameSearch, type NameSearch } from '@feltbog/core/species/name-search';
-import { rankSpecies } from '@feltbog/core/species/ranking';
 import { type SpeciesSummary, summarize } from '@feltbog/core/species/species';
-import { starterSpecies } from '@feltbog/core/species/starter';
 import { useQuery } from '@tanstack/react-query';
+import { useMemo } from 'react';
 import { QUIET, routeQuery } from '../api/queries.ts';
+import { useInstallation } from '../installation/installation.ts';
+import { useDeviceNames } from '../name-list/device-names.ts';
 
-let starterSearch: NameSearch<SpeciesSummary> | undefined;
-
-/** The names that match, from the device at once and from the server when it answers. */
+/** The names that match, from the device at once. The server is asked too, until the device has its current list. */
 export function useSpeciesSearch(text: string, limit: number, groupId?: GroupId): SpeciesSummary[] {
+  const { version, search } = useDeviceNames();
+  const isCurrent = useInstallation(({ known }) => known?.speciesList.version === version);
   const { data } = useQuery({
     ...routeQuery(speciesApi.search, { query: { q: text, groupId, limit } }),
-    enabled: text.trim() !== '',
+    enabled: !isCurrent && text.trim() !== '',
     meta: QUIET,
   });
-  starterSearch ??= createNameSearch(rankSpecies(starterSpecies()));
-  return data?.items ?? starterSearch({ text, groupId, limit }).map(summarize);
+  const onDevice = useMemo(() => search({ text, groupId, limit }).map(summarize), [search, text, groupId, limit]);
+  return data?.items ?? onDevice;
 }

@@ -10,6 +10,17 @@ export const device = {
   cameraAllowed: true,
   /** What the camera and the library give next. */
   pickedAssets: [],
+  locationListeners: new Set(),
+  /** How old the first fix of each watch is. */
+  firstFixAgeMs: 0,
+  moveTo(coords) {
+    device.coords = coords;
+    for (const listener of device.locationListeners) listener({ coords, timestamp: Date.now() });
+  },
+  isFull: () => false,
+  requireSpace() {
+    if (device.isFull()) throw new Error('No space left on device');
+  },
   secrets: new Map(),
   toasts: [],
   networkListeners: new Set(),

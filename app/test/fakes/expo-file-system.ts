@@ -12,6 +12,8 @@ export const Paths = {
   },
 };
 
+export const UploadType = { MULTIPART: 1 };
+
 export class Directory {
   constructor(...parts) {
     this.uri = pathOf(parts);
@@ -28,6 +30,16 @@ export class File extends Blob {
   get exists() {
     return existsSync(this.uri);
   }
-  write = async (bytes) => writeFileSync(this.uri, bytes);
+  async write(bytes) {
+    device.requireSpace();
+    writeFileSync(this.uri, bytes);
+  }
+  async upload(url, { fieldName, parameters, headers, signal }) {
+    const body = new FormData();
+    for (const [name, value] of Object.entries(parameters)) body.append(name, value);
+    body.append(fieldName, this, 'photo.jpg');
+    const response = await fetch(url, { method: 'POST', headers, body, signal });
+    return { status: response.status, body: await response.text() };
+  }
   delete = () => rmSync(this.uri);
 }

@@ -8,7 +8,10 @@ export function openDatabaseSync(name) {
   const db = new DatabaseSync(join(device.folder, name));
   return {
     execSync: (sql) => db.exec(sql),
-    runSync: (sql, ...values) => db.prepare(sql).run(...values),
+    runSync(sql, ...values) {
+      if (sql.startsWith('insert')) device.requireSpace();
+      return db.prepare(sql).run(...values);
+    },
     getFirstSync: (sql, ...values) => db.prepare(sql).get(...values) ?? null,
     getAllSync: (sql, ...values) => [...db.prepare(sql).all(...values)],
   };

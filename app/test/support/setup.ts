@@ -37,8 +37,9 @@ jest.mock('expo-location', () => ({
   Accuracy: {},
   requestForegroundPermissionsAsync: async () => ({ granted: mockDevice.locationAllowed }),
   async watchPositionAsync(_options, onLocation) {
-    onLocation({ coords: mockDevice.coords, timestamp: Date.now() });
-    return { remove() {} };
+    onLocation({ coords: mockDevice.coords, timestamp: Date.now() - mockDevice.firstFixAgeMs });
+    mockDevice.locationListeners.add(onLocation);
+    return { remove: () => mockDevice.locationListeners.delete(onLocation) };
   },
 }));
 

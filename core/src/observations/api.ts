@@ -1,8 +1,11 @@
 import * as v from 'valibot';
 import { route } from '../api/route.ts';
-import { IdParams, listOf, pageQuery } from '../api/schemas.ts';
+import { IdParams, listOf, pageQuery, Uuid } from '../api/schemas.ts';
 import { NewObservation, ObservationEdit } from './fields.ts';
 import { ExactObservation, Observation } from './observation.ts';
+import { LifeListEntry, OwnFindFilter, OwnFindPoint } from './own-finds.ts';
+
+export const MAX_CHECKED_IDS = 200;
 
 export const observationsApi = {
   create: route({
@@ -19,8 +22,31 @@ export const observationsApi = {
     path: '/observations/mine',
     summary: 'Your own finds, the latest report first',
     access: 'member',
-    query: v.object(pageQuery),
+    query: v.object({ ...OwnFindFilter.entries, ...pageQuery }),
     response: listOf(ExactObservation),
+  }),
+  minePoints: route({
+    method: 'GET',
+    path: '/observations/mine/points',
+    summary: 'Where your own finds are, the latest report first, 10,000 to a page',
+    access: 'member',
+    query: v.object({ ...OwnFindFilter.entries, cursor: pageQuery.cursor }),
+    response: listOf(OwnFindPoint),
+  }),
+  lifeList: route({
+    method: 'GET',
+    path: '/observations/mine/species',
+    summary: 'Every species that you have found, the latest newcomer first. Rejected finds do not count',
+    access: 'member',
+    response: listOf(LifeListEntry),
+  }),
+  check: route({
+    method: 'POST',
+    path: '/observations/mine/check',
+    summary: 'Which of the finds that a device holds are deleted, and which are unknown here, as after a restore',
+    access: 'member',
+    body: v.object({ ids: v.pipe(v.array(Uuid), v.minLength(1), v.maxLength(MAX_CHECKED_IDS)) }),
+    response: v.object({ deleted: v.array(v.string()), unknown: v.array(v.string()) }),
   }),
   get: route({
     method: 'GET',

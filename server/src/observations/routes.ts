@@ -1,11 +1,11 @@
+import { wholeList } from '@feltbog/core/api/schemas';
 import { observationsApi } from '@feltbog/core/observations/api';
 import type { Context } from '../context.ts';
 import { handle } from '../http/endpoint.ts';
-import { readCursor } from '../http/paging.ts';
 import { createObservation } from './create.ts';
 import { deleteObservation } from './delete.ts';
 import { editObservation } from './edit.ts';
-import { pageOfOwnObservations } from './queries.ts';
+import { checkOwnFinds, lifeList, pageOfOwnFinds, pageOfOwnPoints } from './own-finds.ts';
 import { asExact, requireVisible, showObservation, showObservations } from './visibility.ts';
 
 export const observationRoutes = (context: Context) => [
@@ -15,14 +15,15 @@ export const observationRoutes = (context: Context) => [
   }),
 
   handle(observationsApi.mine, async ({ viewer, query }) => {
-    const { items, nextCursor } = await pageOfOwnObservations(
-      context.db,
-      viewer.id,
-      query.limit,
-      readCursor(query.cursor),
-    );
+    const { items, nextCursor } = await pageOfOwnFinds(context, viewer.id, query);
     return { items: (await showObservations(context, items, viewer)).map(asExact), nextCursor };
   }),
+
+  handle(observationsApi.minePoints, ({ viewer, query }) => pageOfOwnPoints(context, viewer.id, query)),
+
+  handle(observationsApi.lifeList, async ({ viewer }) => wholeList(await lifeList(context, viewer.id))),
+
+  handle(observationsApi.check, ({ viewer, body }) => checkOwnFinds(context.db, viewer.id, body.ids)),
 
   handle(observationsApi.get, async ({ viewer, params }) =>
     showObservation(context, await requireVisible(context.db, params.id, viewer), viewer),

@@ -1,0 +1,74 @@
+import { DAY_MS } from '@feltbog/core/calendar/danish-time';
+import type { DeviceStorage } from '../device/storage-types.ts';
+import type { StoredDraft } from './drafts.ts';
+import type { QueuedFind } from './queued-find.ts';
+import type { SentFind } from './sent-finds.ts';
+
+/** Long enough to send them again if the server is restored from a backup. */
+const KEEP_SENT_MS = 7 * DAY_MS;
+/** A photo is stored a moment before its form names it. */
+const KEEP_UNNAMED_MS = 10 * 60_000;
+
+export const thumbnailId = (photoId: string) => `${photoId}-thumb`;
+
+interface Entry {
+  id: string;
+  storedAt: number;
+}
+
+export interface Holdings {
+  queued: QueuedFind[];
+  sent: SentFind[];
+  drafts: StoredDraft[];
+}
+
+export type DevicePhotos = ReturnType<typeof openDevicePhotos>;
+
+const withThumbnails = (ids: string[]) => [...ids, ...ids.map(thumbnailId)];
+
+/** One account's photos on the device. Each is listed before it is written, so that none is ever forgotten there. */
+export function openDevicePhotos(storage: DeviceStorage, scope: string) {
+  const prefix = `${scope}photos/`;
+  const list = () => storage.list<Entry>(prefix);
+
+  async function remove(id: string) {
+    await storage.removePhoto(id);
+    await storage.update(prefix + id, () => undefined);
+  }
+
+  return {
+    async put(id: string, jpeg: Uint8Array<ArrayBuffer>) {
+      await storage.update<Entry>(prefix + id, () => ({ id, storedAt: Date.now() }));
+      await storage.putPhoto(id, jpeg).catch(async (error) => {
+        await remove(id);
+        throw error;
+      });
+    },
+
+    storedIds: async () => new Set((await list()).map(({ id }) => id)),
+
+    /** Once the photo itself is gone, its thumbnail is all that the device can give a server that lacks it. */
+    bestCopy: async (id: string) => (await storage.readPhoto(id)) ?? storage.readPhoto(thumbnailId(id)),
+
+    /** Clears what nothing unsent needs. With `urgent`, also the photos that were sent lately. */
+    async tidy({ queued, sent, drafts }: Holdings, urgent: boolean, released: string[] = []) {
+      const needed = new Set(
+        withThumbnails([
+          ...queued.flatMap(({ wanted, attempt }) => [...wanted.photoIds, ...(attempt?.sent.photoIds ?? [])]),
+          ...drafts.flatMap(({ draft }) => draft.photoIds),
+          ...sent.flatMap(({ find, lost }) => (lost ? find.photoIds : [])),
+        ]),
+      );
+      const sentAt = new Map(sent.flatMap(({ find }) => find.photoIds.map((id) => [id, Date.parse(find.updatedAt)])));
+      const thumbnails = new Set([...sentAt.keys()].map(thumbnailId));
+      const isReleased = new Set(withThumbnails(released));
+      for (const { id, storedAt } of await list()) {
+        const sentTime = sentAt.get(id);
+        const isDue = sentTime
+          ? urgent || Date.now() - sentTime > KEEP_SENT_MS
+          : isReleased.has(id) || Date.now() - storedAt > KEEP_UNNAMED_MS;
+        if (isDue && !needed.has(id) && !thumbnails.has(id)) await remove(id);
+      }
+    },
+  };
+}

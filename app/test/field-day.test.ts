@@ -1,0 +1,127 @@
+import { writeFileSync } from 'node:fs';
+import { join } from 'node:path';
+import { plainPhoto } from '../../server/test/support/client.ts';
+import {
+  act,
+  addPhoto,
+  device,
+  fireEvent,
+  openApp,
+  press,
+  screen,
+  see,
+  signedInMember,
+  type,
+  withServer,
+} from './support/phone.ts';
+
+const server = withServer();
+const stored = async (member) => (await member.get('/observations/mine')).body.items;
+const AARHUS = { latitude: 56.1572, longitude: 10.2107, accuracy: 8 };
+const moveTo = (coords) => act(() => device.moveTo({ ...AARHUS, ...coords }));
+
+beforeEach(() => Object.assign(device, { coords: AARHUS, firstFixAgeMs: 0, isFull: () => false }));
+afterEach(() => jest.restoreAllMocks());
+
+async function startReport() {
+  const member = await signedInMember(server);
+  await openApp('/report');
+  await type('Species', 'solsort');
+  await press(/^Solsort/);
+  await press(/It is wild/);
+  return member;
+}
+
+async function saved(member) {
+  await press('Save');
+  await see('Sent');
+  return (await stored(member))[0];
+}
+
+test('acceptance check 11: finds saved in flight mode wait, and are sent on reconnecting', async () => {
+  const member = await startReport();
+  await act(() => device.setOnline(false));
+  await addPhoto('Camera');
+  await press('Save and next');
+  await press('Solsort');
+  await press('Save');
+  await see('Waiting to send');
+  await act(() => device.setOnline(true));
+  await see('Sent');
+  expect((await stored(member)).map(({ photoIds }) => photoIds.length).sort()).toEqual([0, 1]);
+});
+
+test('P1, P2: an old fix is not used, better ones are, and the find stays where it was made', async () => {
+  device.firstFixAgeMs = 600_000;
+  const member = await startReport();
+  await press('Save');
+  await see('Finding your position…');
+  expect(await stored(member)).toEqual([]);
+
+  await moveTo({ latitude: 56.1644, accuracy: 900 });
+  await see(/worse than 100 m/);
+  await moveTo({ latitude: 56.1644, accuracy: 60 });
+  expect(screen.queryByText(/worse than 100 m/)).toBeNull();
+  await moveTo({ latitude: 56.1645, accuracy: 6 });
+
+  const now = Date.now;
+  jest.spyOn(Date, 'now').mockImplementation(() => now() + 180_000);
+  await moveTo({ latitude: 56.17, accuracy: 4 });
+  expect(await saved(member)).toMatchObject({ lat: 56.1645, accuracyM: 6, positionSource: 'gps' });
+});
+
+test('P3: a pin placed by hand stays when a better fix arrives', async () => {
+  const member = await startReport();
+  await press('Type coordinates');
+  await type('Latitude', '56.3');
+  await moveTo({ accuracy: 4 });
+  expect(await saved(member)).toMatchObject({ lat: 56.3, positionSource: 'hand', atlasSquare: '32U57624' });
+});
+
+test('P4: a library photo gives its date and place', async () => {
+  const member = await startReport();
+  const uri = join(device.folder, 'skagen.jpg');
+  writeFileSync(uri, await plainPhoto());
+  device.pickedAssets = [
+    { uri, exif: { DateTimeOriginal: '2026:07:01 00:30:00', GPSLatitude: 57.74, GPSLongitude: 10.63 } },
+  ];
+  await press('Photo library');
+  await see(/^From the photo: 1 July 2026, 00:30/);
+  await moveTo({ accuracy: 3 });
+  expect(await saved(member)).toMatchObject({
+    observedAt: '2026-06-30T22:30:00.000Z',
+    lat: 57.74,
+    positionSource: 'photo',
+  });
+});
+
+test('S7, S10: a full device says so and keeps the form, and a killed app offers the draft back', async () => {
+  const member = await startReport();
+  await addPhoto('Camera');
+  await type('Note (optional)', 'In the hedge');
+  device.isFull = () => true;
+  await press('Save');
+  await see(/could not be stored on this device/);
+  expect(screen.getByLabelText('Note (optional)')).toHaveDisplayValue('In the hedge');
+  device.isFull = () => false;
+
+  await screen.unmount();
+  device.coords = { ...AARHUS, latitude: 55.5 };
+  await openApp();
+  await see(/^Unsaved find: Solsort/);
+  expect(await stored(member)).toEqual([]);
+  await press('Continue');
+  expect(await saved(member)).toMatchObject({ note: 'In the hedge', lat: AARHUS.latitude, photos: [{}] });
+});
+
+test('My observations is searched, and has a life list', async () => {
+  const member = await signedInMember(server);
+  await member.report();
+  await member.report({ speciesId: await member.speciesId('Gøg') });
+  await openApp('/observations');
+  await see('Dagpåfugleøje');
+  await fireEvent.changeText(screen.getByLabelText('Search your finds'), 'gøg');
+  expect(screen.queryByText('Dagpåfugleøje')).toBeNull();
+  await press('Life list');
+  await see('First found 14 July 2026 · 1 find');
+});

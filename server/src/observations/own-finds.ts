@@ -1,0 +1,85 @@
+import { hasInName, type LifeListEntry, type OwnFindFilter } from '@feltbog/core/observations/own-finds';
+import { summarize } from '@feltbog/core/species/species';
+import { type SqlBool, sql } from 'kysely';
+import type { Context } from '../context.ts';
+import { toIso } from '../database/columns.ts';
+import type { Db } from '../database/database.ts';
+import { readCursor, toPage } from '../http/paging.ts';
+import { pageOfOwnObservations, selectOwnObservations } from './queries.ts';
+
+const POINTS_PER_PAGE = 10_000;
+
+type Dependencies = Pick<Context, 'db' | 'reader' | 'catalog'>;
+type PageQuery = OwnFindFilter & { cursor?: string };
+
+// SQLite's lower() knows only A to Z.
+const lowerNote = sql`replace(replace(replace(replace(lower(note), 'Æ', 'æ'), 'Ø', 'ø'), 'Å', 'å'), 'É', 'é')`;
+
+async function hasText({ reader, catalog }: Dependencies, ownerId: string, text: string) {
+  const { byId } = await catalog();
+  const found = await reader
+    .selectFrom('observations')
+    .select('speciesId')
+    .distinct()
+    .where('ownerId', '=', ownerId)
+    .execute();
+  const named = found.filter(({ speciesId }) => {
+    const species = byId(speciesId);
+    return species && hasInName(species, text);
+  });
+  const ids = sql.join([null, ...named.map(({ speciesId }) => speciesId)].map((id) => sql.lit(id)));
+  const pattern = `%${text.toLowerCase().replace(/[%_!]/g, '!$&')}%`;
+  return sql<SqlBool>`("speciesId" in (${ids}) or ${lowerNote} like ${pattern} escape '!')`;
+}
+
+async function conditionsOf(context: Dependencies, ownerId: string, { q, groupId, status }: OwnFindFilter) {
+  return [
+    ...(q ? [await hasText(context, ownerId, q)] : []),
+    ...(groupId ? [sql<SqlBool>`"groupId" = ${groupId}`] : []),
+    ...(status ? [sql<SqlBool>`status = ${status}`] : []),
+  ];
+}
+
+export async function pageOfOwnFinds(context: Dependencies, ownerId: string, query: PageQuery & { limit: number }) {
+  const conditions = await conditionsOf(context, ownerId, query);
+  // A filter may have to go through all of a member's finds.
+  const db = conditions.length > 0 ? context.reader : context.db;
+  return pageOfOwnObservations(db, ownerId, query.limit, readCursor(query.cursor), conditions);
+}
+
+export async function pageOfOwnPoints(context: Dependencies, ownerId: string, query: PageQuery) {
+  const conditions = await conditionsOf(context, ownerId, query);
+  const rows = await selectOwnObservations(context.reader, ownerId, readCursor(query.cursor), conditions)
+    .select(['id', 'lat', 'lon', 'createdAt'])
+    .limit(POINTS_PER_PAGE + 1)
+    .execute();
+  const { items, nextCursor } = toPage(rows, POINTS_PER_PAGE, ({ createdAt, id }) => [createdAt, id]);
+  return { items: items.map(({ id, lat, lon }) => ({ id, lat, lon })), nextCursor };
+}
+
+export async function lifeList({ reader, catalog }: Dependencies, ownerId: string): Promise<LifeListEntry[]> {
+  const { byId } = await catalog();
+  const rows = await reader
+    .selectFrom('observations')
+    .select(({ fn }) => ['speciesId', fn.countAll<number>().as('count'), fn.min('observedAt').as('first')])
+    .where('ownerId', '=', ownerId)
+    .where('status', '<>', 'rejected')
+    .groupBy('speciesId')
+    .execute();
+  // Several stored ids may since have been merged into one species.
+  return [...Map.groupBy(rows, ({ speciesId }) => byId(speciesId))]
+    .flatMap(([species, parts]) => {
+      const count = parts.reduce((sum, part) => sum + Number(part.count), 0);
+      const firstObservedAt = toIso(Math.min(...parts.map(({ first }) => first)));
+      return species ? [{ species: summarize(species), count, firstObservedAt }] : [];
+    })
+    .sort((a, b) => Date.parse(b.firstObservedAt) - Date.parse(a.firstObservedAt));
+}
+
+/** Another member's find counts as unknown, so that the answer says nothing of it. */
+export async function checkOwnFinds(db: Db, ownerId: string, ids: string[]) {
+  const stored = await db.selectFrom('observations').select(['id', 'ownerId']).where('id', 'in', ids).execute();
+  const erased = await db.selectFrom('deletedObservations').select('id').where('id', 'in', ids).execute();
+  const known = new Set([...stored.filter((find) => find.ownerId === ownerId), ...erased].map(({ id }) => id));
+  return { deleted: erased.map(({ id }) => id), unknown: ids.filter((id) => !known.has(id)) };
+}
