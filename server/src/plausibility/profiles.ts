@@ -7,7 +7,7 @@ import { learnRange, type Range } from './range.ts';
 import { groupHasReferenceFinds, tallyReferenceFinds } from './reference-finds.ts';
 import { learnOffWeeks } from './season.ts';
 
-const MAX_CACHED_PROFILES = 2000;
+const MAX_CACHED_PROFILES = 1000;
 const MAX_CACHED_GROUPS = 100;
 const SETTLED_FINDS = 2000;
 const SETTLED_MS = 3_600_000;
@@ -26,6 +26,9 @@ export interface Profile {
 export function watchProfiles({ db, reader, catalog }: Pick<Context, 'db' | 'reader' | 'catalog'>) {
   const profiles = cacheUntilFindsChange<Profile>(db, MAX_CACHED_PROFILES);
   const groups = cacheUntilFindsChange<{ isWellRecorded: boolean }>(db, MAX_CACHED_GROUPS);
+  // A common species is slow to learn and changes by the minute, while one more find tells nothing new about it.
+  // It is learnt anew only once a period, and after a bulk change.
+  const settled = new Set<string>();
   const period = () => Math.floor(Date.now() / SETTLED_MS);
 
   /** Having few finds says nothing where the whole group has few, or where the species' finds are all hidden. */
@@ -48,14 +51,12 @@ export function watchProfiles({ db, reader, catalog }: Pick<Context, 'db' | 'rea
         isRare: finds < RARE_BELOW_FINDS && (await absenceIsTelling(species)),
       };
     }
-    // A common species is slow to learn and changes by the minute, while one more find tells nothing new about it.
     const key = `${ids}@${period()}`;
-    const settled = await profiles(`settled ${key}`, [], learn);
-    if (settled.finds >= SETTLED_FINDS) return settled;
-    return profiles(
-      key,
-      ids.map((speciesId) => ({ speciesId })),
-      learn,
-    );
+    if (settled.has(species.id)) return profiles(`settled ${key}`, [], learn);
+
+    const scopes = ids.map((speciesId) => ({ speciesId }));
+    const profile = await profiles(key, scopes, learn);
+    if (profile.finds >= SETTLED_FINDS) settled.add(species.id);
+    return profile;
   };
 }
