@@ -8,7 +8,7 @@ interface Group extends Localized {
   allowsAutoId?: true;
 }
 
-// Orders are named beside their class because some lists leave the class out.
+// Orders and families are named beside their class, and phyla beside their kingdom, because some lists leave those out.
 const table = {
   birds: {
     da: 'Fugle',
@@ -16,23 +16,35 @@ const table = {
     taxa: `Aves Accipitriformes Anseriformes Apodiformes Bucerotiformes Caprimulgiformes Charadriiformes
       Ciconiiformes Columbiformes Coraciiformes Cuculiformes Falconiformes Galliformes Gaviiformes Gruiformes
       Otidiformes Passeriformes Pelecaniformes Phoenicopteriformes Piciformes Podicipediformes Procellariiformes
-      Psittaciformes Pteroclidiformes Strigiformes Suliformes`,
+      Psittaciformes Pteroclidiformes Strigiformes Suliformes Cathartiformes Phaethontiformes Pterocliformes
+      Struthioniformes`,
   },
   mammals: {
     da: 'Pattedyr',
     en: 'Mammals',
     taxa: `Mammalia Artiodactyla Carnivora Cetacea Chiroptera Erinaceomorpha Eulipotyphla Lagomorpha Perissodactyla
-      Rodentia Soricomorpha`,
+      Rodentia Soricomorpha Cetartiodactyla Insectivora`,
   },
-  amphibians: { da: 'Padder', en: 'Amphibians', taxa: 'Amphibia Anura Caudata' },
-  reptiles: { da: 'Krybdyr', en: 'Reptiles', taxa: 'Reptilia Squamata Testudines' },
+  amphibians: { da: 'Padder', en: 'Amphibians', taxa: 'Amphibia Anura Caudata Urodela' },
+  reptiles: {
+    da: 'Krybdyr',
+    en: 'Reptiles',
+    taxa: `Reptilia Squamata Testudines Anguidae Cheloniidae Chelydridae Colubridae Dermochelyidae Emydidae
+      Lacertidae Natricidae Testudinidae Viperidae`,
+  },
   fish: {
     da: 'Fisk',
     en: 'Fish',
     taxa: `Actinopterygii Actinopteri Teleostei Chondrichthyes Elasmobranchii Holocephali Petromyzonti
-      Cephalaspidomorphi Myxini Anguilliformes Clupeiformes Cypriniformes Esociformes Gadiformes Gasterosteiformes
-      Perciformes Petromyzontiformes Pleuronectiformes Rajiformes Salmoniformes Scorpaeniformes Squaliformes
-      Syngnathiformes`,
+      Cephalaspidomorphi Myxini Anguilliformes Clupeiformes Cypriniformes Esociformes Gadiformes
+      Gasterosteiformes Perciformes Petromyzontiformes Pleuronectiformes Rajiformes Salmoniformes
+      Scorpaeniformes Squaliformes Syngnathiformes Pisces Osteichthyes Chondrostei Hyperoartia Petromyzontida
+      Acipenseriformes Argentiniformes Atheriniformes Aulopiformes Beloniformes Beryciformes Blenniiformes
+      Callionymiformes Carangiformes Carcharhiniformes Centrarchiformes Characiformes Chimaeriformes
+      Cyprinodontiformes Gobiesociformes Gobiiformes Hexanchiformes Labriformes Lamniformes Lampriformes
+      Lophiiformes Mugiliformes Myctophiformes Myliobatiformes Myxiniformes Ophidiiformes Osmeriformes
+      Scombriformes Siluriformes Spariformes Squatiniformes Stomiiformes Tetraodontiformes Torpediniformes
+      Zeiformes`,
   },
   butterflies: {
     da: 'Dagsommerfugle (voksne)',
@@ -49,28 +61,59 @@ const table = {
     da: 'Andre insekter',
     en: 'Other insects',
     taxa: `Insecta Hexapoda Blattodea Dermaptera Ephemeroptera Hemiptera Mecoptera Megaloptera Neuroptera Orthoptera
-      Plecoptera Psocodea Raphidioptera Siphonaptera Thysanoptera Trichoptera`,
+      Plecoptera Psocodea Raphidioptera Siphonaptera Thysanoptera Trichoptera Collembola Entognatha
+      Archaeognatha Dictyoptera Diplura Entomobryomorpha Heteroptera Homoptera Mantodea Neelipleona Phasmida
+      Phthiraptera Poduromorpha Protura Psocoptera Strepsiptera Symphypleona Zygentoma`,
   },
   spiders: {
     da: 'Spindlere',
     en: 'Spiders and mites',
-    taxa: 'Arachnida Araneae Ixodida Mesostigmata Opiliones Pseudoscorpiones Sarcoptiformes Trombidiformes',
+    taxa: `Arachnida Araneae Ixodida Mesostigmata Opiliones Pseudoscorpiones Sarcoptiformes Trombidiformes Acari
+      Acarina Astigmata Oribatida Prostigmata Scorpiones`,
   },
-  molluscs: { da: 'Snegle og muslinger', en: 'Snails and mussels', taxa: 'Mollusca' },
-  animals: { da: 'Andre dyr', en: 'Other animals', taxa: 'Animalia' },
-  plants: { da: 'Planter', en: 'Plants', taxa: 'Plantae Tracheophyta Magnoliophyta' },
-  mosses: { da: 'Mosser', en: 'Mosses', taxa: 'Bryophyta Marchantiophyta Anthocerotophyta' },
+  molluscs: {
+    da: 'Snegle og muslinger',
+    en: 'Snails and mussels',
+    taxa: 'Mollusca Bivalvia Cephalopoda Gastropoda Polyplacophora',
+  },
+  animals: {
+    da: 'Andre dyr',
+    en: 'Other animals',
+    taxa: `Animalia Metazoa Annelida Arthropoda Bryozoa Chordata Cnidaria Crustacea Echinodermata Nematoda
+      Platyhelminthes Porifera Rotifera`,
+  },
+  plants: {
+    da: 'Planter',
+    en: 'Plants',
+    taxa: `Plantae Tracheophyta Magnoliophyta Lycopodiophyta Pinophyta Pteridophyta Liliopsida Lycopodiopsida
+      Magnoliopsida Pinopsida Polypodiopsida`,
+  },
+  mosses: {
+    da: 'Mosser',
+    en: 'Mosses',
+    taxa: `Bryophyta Marchantiophyta Anthocerotophyta Anthocerophyta Hepatophyta Bryopsida Jungermanniopsida
+      Marchantiopsida Sphagnopsida`,
+  },
   algae: {
     da: 'Tang og alger',
     en: 'Seaweeds and algae',
-    taxa: 'Charophyta Chlorophyta Ochrophyta Phaeophyceae Rhodophyta',
+    taxa: `Charophyta Chlorophyta Ochrophyta Phaeophyceae Rhodophyta Algae Bacillariophyta Bangiophyta Cryptophyta
+      Cyanobacteria Cyanophyta Dinophyta Euglenophyta Haptophyta Heterokontophyta Phaeophyta Xanthophyta
+      Bacillariophyceae Charophyceae Dinophyceae Euglenozoa Myzozoa Florideophyceae Ulvophyceae`,
   },
-  fungi: { da: 'Svampe', en: 'Fungi', taxa: 'Fungi Mycetozoa Myxomycota' },
+  fungi: {
+    da: 'Svampe',
+    en: 'Fungi',
+    taxa: 'Fungi Mycetozoa Myxomycota Ascomycota Basidiomycota Oomycota Agaricomycetes Myxogastrea Myxomycetes',
+  },
   lichens: {
     da: 'Laver',
     en: 'Lichens',
     taxa: `Lecanoromycetes Arthoniales Caliciales Candelariales Lecanorales Peltigerales Pertusariales Teloschistales
-      Umbilicariales Verrucariales`,
+      Umbilicariales Verrucariales Lichenes Arthoniomycetes Lichinomycetes Acarosporales Arctomiales
+      Baeomycetales Coniocybales Hymeneliales Lecideales Lichinales Pyrenulales Rhizocarpales Schaereriales
+      Strigulales Thelocarpales Trypetheliales Vezdaeales Coenogoniaceae Graphidaceae Gyalectaceae Phlyctidaceae
+      Porinaceae`,
   },
   other: { da: 'Andre organismer', en: 'Other organisms', isCategory: false, taxa: '' },
   unknown: { da: 'Ved ikke', en: "Don't know", taxa: '' },

@@ -19,6 +19,9 @@ export interface Zip extends Disposable {
   entries: ZipEntry[];
 }
 
+export const expansionLimit = (packedBytes: number, maxBytes: number) =>
+  Math.min(maxBytes, Math.max(ALWAYS_ALLOWED_BYTES, packedBytes * MAX_EXPANSION));
+
 /** Refuses, before unpacking anything, an archive that would grow past `maxBytes` or to 200 times its size. */
 export async function openZip(path: string, maxBytes: number): Promise<Zip> {
   const unreadable = (error: Error): never => {
@@ -32,7 +35,7 @@ export async function openZip(path: string, maxBytes: number): Promise<Zip> {
     const files = (await Array.fromAsync(zip.eachEntry())).filter(
       ({ fileName }) => !/\/$|(^|\/)(__MACOSX\/|\._|\.DS_Store$)/.test(fileName),
     );
-    const limit = Math.min(maxBytes, Math.max(ALWAYS_ALLOWED_BYTES, zip.fileSize * MAX_EXPANSION));
+    const limit = expansionLimit(zip.fileSize, maxBytes);
     if (files.reduce((sum, file) => sum + file.uncompressedSize, 0) > limit) {
       throw new OperatorError(
         `${path} would unpack to more than ${Math.round(limit / 1024 ** 2)} MB, the limit for this archive.`,

@@ -1,25 +1,23 @@
 import { type CommandGroups, withContext } from '../cli/command.ts';
-import { hideFindsOfSensitiveSpecies } from '../hiding/hide-species.ts';
-import { readSpeciesRecords, reviseSpeciesList } from './generations.ts';
-import { readJsonList } from './json-list.ts';
-import { mergeSpeciesList } from './merge.ts';
-import type { SpeciesRecord } from './record.ts';
+import { clearProgress, consoleProgress } from '../importing/progress.ts';
 
 export function addSpeciesCommands({ imports }: CommandGroups) {
   imports
     .command('species')
     .description('update the species list from a file, all or nothing')
-    .argument('<file>')
+    .argument('<file>', 'JSON, a Darwin Core checklist archive, CSV (also gzipped) or xlsx')
     .option('--dry-run', 'say what would change, and change nothing')
     .action(
       withContext(async (context, file: string, { dryRun }: { dryRun?: boolean }) => {
-        const list = await readJsonList(file);
-        const merge = (current: SpeciesRecord[]) => mergeSpeciesList(current, list);
-        const { added, matched } = dryRun
-          ? merge(await readSpeciesRecords(context.db))
-          : await reviseSpeciesList(context.db, merge);
-        if (!dryRun) await hideFindsOfSensitiveSpecies(context);
-        console.log(`${added} new species, ${matched} already known.${dryRun ? ' Dry run: nothing was changed.' : ''}`);
+        const { readSpeciesList } = await import('./list-file.ts');
+        const { importSpeciesList, previewSpeciesList } = await import('./import.ts');
+        const progress = consoleProgress();
+        const list = await readSpeciesList(file, progress);
+        const summary = dryRun
+          ? `${await previewSpeciesList(context, list)}\nDry run: nothing was changed.`
+          : await importSpeciesList(context, list, progress);
+        clearProgress();
+        console.log(summary);
       }),
     );
 }

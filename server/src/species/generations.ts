@@ -1,12 +1,19 @@
 // A new list is written beside the one in force, in short transactions, and takes over with one switch. So an import
 // is all or nothing, and never holds up a report.
+import { setTimeout } from 'node:timers/promises';
 import { writeInBatches, writeUntilDone } from '../database/batches.ts';
+import { bulkInserter } from '../database/bulk-insert.ts';
 import type { Db } from '../database/database.ts';
 import { advanceRevision, readRevision, switchRevision } from '../database/revisions.ts';
+import { noProgress } from '../importing/progress.ts';
 import { type SpeciesRecord, toRecord, toRow } from './record.ts';
 
 export const SPECIES_REVISION = 'species';
-const ROWS_PER_WRITE = 500;
+/** Names a generation that is written whole, and about to take over. */
+export const NEXT_SPECIES_REVISION = 'nextSpecies';
+const ROWS_PER_WRITE = 1000;
+const MIN_ANNOUNCED_LENGTH = 5000;
+const SPECIES_READ_PER_MS = 50;
 
 /** One query names the generation and reads it, so a switch meanwhile cannot give half a list. */
 export const selectCurrentSpecies = (db: Db) =>
@@ -23,7 +30,7 @@ function dropGenerationsBefore(db: Db, generation: number) {
     .selectFrom('species')
     .select(['generation', 'id'])
     .where('generation', '<', generation)
-    .limit(4 * ROWS_PER_WRITE)
+    .limit(2 * ROWS_PER_WRITE)
     .$asTuple('generation', 'id');
   return writeUntilDone(async () => {
     const deletion = db.deleteFrom('species').where(({ eb, refTuple }) => eb(refTuple('generation', 'id'), 'in', old));
@@ -31,21 +38,32 @@ function dropGenerationsBefore(db: Db, generation: number) {
   });
 }
 
+/** Running servers read a long list while the old one is still in force, so that no request waits for it. */
+async function announce(db: Db, generation: number, length: number) {
+  if (length < MIN_ANNOUNCED_LENGTH) return;
+  await switchRevision(db, NEXT_SPECIES_REVISION, await readRevision(db, NEXT_SPECIES_REVISION), generation);
+  await setTimeout(length / SPECIES_READ_PER_MS);
+}
+
 /** Publishes what `revise` makes of the list in force. If another import gets there first, it starts over from that. */
 export async function reviseSpeciesList<Revision extends { records: SpeciesRecord[] }>(
   db: Db,
-  revise: (current: SpeciesRecord[]) => Revision,
+  revise: (current: SpeciesRecord[]) => Revision | Promise<Revision>,
+  progress = noProgress,
 ): Promise<Revision> {
+  const insertSpecies = bulkInserter('species');
   for (;;) {
     const base = await readRevision(db, SPECIES_REVISION);
     const generation = await advanceRevision(db, 'speciesStaging');
-    const revision = revise(await readSpeciesRecords(db));
-    await writeInBatches(revision.records, ROWS_PER_WRITE, (batch) =>
-      db
-        .insertInto('species')
-        .values(batch.map((record) => toRow(record, generation)))
-        .execute(),
-    );
+    const revision = await revise(await readSpeciesRecords(db));
+    const { length } = revision.records;
+    let written = 0;
+    await writeInBatches(revision.records, ROWS_PER_WRITE, async (batch) => {
+      const rows = batch.map((record) => toRow(record, generation));
+      written += await db.transaction().execute((trx) => insertSpecies(trx, rows));
+      progress('Storing species', written, length);
+    });
+    await announce(db, generation, length);
     if (await switchRevision(db, SPECIES_REVISION, base, generation)) {
       await dropGenerationsBefore(db, generation);
       return revision;

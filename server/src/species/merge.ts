@@ -1,93 +1,160 @@
 import { groupOf } from '@feltbog/core/species/groups';
 import { FIRST_IMPORTED_SPECIES_ID } from '@feltbog/core/species/starter';
-import { nameKey } from './names.ts';
-import type { SpeciesRecord } from './record.ts';
+import { combineClassifications, placeWithRelatives } from './classification.ts';
+import { isSettled, type ListedSpecies, NATIONAL_SOURCE, type SpeciesList } from './list.ts';
+import { matchSpecies } from './matching.ts';
+import { danishKey, nameKey } from './names.ts';
+import { blankRecord, type SpeciesRecord } from './record.ts';
 
-export type ListedSpecies = Pick<SpeciesRecord, 'scientificName' | 'rank' | 'synonyms' | 'classification'> &
-  Partial<Pick<SpeciesRecord, 'danishName' | 'description'>> & { sourceId: string };
-
-export interface SpeciesList {
-  /** Ids are only unique within one source. */
-  source: string;
-  species: ListedSpecies[];
+export interface Change {
+  /** As it was before. */
+  species: SpeciesRecord;
+  becomes: string[];
 }
 
-export function blankRecord(id: number, scientificName: string): SpeciesRecord {
-  const unknown = {
-    danishName: null,
-    mergedInto: null,
-    redList: null,
-    isProtected: null,
-    isInvasive: null,
-    taxonKey: null,
-    description: null,
-  };
+export interface Merge {
+  records: SpeciesRecord[];
+  added: number;
+  matched: number;
+  changes: Record<'renamed' | 'merged' | 'split' | 'dropped', Change[]>;
+}
+
+function otherNames(names: (string | null)[], own: string | null, keyOf: (name: string) => string): string[] {
+  const others = names.filter((name): name is string => name !== null && name !== own);
+  if (others.length === 0) return others;
+  const byKey = new Map<string, string>();
+  for (const name of others) if (!byKey.has(keyOf(name))) byKey.set(keyOf(name), name);
+  if (own) byKey.delete(keyOf(own));
+  return [...byKey.values()];
+}
+
+/**
+ * Nothing tells how old a list is. So apart from the national checklist, one replaces a name only when it has changed
+ * its own mind since its last release, or when it knows our name as a synonym and we do not know its name as one.
+ */
+function namesAfter(record: SpeciesRecord, listed: ListedSpecies, source: string) {
+  const { scientificName, danishName } = record;
+  const [listedDanishName = null] = listed.danishNames;
+  if (source === NATIONAL_SOURCE)
+    return { scientificName: listed.scientificName, danishName: listedDanishName ?? danishName };
+  if (isSettled(record, source)) return { scientificName, danishName: danishName ?? listedDanishName };
+
+  const before = record.sourceIds[source];
+  const includes = (names: string[], name: string) => names.some((other) => nameKey(other) === nameKey(name));
+  const replacesOurs = includes(listed.synonyms, scientificName);
+  const isSameRow = before?.id !== undefined && before.id === listed.sourceId;
+  const renames = before
+    ? before.scientificName !== listed.scientificName && (isSameRow || replacesOurs)
+    : replacesOurs && !includes(record.synonyms, listed.scientificName);
+  const renamesInDanish = before !== undefined && (before.danishName ?? null) !== listedDanishName;
   return {
-    id,
-    scientificName,
-    groupId: 'other',
-    rank: 'species',
-    sourceIds: {},
-    synonyms: [],
-    danishSynonyms: [],
-    classification: [],
-    ...unknown,
+    scientificName: renames ? listed.scientificName : scientificName,
+    danishName: renamesInDanish ? (listedDanishName ?? danishName) : (danishName ?? listedDanishName),
   };
 }
 
 /** What a list lacks, it leaves as it was. */
-function updated(record: SpeciesRecord, listed: ListedSpecies, source: string): SpeciesRecord {
-  const names = new Map(
-    [...record.synonyms, record.scientificName, ...listed.synonyms].map((name) => [nameKey(name), name]),
-  );
-  names.delete(nameKey(listed.scientificName));
-  const listedGroup = groupOf(listed.classification);
-  const reclassified = listedGroup !== 'other' || record.classification.length === 0;
+function updated(record: SpeciesRecord, listed: ListedSpecies, source: string, aliases: string[]): SpeciesRecord {
+  const { scientificName, danishName } = namesAfter(record, listed, source);
+  const classification = combineClassifications(record.classification, listed.classification);
+  const allNames = [...record.synonyms, record.scientificName, listed.scientificName, ...listed.synonyms, ...aliases];
+  const fillsOnly = isSettled(record, source);
+  const latest = <Value>(listedValue: Value | undefined, known: Value | null) =>
+    fillsOnly ? (known ?? listedValue ?? null) : (listedValue ?? known);
   return {
     ...record,
-    scientificName: listed.scientificName,
-    danishName: listed.danishName ?? record.danishName,
-    rank: listed.rank,
-    synonyms: [...names.values()],
+    scientificName,
+    danishName,
+    rank: scientificName === listed.scientificName ? listed.rank : record.rank,
+    synonyms: otherNames(allNames, scientificName, nameKey),
+    danishSynonyms: otherNames(
+      [...record.danishSynonyms, record.danishName, ...listed.danishNames],
+      danishName,
+      danishKey,
+    ),
+    ...(!(fillsOnly && record.groupId !== 'other') && { classification, groupId: groupOf(classification) }),
     description: listed.description ?? record.description,
-    taxonKey: listed.sourceId,
-    sourceIds: { ...record.sourceIds, [source]: listed.sourceId },
-    ...(reclassified && { classification: listed.classification, groupId: listedGroup }),
+    redList: latest(listed.redList, record.redList),
+    isProtected: latest(listed.isProtected, record.isProtected),
+    isInvasive: latest(listed.isInvasive, record.isInvasive),
+    taxonKey: latest(listed.sourceId, record.taxonKey) ?? scientificName,
+    sourceIds: {
+      ...record.sourceIds,
+      [source]: { id: listed.sourceId, scientificName: listed.scientificName, danishName: listed.danishNames[0] },
+    },
   };
 }
 
-/** Matches by the source's id, then by name, then by synonym. No species is removed, and none is matched twice. */
-export function mergeSpeciesList(current: SpeciesRecord[], { source, species }: SpeciesList) {
-  const bySourceId = new Map(current.map((record) => [record.sourceIds[source], record]));
-  const byName = new Map(current.map((record) => [nameKey(record.scientificName), record]));
-  const bySynonym = new Map(current.flatMap((record) => record.synonyms.map((name) => [nameKey(name), record])));
-  const matchers = [
-    ({ sourceId }: ListedSpecies) => [bySourceId.get(sourceId)],
-    ({ scientificName }: ListedSpecies) => [byName.get(nameKey(scientificName))],
-    ({ scientificName, synonyms }: ListedSpecies) => [
-      bySynonym.get(nameKey(scientificName)),
-      ...synonyms.map((name) => byName.get(nameKey(name))),
+function absorb(survivor: SpeciesRecord, other: SpeciesRecord): SpeciesRecord {
+  return {
+    ...survivor,
+    danishName: survivor.danishName ?? other.danishName,
+    description: survivor.description ?? other.description,
+    synonyms: [...survivor.synonyms, other.scientificName, ...other.synonyms],
+    danishSynonyms: [
+      ...survivor.danishSynonyms,
+      ...(other.danishName ? [other.danishName] : []),
+      ...other.danishSynonyms,
     ],
-  ];
+    sourceIds: { ...other.sourceIds, ...survivor.sourceIds },
+  };
+}
 
-  const unmatched = new Set(species);
+function withoutSource(record: SpeciesRecord, source: string): SpeciesRecord {
+  const { [source]: _, ...sourceIds } = record.sourceIds;
+  return { ...record, sourceIds };
+}
+
+/** Gives the species after a list. None is removed, and every redirect points at a live species. */
+export function mergeSpeciesList(current: SpeciesRecord[], list: SpeciesList): Merge {
+  const source = list.isNational ? NATIONAL_SOURCE : `list:${list.source}`;
+  const live = current.filter(({ mergedInto }) => mergedInto === null);
+  const { matches, doubles, splits, idsHold } = matchSpecies(live, list.species, source);
+  const changes: Merge['changes'] = { renamed: [], merged: [], split: [], dropped: [] };
+  const acceptedNames = new Set([...live, ...list.species].map(({ scientificName }) => nameKey(scientificName)));
   const revised = new Map<number, SpeciesRecord>();
-  for (const candidatesFor of matchers) {
-    for (const listed of unmatched) {
-      const match = candidatesFor(listed).find((record) => record && !revised.has(record.id));
-      if (!match) continue;
-      revised.set(match.id, updated(match, listed, source));
-      unmatched.delete(listed);
+  const redirects = new Map<number, number>();
+  const added: SpeciesRecord[] = [];
+  const firstFreeId = current.reduce((free, { id }) => Math.max(free, id + 1), FIRST_IMPORTED_SPECIES_ID);
+
+  for (const listed of list.species.filter((listed) => !doubles.has(listed))) {
+    const aliases = listed.aliases.filter((alias) => !acceptedNames.has(nameKey(alias)));
+    const known = matches.get(listed) ?? [];
+    // The one that already has the name survives a merge.
+    const survivor =
+      known.find(({ scientificName }) => nameKey(scientificName) === nameKey(listed.scientificName)) ?? known[0];
+    if (!survivor) {
+      added.push(updated(blankRecord(firstFreeId + added.length, listed.scientificName), listed, source, aliases));
+      continue;
+    }
+    const others = known.filter((record) => record !== survivor);
+    const after = updated(others.reduce(absorb, survivor), listed, source, aliases);
+    const becomes = [after.scientificName];
+    revised.set(survivor.id, after);
+    if (nameKey(after.scientificName) !== nameKey(survivor.scientificName))
+      changes.renamed.push({ species: survivor, becomes });
+    for (const species of others) {
+      redirects.set(species.id, survivor.id);
+      changes.merged.push({ species, becomes });
     }
   }
 
-  const firstFreeId = current.reduce((free, { id }) => Math.max(free, id + 1), FIRST_IMPORTED_SPECIES_ID);
-  const added = [...unmatched].map((listed, index) =>
-    updated(blankRecord(firstFreeId + index, listed.scientificName), listed, source),
-  );
+  for (const species of live) {
+    const parts = splits.get(species);
+    const isUnlisted = !revised.has(species.id) && !redirects.has(species.id) && source in species.sourceIds;
+    if (parts) changes.split.push({ species, becomes: parts });
+    else if (isUnlisted && idsHold) changes.dropped.push({ species, becomes: [] });
+    if (isUnlisted && !idsHold) revised.set(species.id, withoutSource(species, source));
+  }
+
+  const records = current.map((record) => {
+    const mergedInto = redirects.get(record.mergedInto ?? record.id);
+    return mergedInto === undefined ? (revised.get(record.id) ?? record) : { ...record, mergedInto };
+  });
   return {
-    records: [...current.map((record) => revised.get(record.id) ?? record), ...added],
+    records: placeWithRelatives([...records, ...added]),
     added: added.length,
-    matched: revised.size,
+    matched: list.species.length - added.length,
+    changes,
   };
 }

@@ -7,9 +7,16 @@ export interface Description extends Partial<Localized> {
   modelWritten: boolean;
 }
 
+/** How a list last named a species. */
+interface Listing {
+  id?: string;
+  scientificName: string;
+  danishName?: string;
+}
+
 interface JsonFields {
-  /** The species' id in each list that has named it. */
-  sourceIds: Record<string, string>;
+  /** By the source of each list that has named it. */
+  sourceIds: Record<string, Listing>;
   synonyms: string[];
   danishSynonyms: string[];
   classification: Taxon[];
@@ -17,6 +24,24 @@ interface JsonFields {
 }
 
 export type SpeciesRecord = Omit<SpeciesRow, 'generation' | keyof JsonFields> & JsonFields;
+
+export const blankRecord = (id: number, scientificName: string): SpeciesRecord => ({
+  id,
+  scientificName,
+  danishName: null,
+  groupId: 'other',
+  rank: 'species',
+  mergedInto: null,
+  redList: null,
+  isProtected: null,
+  isInvasive: null,
+  taxonKey: null,
+  sourceIds: {},
+  synonyms: [],
+  danishSynonyms: [],
+  classification: [],
+  description: null,
+});
 
 export function toRecord({ generation: _, ...row }: SpeciesRow): SpeciesRecord {
   return {

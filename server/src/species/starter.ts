@@ -4,9 +4,8 @@ import { STARTER_VERSION, starterSpecies } from '@feltbog/core/species/starter';
 import type { Database } from '../database/database.ts';
 import { readValue, writeValue } from '../installation/values.ts';
 import { reviseSpeciesList } from './generations.ts';
-import { blankRecord } from './merge.ts';
 import { nameKey } from './names.ts';
-import type { SpeciesRecord } from './record.ts';
+import { blankRecord, type SpeciesRecord } from './record.ts';
 
 /** Adds the starter species that the list lacks. One that an import has brought already gets a redirect. */
 function withStarterSpecies(current: SpeciesRecord[], descriptions: Record<string, Localized>): SpeciesRecord[] {

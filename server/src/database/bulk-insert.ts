@@ -1,0 +1,34 @@
+import type { CompiledQuery, Insertable } from 'kysely';
+import type { Db } from './database.ts';
+import type { Schema } from './schema.ts';
+
+/** Small enough for SQLite's connection to keep the statement prepared. */
+const MAX_PARAMETERS = 4000;
+
+/**
+ * Gives a function that inserts many rows with the same columns, skips those whose key is taken, and tells how many it
+ * added. Building a statement takes longer than running it, so the full-sized one is built once.
+ */
+export function bulkInserter<Name extends keyof Schema>(table: Name) {
+  let full: CompiledQuery | undefined;
+  return async (db: Db, rows: Insertable<Schema[Name]>[]): Promise<number> => {
+    const columns = Object.keys(rows[0] ?? {}) as (keyof Insertable<Schema[Name]>)[];
+    const size = Math.min(100, Math.floor(MAX_PARAMETERS / columns.length));
+    const compile = (some: typeof rows) =>
+      db
+        .insertInto(table)
+        .values(some)
+        .onConflict((conflict) => conflict.doNothing())
+        .compile();
+    let added = 0;
+    for (let start = 0; start < rows.length; start += size) {
+      const some = rows.slice(start, start + size);
+      if (some.length === size) full ??= compile(some);
+      const parameters: unknown[] = [];
+      for (const row of some) for (const column of columns) parameters.push(row[column]);
+      const statement = full && some.length === size ? { ...full, parameters } : compile(some);
+      added += Number((await db.executeQuery(statement)).numAffectedRows);
+    }
+    return added;
+  };
+}

@@ -1,0 +1,71 @@
+import { hash, randomBytes } from 'node:crypto';
+import { danishDate } from '@feltbog/core/calendar/danish-time';
+import type { Db } from '../database/database.ts';
+import { valueSetOnce } from '../installation/values.ts';
+import type { Fields } from './columns.ts';
+
+const UUID = /^(?:urn:uuid:)?([0-9a-f]{8}-[0-9a-f]{4}-[0-9a-f]{4}-[0-9a-f]{4}-[0-9a-f]{12})$/i;
+const IMPORTED_FIND_ID = /^(urn:uuid:)?.{14}8.{21}$/;
+const MAX_ID_LENGTH = 500;
+
+export interface Identifiers {
+  /** What the find's source calls it. */
+  sourceId: string;
+  /** Follows from `sourceId`, so the same find cannot be stored twice. */
+  id: string;
+  /** The ids that it would have got from its other identifiers. */
+  aliases: string[];
+  /** The ids that it has here if it came from this server's own export. */
+  ownIds: string[];
+}
+
+interface Contents {
+  speciesName: string;
+  observedAt: number;
+  lat: number;
+  lon: number;
+}
+
+const fingerprint = (...parts: unknown[]) => `sha256:${hash('sha256', JSON.stringify(parts), 'base64url')}`;
+
+function normalized(identifier: string, { observedAt }: Contents): string {
+  if (identifier.length > MAX_ID_LENGTH) return fingerprint(identifier);
+  // Any number of data sets count their rows from 1.
+  if (/^\d+$/.test(identifier)) return `${identifier}@${danishDate(observedAt)}`;
+  return UUID.exec(identifier)?.[1]?.toLowerCase() ?? identifier.replace(/^http:/, 'https:');
+}
+
+/** The most lasting one first. */
+function identifiersOf(row: Fields, contents: Contents): string[] {
+  const { occurrenceId, institution, collection, catalogNumber, gbifId, arterLink } = row;
+  // A Feltbog export of an imported find has the source's id as its catalogue number.
+  const original = IMPORTED_FIND_ID.test(occurrenceId) && UUID.test(occurrenceId) ? catalogNumber : '';
+  const stated = occurrenceId || (/\/\/(www\.)?arter\.dk\/observation\//.test(arterLink) ? arterLink : '');
+  const catalogued =
+    !stated && catalogNumber && (institution || collection)
+      ? `urn:catalog:${institution}:${collection}:${catalogNumber}`
+      : '';
+  const known = [original, stated, catalogued, gbifId && `gbif:${gbifId}`].filter(Boolean);
+  if (known.length > 0) return known.map((identifier) => normalized(identifier, contents));
+  const { speciesName, observedAt, lat, lon } = contents;
+  return [fingerprint(speciesName, observedAt, lat, lon, row.count, row.observer, row.rowId, catalogNumber)];
+}
+
+/** A find's id is a keyed hash of its source's id, so that a hidden find cannot be looked up at its source. */
+export async function identifierReader(db: Db): Promise<(row: Fields, contents: Contents) => Identifiers> {
+  const key = await valueSetOnce(db, 'importedFindKey', randomBytes(16).toString('hex'));
+  const idOf = (identifier: string) => {
+    const hex = hash('sha256', key + identifier, 'hex');
+    return `${hex.slice(0, 8)}-${hex.slice(8, 12)}-8${hex.slice(12, 15)}-8${hex.slice(15, 18)}-${hex.slice(18, 30)}`;
+  };
+  return (row, contents) => {
+    const identifiers = identifiersOf(row, contents);
+    const sourceId = identifiers[0] as string;
+    return {
+      sourceId,
+      id: idOf(sourceId),
+      aliases: identifiers.slice(1).map(idOf),
+      ownIds: identifiers.filter((identifier) => UUID.test(identifier)),
+    };
+  };
+}

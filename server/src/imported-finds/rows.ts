@@ -1,0 +1,121 @@
+import { DAY_MS } from '@feltbog/core/calendar/danish-time';
+import { CLOCK_TOLERANCE_MS, EARLIEST_FIND, type LifeStage, MAX_NOTE_LENGTH } from '@feltbog/core/observations/fields';
+import type { Context } from '../context.ts';
+import { flag } from '../database/columns.ts';
+import { licenseName } from '../importing/license.ts';
+import { readYesNo } from '../importing/values.ts';
+import type { ObservationRow } from '../observations/tables.ts';
+import type { Fields } from './columns.ts';
+import { type OrderOf, readTime } from './dates.ts';
+import { type Identifiers, identifierReader } from './identifiers.ts';
+import { readAmount, readPlace } from './places.ts';
+import { speciesReader } from './species-names.ts';
+
+export type ImportedFind = Identifiers &
+  Pick<
+    ObservationRow,
+    | 'speciesId'
+    | 'status'
+    | 'observedAt'
+    | 'timePrecision'
+    | 'lat'
+    | 'lon'
+    | 'accuracyM'
+    | 'count'
+    | 'lifeStage'
+    | 'note'
+    | 'hidePlace'
+    | 'sourceName'
+    | 'sourceLink'
+    | 'license'
+  >;
+
+/** For the rows that do not say. */
+export interface Origin {
+  sourceName: string;
+  license?: string;
+}
+
+const MAX_COUNT = 2 ** 31 - 1;
+const MAX_LINK_LENGTH = 2000;
+const MAX_SOURCE_NAME_LENGTH = 300;
+
+const VALIDATED = /^(approved|accepted|confirmed|validated|verified|research|godkendt|\S*valideret|1$|ja$|yes$|true$)/i;
+const REFUTED = /^(rejected|incorrect|not accepted|invalid|afvist|underkendt|forkert|fejlbestemt)/i;
+const LIFE_STAGES: [LifeStage, RegExp][] = [
+  ['adult', /^(adult|imago|voksen)/i],
+  ['young', /^(juvenil|larv|nymp|nymfe|young|unge|tadpole|haletudse|caterpillar|immature|pullus|chick)/i],
+  ['pupa', /^(pupa|puppe|chrysalis)/i],
+  ['egg', /^(egg|æg|spawn)/i],
+];
+
+function readCount(row: Fields): number {
+  return readAmount(row.count || (/^individ/i.test(row.quantityType) ? row.quantity : ''), row);
+}
+
+function whyNoFind(row: Fields, count: number): string | undefined {
+  if (count === 0 || /^(absent|not ?detected|fravær|ikke fundet)/i.test(row.presence)) return 'a record of absence';
+  if (/^(fossil|living)/i.test(row.basis) || /^(captive|cultivated)/i.test(row.establishment))
+    return 'a fossil, or not wild';
+  return REFUTED.test(row.verification) ? 'rejected by its source' : undefined;
+}
+
+const isObscured = ({ withheld, generalised, obscured }: Fields) =>
+  [withheld, generalised, obscured].some((text) => text !== '' && readYesNo(text) !== false);
+
+function linkOf({ link, occurrenceId, gbifId }: Fields): string | null {
+  const stated = [link, occurrenceId].find((text) => text.length <= MAX_LINK_LENGTH && /^https?:\/\/\S+$/i.test(text));
+  return stated ?? (/^\d{1,20}$/.test(gbifId) ? `https://www.gbif.org/occurrence/${gbifId}` : null);
+}
+
+/** Spreadsheet-safe files put an apostrophe before what looks like a formula. */
+const freeText = (text: string, maxLength: number) =>
+  text
+    .replace(/^'(?=[=+@-])/, '')
+    .replaceAll('\r\n', '\n')
+    .slice(0, maxLength)
+    .toWellFormed();
+
+/** Gives a function that makes a find of a row, or gives the reason why it cannot be used. */
+export async function findReader({ db, catalog }: Pick<Context, 'db' | 'catalog'>, origin: Origin, orderOf: OrderOf) {
+  const speciesOf = speciesReader(await catalog());
+  const identify = await identifierReader(db);
+  const latest = Date.now() + CLOCK_TOLERANCE_MS;
+
+  return (row: Fields): ImportedFind | string => {
+    const time = readTime(row, orderOf);
+    const place = readPlace(row);
+    if (typeof place === 'string') return place;
+    if (typeof time === 'string') return time;
+    if (time.observedAt < EARLIEST_FIND - DAY_MS / 2) return 'a date before 1800';
+    if (time.observedAt > latest) return 'a date in the future';
+    const count = readCount(row);
+    const species = whyNoFind(row, count) ?? speciesOf(row);
+    if (typeof species === 'string') return species;
+
+    const { observedAt, timePrecision } = time;
+    const { lat, lon, accuracyM } = place;
+    const { id, sourceId, aliases, ownIds } = identify(row, { speciesName: row.name, observedAt, lat, lon });
+    const license = row.license || origin.license;
+    return {
+      id,
+      sourceId,
+      aliases,
+      ownIds,
+      speciesId: Number(species.id),
+      status: VALIDATED.test(row.verification) ? 'approved' : 'identified',
+      observedAt,
+      timePrecision,
+      lat,
+      lon,
+      accuracyM,
+      count: Number.isInteger(count) && count > 0 && count <= MAX_COUNT ? count : null,
+      lifeStage: (row.lifeStage && LIFE_STAGES.find(([, words]) => words.test(row.lifeStage))?.[0]) || null,
+      note: row.note ? freeText(row.note, MAX_NOTE_LENGTH) : null,
+      hidePlace: flag(isObscured(row)),
+      sourceName: freeText(row.sourceName || origin.sourceName, MAX_SOURCE_NAME_LENGTH),
+      sourceLink: linkOf(row),
+      license: license ? licenseName(license) : null,
+    };
+  };
+}

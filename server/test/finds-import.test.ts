@@ -1,0 +1,230 @@
+import { randomUUID } from 'node:crypto';
+import { readFile } from 'node:fs/promises';
+import { join } from 'node:path';
+import iconv from 'iconv-lite';
+import { expect, test } from 'vitest';
+import { hasReferenceData, referenceFile } from '../../core/test/reference-data.ts';
+import { hideSpecies } from '../src/hiding/hide-species.ts';
+import { importFinds } from '../src/imported-finds/import.ts';
+import { noProgress } from '../src/importing/progress.ts';
+import { startServer } from './support/server.ts';
+import { archiveOf, csvOf, workbookOf } from './support/tables.ts';
+
+const server = await startServer();
+
+const row = (changes = {}) => ({
+  occurrenceID: `urn:test:${randomUUID()}`,
+  scientificName: 'Bufo bufo (Linnaeus, 1758)',
+  eventDate: '2020-05-17',
+  decimalLatitude: '56.15',
+  decimalLongitude: '10.21',
+  ...changes,
+});
+function tableOf(rows) {
+  const headings = [...new Set(rows.flatMap(Object.keys))];
+  return csvOf([headings, ...rows.map((row) => headings.map((heading) => `"${row[heading] ?? ''}"`))], ';');
+}
+
+/** Gives the outcome, with the stored finds of a source that only this import has. */
+async function importFile(content, options = {}) {
+  const source = randomUUID();
+  const outcome = await importFinds(
+    server.context,
+    await server.file(source, await content),
+    { source, ...options },
+    noProgress,
+  );
+  const finds = await server.context.db
+    .selectFrom('observations')
+    .selectAll()
+    .where('sourceName', '=', source)
+    .orderBy('lat')
+    .execute();
+  return { ...outcome, finds };
+}
+const importRows = (rows, options?) => importFile(tableOf(rows), options);
+
+test('the command adds finds beside a running server, once, and keeps the rest in a rejects file', async () => {
+  const good = row({
+    decimalLatitude: '55.5',
+    datasetName: 'Paddeatlas',
+    license: 'CC_BY_NC_4_0',
+    references: 'https://example.org/1',
+  });
+  const path = await server.file(
+    'finds.csv',
+    tableOf([good, good, row({ scientificName: '=Ignota res' }), row({ decimalLatitude: '48' })]),
+  );
+  const nearby = async () =>
+    (await server.visitor.get('/observations/nearby?lat=55.5&lon=10.21&radiusM=100&days=0&date=2026-05-17')).body.items;
+
+  expect((await server.cli('import', 'finds', path, '--dry-run')).stdout).toContain('1 new find ');
+  expect(await nearby()).toEqual([]);
+  const { code, stdout } = await server.cli('import', 'finds', path);
+  expect([code, stdout]).toEqual([0, expect.stringMatching(/1 new find .*1 row repeated.*1: outside Denmark/s)]);
+  expect(await nearby()).toMatchObject([{ count: 1 }]);
+  expect(await importRows([good])).toMatchObject({ added: 0, known: 1 });
+
+  const rejects = await readFile(join(server.env.FELTBOG_DATA, 'rejects/finds.csv.rejects.csv'), 'utf8');
+  expect(rejects).toMatch(/\n4;not identified to species;urn:test:.*;'=Ignota res;.*\n5;outside Denmark;/s);
+  const { id } = await server.context.db
+    .selectFrom('observations')
+    .select('id')
+    .where('sourceId', '=', good.occurrenceID)
+    .executeTakeFirst();
+  expect((await server.visitor.get(`/observations/${id}`)).body).toMatchObject({
+    ownerId: null,
+    status: 'identified',
+    count: null,
+    timePrecision: 'day',
+    license: 'CC BY-NC 4.0',
+    source: { name: 'Paddeatlas', link: 'https://example.org/1' },
+  });
+});
+
+test.each([
+  [{ eventDate: '2020-05-17T23:30:00Z' }, '2020-05-18', 'time'],
+  [{ eventDate: '2020-05-17T00:00:00' }, '2020-05-17', 'day'],
+  [{ eventDate: '2020-05-17', eventTime: '00:00:00+02:00' }, '2020-05-17', 'time'],
+  [{ eventDate: '17.05.2020 kl. 9.30' }, '2020-05-17', 'time'],
+  [{ eventDate: '17/05-2020' }, '2020-05-17', 'day'],
+  [{ eventDate: '5/17/2020 9:30 PM' }, '2020-05-17', 'time'],
+  [{ eventDate: '17. maj 2020' }, '2020-05-17', 'day'],
+  [{ eventDate: 'May 17, 2020' }, '2020-05-17', 'day'],
+  [{ eventDate: '2020-05-17/19' }, '2020-05-01', 'month'],
+  [{ eventDate: '2020-01-01T00:00Z', year: '2020' }, '2020-01-01', 'year'],
+  [{ eventDate: '', year: '2020', month: '5', day: '17' }, '2020-05-17', 'day'],
+])('%j is %s, known to the %s', async (columns, observedOn, timePrecision) => {
+  expect((await importRows([row(columns)])).finds).toMatchObject([{ observedOn, timePrecision }]);
+});
+
+test('the order of day and month comes from the file, or must be given', async () => {
+  const ambiguous = () => row({ eventDate: '03/04/2020' });
+  await expect(importRows([ambiguous()])).rejects.toThrow('03/04/2020 is ambiguous');
+  expect((await importRows([ambiguous()], { dateOrder: 'dmy' })).finds).toMatchObject([{ observedOn: '2020-04-03' }]);
+  const { finds } = await importRows([ambiguous(), row({ eventDate: '04/25/2020', decimalLatitude: '57' })]);
+  expect(finds).toMatchObject([{ observedOn: '2020-03-04' }, { observedOn: '2020-04-25' }]);
+});
+
+test.each([
+  [{ eventDate: '' }, 'no date'],
+  [{ eventDate: '2021-02-29' }, 'a date that does not exist'],
+  [{ eventDate: '0202-05-17' }, 'a date before 1800'],
+  [{ eventDate: '2999-01-01' }, 'a date in the future'],
+  [{ eventDate: '2018/2020' }, 'a date range that spans years'],
+  [{ decimalLatitude: '10.21', decimalLongitude: '56.15' }, 'latitude and longitude swapped'],
+  [{ decimalLatitude: '6223000' }, 'a position that is not in decimal degrees'],
+  [{ scientificName: 'Ignota species' }, 'a species that is not on the species list'],
+  [{ scientificName: 'Bufo Garsault, 1764' }, 'not identified to species'],
+  [{ occurrenceStatus: 'ABSENT' }, 'a record of absence'],
+  [{ basisOfRecord: 'FOSSIL_SPECIMEN' }, 'a fossil, or not wild'],
+])('%j is rejected: %s', async (columns, reason) => {
+  expect(await importRows([row(columns)])).toMatchObject({ finds: [], rejected: new Map([[reason, 1]]) });
+});
+
+test('a table from a Danish spreadsheet keeps its letters and numbers', async () => {
+  const columns = {
+    decimalLatitude: '56,15',
+    decimalLongitude: '10,21',
+    coordinateUncertaintyInMeters: '5.000',
+    occurrenceRemarks: 'På\n€ø',
+  };
+  const { finds } = await importFile(iconv.encode(`Mine fund\n\n${tableOf([row(columns)])}`, 'windows-1252'));
+  expect(finds).toMatchObject([{ lat: 56.15, lon: 10.21, accuracyM: 5000, cell: null, note: 'På\n€ø' }]);
+});
+
+test('a trinomial is its own species where the list says so, and otherwise counts as its species', async () => {
+  const { finds } = await importRows([
+    row({ scientificName: 'Corvus corone cornix' }),
+    row({ scientificName: 'Bufo bufo bufo', decimalLatitude: '57' }),
+  ]);
+  const { byId } = await server.context.catalog();
+  expect(finds.map(({ speciesId }) => byId(speciesId).scientificName)).toEqual(['Corvus cornix', 'Bufo bufo']);
+});
+
+test("Arter.dk's export keeps validation and obscuring, and GBIF's copy of a find does not double it", async () => {
+  const link = () => `https://arter.dk/observation/record-details/${randomUUID()}`;
+  const first = link();
+  const { finds } = await importFile(
+    workbookOf({
+      'Info om udtræk': [['www.arter.dk']],
+      Data: [
+        [
+          'Observationsdato',
+          'Observationstidspunkt',
+          'Antal',
+          'Lat',
+          'Long',
+          'Valideret',
+          'Link',
+          'GBIF ID for fund',
+          'Sløret',
+          'Taxon latinsk navn',
+        ],
+        ['03/04-2020', '01:00', null, 55.1, 10.2, 'Ikke valideret', first, '4711', 'Nej', 'Bufo bufo'],
+        [new Date('2020-07-01'), '13:25', 3, 55.2, 10.2, 'Ekspertvalideret', link(), null, 'Ja', 'Bufo bufo'],
+      ],
+    }),
+  );
+  expect(finds).toMatchObject([
+    { observedOn: '2020-04-03', timePrecision: 'day', count: null, status: 'identified', hidden: 0, sourceLink: first },
+    { observedAt: Date.parse('2020-07-01T11:25Z'), count: 3, status: 'approved', hidden: 1 },
+  ]);
+  expect(await importRows([row({ gbifID: '4711' }), row({ occurrenceID: first })])).toMatchObject({
+    added: 0,
+    known: 2,
+  });
+});
+
+test('an occurrence gets date and place from its event and the events above it', async () => {
+  const { finds } = await importFile(
+    archiveOf({
+      Event: [
+        ['id', 'parentEventID', 'eventDate', 'decimalLatitude', 'decimalLongitude'],
+        ['visit', 'pond', '2019-06-02', '', ''],
+        ['pond', '', '2019', '55.7', '12.5'],
+      ],
+      Occurrence: [
+        ['id', 'scientificName', 'individualCount'],
+        ['visit', 'Bufo bufo', '2'],
+        ['visit', 'Rana temporaria', '2'],
+      ],
+    }),
+  );
+  const expected = { observedOn: '2019-06-02', lat: 55.7, count: 2, license: 'CC BY-NC 4.0' };
+  expect(finds).toMatchObject([expected, expected]);
+});
+
+test('finds of a sensitive species are stored hidden, as is one that its source has since obscured', async () => {
+  await hideSpecies(server.context, 'Bombina bombina');
+  const toad = row({ decimalLatitude: '57' });
+  const { finds } = await importRows([row({ scientificName: 'Bombina bombina' }), toad]);
+  const views = () =>
+    Promise.all(finds.map(async ({ id }) => (await server.visitor.get(`/observations/${id}`)).body.view));
+  expect(await views()).toEqual(['generalised', 'exact']);
+  await importRows([{ ...toad, informationWithheld: 'Coordinates obscured' }]);
+  expect(await views()).toEqual(['generalised', 'generalised']);
+});
+
+test('rows without ids are known by their contents, and row numbers of other data sets are not mistaken', async () => {
+  const rows = [row({ occurrenceID: '', eventDate: '2001-01-02' }), row({ occurrenceID: '1' })];
+  expect(await importRows(rows)).toMatchObject({ added: 2 });
+  expect(await importRows([...rows, row({ occurrenceID: '1', eventDate: '2002-03-04' })])).toMatchObject({
+    added: 1,
+    known: 2,
+  });
+});
+
+test('a file that is damaged far down adds nothing', async () => {
+  const rows = Array.from({ length: 1500 }, () => row({ datasetName: 'Damaged' }));
+  await expect(importFile(`${tableOf(rows)}"unclosed;Bufo bufo\n`)).rejects.toThrow('row 1502');
+  expect(await importRows(rows)).toMatchObject({ added: 1500, known: 0 });
+});
+
+test.runIf(hasReferenceData)('real files import, or are refused for their true reason', async () => {
+  const importReal = (path) => importFinds(server.context, referenceFile(`occurrences/${path}`), {}, noProgress);
+  expect(await importReal('arter-dk/pelobates-fuscus-2022.xlsx')).toMatchObject({ added: 1257 });
+  expect(await importReal('dwca/gbif-download.zip')).toMatchObject({ rejected: new Map([['outside Denmark', 1534]]) });
+  expect(await importReal('dwca/event-core.zip')).toMatchObject({ rejected: new Map([['outside Denmark', 1]]) });
+  await expect(importReal('dwca/plants.zip')).rejects.toThrow('no columns for position');
+});
