@@ -1,8 +1,8 @@
 import type { SpeciesPage } from '@feltbog/core/species-pages/species-page';
-import { Button } from '../design/Button.tsx';
-import { Row, Section } from '../design/layout.tsx';
+import { Section } from '../design/layout.tsx';
 import { Text } from '../design/Text.tsx';
 import { useLanguage, useMessages } from '../language/messages.ts';
+import { CreditLine } from './CreditLine.tsx';
 import { speciesMessages } from './messages.ts';
 
 export function Description({ species: { description, descriptions, descriptionSource } }: { species: SpeciesPage }) {
@@ -14,12 +14,10 @@ export function Description({ species: { description, descriptions, descriptionS
   return (
     <Section title={t.description}>
       <Text selectable>{inOwnLanguage ?? description}</Text>
-      <Row wrap gap="none" style={{ justifyContent: 'space-between' }}>
-        <Text variant="small" color="muted">
-          {inOwnLanguage ? origin : `${origin} ${t.otherLanguage}`}
-        </Text>
-        {link ? <Button kind="plain" label={name} href={link} /> : null}
-      </Row>
+      <CreditLine
+        text={inOwnLanguage ? origin : `${t.otherLanguage} ${origin}`}
+        link={link ? { label: t.readOn, href: link } : undefined}
+      />
     </Section>
   );
 }

@@ -1,28 +1,21 @@
 import type { CreditedPhoto } from '@feltbog/core/species-pages/species-page';
 import { useState } from 'react';
 import { ScrollView, useWindowDimensions } from 'react-native';
-import { Button } from '../design/Button.tsx';
-import { Column, Row } from '../design/layout.tsx';
+import { Column } from '../design/layout.tsx';
 import { Sheet } from '../design/Sheet.tsx';
-import { Text } from '../design/Text.tsx';
 import { Touchable } from '../design/Touchable.tsx';
 import { space, useColors } from '../design/theme.ts';
 import { useMessages } from '../language/messages.ts';
 import { photoMessages } from '../photos/messages.ts';
 import { PhotoImage } from '../photos/PhotoImage.tsx';
+import { CreditLine } from './CreditLine.tsx';
 import { speciesMessages } from './messages.ts';
 
 function Credit({ photo: { author, license, source, observationId } }: { photo: CreditedPhoto }) {
   const t = useMessages(speciesMessages);
   const by = author ?? (source ? undefined : t.aMember);
-  return (
-    <Row wrap gap="none" style={{ justifyContent: 'space-between' }}>
-      <Text variant="small" color="muted">
-        {t.photoBy}: {[by, license].filter(Boolean).join(', ')}
-      </Text>
-      <Button kind="plain" label={source?.name ?? t.seeFind} href={source?.link ?? `/observations/${observationId}`} />
-    </Row>
-  );
+  const link = { label: source?.name ?? t.seeFind, href: source?.link ?? `/observations/${observationId}` };
+  return <CreditLine text={`${t.photoBy}: ${[by, license].filter(Boolean).join(', ')}.`} link={link} />;
 }
 
 /** One photo large with its credit, and all of them small to choose from. */

@@ -1,23 +1,19 @@
 import type { NearbyQuery } from '@feltbog/core/nearby/api';
-import { type SqlBool, sql } from 'kysely';
 import type { Context } from '../context.ts';
 import type { Db } from '../database/database.ts';
 import type { Viewer } from '../http/endpoint.ts';
 import { type Cursor, readCursor, toPage } from '../http/paging.ts';
-import type { Catalog, CatalogSpecies } from '../species/catalog.ts';
 import type { RankedSpecies } from '../species-pages/ranked-species.ts';
 import { storedIds } from '../species-pages/stored-ids.ts';
 import { type Tally, tallyNearbyFinds } from './tally.ts';
 
-type Place = Tally & { id: number };
+const inListOrder = (a: Tally, b: Tally) => b.count - a.count || b.latest - a.latest || a.speciesId - b.speciesId;
 
-const byPlace = (a: Place, b: Place) => b.count - a.count || b.latest - a.latest || a.id - b.id;
+const toCursor = ({ count, latest, speciesId }: Tally): Cursor => [count, `${latest}_${speciesId}`];
 
-const toCursor = ({ count, latest, id }: Place): Cursor => [count, `${latest}_${id}`];
-
-function placeOf([count, rest]: Cursor): Place {
-  const [latest = 0, id = 0] = rest.split('_').map(Number);
-  return { count, latest, id };
+function fromCursor([count, rest]: Cursor): Tally {
+  const [latest = 0, speciesId = 0] = rest.split('_').map(Number);
+  return { count, latest, speciesId };
 }
 
 const toDate = (digits: number) =>
@@ -25,20 +21,10 @@ const toDate = (digits: number) =>
     .padStart(8, '0')
     .replace(/(\d\d)(\d\d)$/, '-$1-$2');
 
-function followMerges(tallies: Map<number, Tally>, catalog: Catalog) {
-  const merged = new Map<CatalogSpecies, Place & { species: CatalogSpecies }>();
-  for (const [storedId, { count, latest }] of tallies) {
-    const species = catalog.byId(storedId);
-    if (!species) continue;
-    const other = merged.get(species) ?? { count: 0, latest };
-    merged.set(species, {
-      species,
-      id: Number(species.id),
-      count: count + other.count,
-      latest: Math.max(latest, other.latest),
-    });
-  }
-  return [...merged.values()];
+/** A city has thousands of species with a find or two, so only those with enough finds for the page are sorted. */
+function firstInOrder(tallies: Tally[], length: number): Tally[] {
+  const fewest = new Int32Array(tallies.map(({ count }) => count)).sort().at(-length) ?? 0;
+  return tallies.filter(({ count }) => count >= fewest).sort(inListOrder);
 }
 
 async function reportedBy(db: Db, ownerId: string, speciesIds: number[]): Promise<Set<number | null>> {
@@ -49,22 +35,26 @@ async function reportedBy(db: Db, ownerId: string, speciesIds: number[]): Promis
     .distinct()
     .where('ownerId', '=', ownerId)
     .where('speciesId', 'in', speciesIds)
-    .where(sql<SqlBool>`status <> 'rejected'`)
+    .where('status', '<>', 'rejected')
     .execute();
   return new Set(rows.map(({ speciesId }) => speciesId));
 }
 
 export async function pageOfNearbySpecies(
   { db, reader }: Pick<Context, 'db' | 'reader'>,
-  { catalog, listed }: RankedSpecies,
+  { catalog, successors, listed }: RankedSpecies,
   query: NearbyQuery & { cursor?: string; limit: number },
   viewer: Viewer,
 ) {
   const cursor = readCursor(query.cursor);
-  const after = cursor && placeOf(cursor);
-  const all = followMerges(await tallyNearbyFinds(reader, query), catalog);
-  const rest = all.filter((place) => !after || byPlace(place, after) > 0).sort(byPlace);
-  const { items, nextCursor } = toPage(rest, query.limit, toCursor);
+  const after = cursor && fromCursor(cursor);
+  const all = await tallyNearbyFinds(reader, query, successors);
+  const rest = after ? all.filter((tally) => inListOrder(tally, after) > 0) : all;
+  const page = toPage(firstInOrder(rest, query.limit + 1), query.limit, toCursor);
+  const items = page.items.flatMap(({ speciesId, count, latest }) => {
+    const species = catalog.byId(speciesId);
+    return species ? { species, count, latest } : [];
+  });
   const shownIds = items.flatMap(({ species }) => storedIds(species));
   const reported = viewer && (await reportedBy(db, viewer.id, shownIds));
   return {
@@ -74,7 +64,7 @@ export async function pageOfNearbySpecies(
       latestDate: toDate(latest),
       isNewToYou: reported ? !storedIds(species).some((id) => reported.has(id)) : undefined,
     })),
-    nextCursor,
+    nextCursor: page.nextCursor,
     speciesCount: all.length,
     findCount: all.reduce((sum, { count }) => sum + count, 0),
   };

@@ -4,6 +4,7 @@ import type { Db } from '../database/database.ts';
 import { matchingFinds } from './matching-finds.ts';
 
 export interface Tally {
+  speciesId: number;
   count: number;
   /** YYYYMMDD as a number. */
   latest: number;
@@ -14,16 +15,29 @@ const ZERO = '0'.charCodeAt(0);
 const COMMA = ','.charCodeAt(0);
 
 /**
- * The matching finds by the species id that they are stored with. They come as one text, `2026-07-1442,…` for
+ * The matching finds by species. They come as one text, `2026-07-1442,…` for
  * species 42, and are counted here: SQLite would sort them all for a `group by`, which takes several times as long.
  */
-export async function tallyNearbyFinds(reader: Db, query: NearbyQuery): Promise<Map<number, Tally>> {
+export async function tallyNearbyFinds(
+  reader: Db,
+  query: NearbyQuery,
+  successors: Map<number, number>,
+): Promise<Tally[]> {
   const { rows } = await sql<{ finds: string | null }>`
     select string_agg("observedOn" || "speciesId", ',') as finds
     from (${matchingFinds(query, ['observedOn', 'speciesId'])}) as finds`.execute(reader);
   const text = rows[0]?.finds ?? '';
 
   const tallies = new Map<number, Tally>();
+  function add(speciesId: number, latest: number) {
+    const tally = tallies.get(speciesId);
+    if (!tally) tallies.set(speciesId, { speciesId, count: 1, latest });
+    else {
+      tally.count++;
+      tally.latest = Math.max(tally.latest, latest);
+    }
+  }
+
   for (let at = 0; at < text.length; at++) {
     let date = 0;
     for (const end = at + DATE_LENGTH; at < end; at++) {
@@ -34,11 +48,7 @@ export async function tallyNearbyFinds(reader: Db, query: NearbyQuery): Promise<
     for (; at < text.length && text.charCodeAt(at) !== COMMA; at++)
       speciesId = speciesId * 10 + text.charCodeAt(at) - ZERO;
 
-    const tally = tallies.get(speciesId);
-    if (tally) {
-      tally.count++;
-      tally.latest = Math.max(tally.latest, date);
-    } else tallies.set(speciesId, { count: 1, latest: date });
+    add(successors.get(speciesId) ?? speciesId, date);
   }
-  return tallies;
+  return [...tallies.values()];
 }

@@ -12,6 +12,8 @@ export interface RankedSpecies {
   /** The most reported first. It stays the same array for as long as list and order do. */
   species: CatalogSpecies[];
   search: NameSearch<CatalogSpecies>;
+  /** From each merged id to the one that took over. */
+  successors: Map<number, number>;
   /** As last counted. */
   findCount(speciesId: string): number;
   /** A species as lists show it. */
@@ -25,12 +27,15 @@ function pauseMs({ findCounts }: Popularity, speciesCount: number) {
 }
 
 function rank(catalog: Catalog, { findCounts, thumbnails }: Popularity, previous?: RankedSpecies): RankedSpecies {
-  const totals = new Map<string | undefined, number>();
+  const successors = new Map(
+    catalog.species.flatMap(({ id, formerIds }) => formerIds.map((former) => [former, Number(id)])),
+  );
+  const totals = new Map<number, number>();
   for (const [storedId, count] of findCounts) {
-    const id = catalog.byId(storedId)?.id;
+    const id = successors.get(storedId) ?? storedId;
     totals.set(id, (totals.get(id) ?? 0) + count);
   }
-  const findCount = (id: string) => totals.get(id) ?? 0;
+  const findCount = (id: string) => totals.get(Number(id)) ?? 0;
   const order = rankSpecies(catalog.species, findCount);
   const isUnchanged = previous?.catalog === catalog && order.every((one, index) => one === previous.species[index]);
   const { species, search } = isUnchanged ? previous : { species: order, search: createNameSearch(order) };
@@ -39,6 +44,7 @@ function rank(catalog: Catalog, { findCounts, thumbnails }: Popularity, previous
     catalog,
     species,
     search,
+    successors,
     findCount,
     listed: (one) => ({ ...summarize(one), thumbnailId: thumbnailOf(one) }),
   };

@@ -16,8 +16,6 @@ export const up: Migration = async (db, engine) => {
 
     create index "approvedReportsBySpecies" on observations ("speciesId", id)
       where status = 'approved' and "ownerId" is not null;
-    create index "reportedSpeciesByOwner" on observations ("ownerId", "speciesId")
-      where status <> 'rejected' and "ownerId" is not null;
 
     create table "speciesArticles" (
       "speciesId" integer primary key,
