@@ -145,10 +145,10 @@ describe('publishing', () => {
   });
 });
 
-test('containment and distance agree with plain geometry on jagged rings', () => {
+test('containment and distance agree with plain geometry on jagged rings', async () => {
   const between = (min, max) => fc.integer({ min: min * 1e6, max: max * 1e6 }).map((value) => value / 1e6);
   const radii = fc.array(between(0.01, 0.06), { minLength: 5, maxLength: 300, size: 'max' });
-  fc.assert(
+  await fc.assert(
     fc.property(radii, between(9.92, 10.08), between(55.92, 56.08), (radii, lon, lat) => {
       const ring = star(radii, 10, 56);
       const edges = ring.map((from, index) => [from, ring[(index + 1) % ring.length]]);

@@ -45,6 +45,7 @@ export const AreasAt = v.object({
   ),
   missingTypes: v.pipe(v.array(v.picklist(AREA_TYPES)), v.description('The types that this server has no areas of')),
   municipality: v.nullable(AreaSummary),
+  credits: v.pipe(v.array(v.string()), v.description('Whom to credit for the borders')),
 });
 export type AreasAt = v.InferOutput<typeof AreasAt>;
 

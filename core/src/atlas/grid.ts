@@ -41,3 +41,12 @@ export function squareOutline(code: string): Point[] {
     ...[...steps, 1].map((step) => pointInSquare(code, 0, 1 - step)),
   ];
 }
+
+/** The eight squares that touch one. */
+export function squaresAround(code: string): string[] {
+  const { column, row } = squareIndices(code);
+  const steps = [-1, 0, 1];
+  return steps
+    .flatMap((east) => steps.map((north) => squareCode(column + east, row + north)))
+    .filter((other) => other !== code);
+}

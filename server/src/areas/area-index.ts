@@ -46,6 +46,7 @@ async function loadIndex({ db, reader }: AreaDatabase) {
   const rows = await selectPublishedParts(reader)
     .select(['areaParts.generation', 'position', 'areaId', 'kind', 'areaParts.name', 'west', 'south', 'east', 'north'])
     .execute();
+  const sources = await db.selectFrom('areaSources').select('credit').where('publishedAt', 'is not', null).execute();
   const areas = groupIntoAreas(rows.sort((a, b) => b.generation - a.generation || a.position - b.position));
   const parts = [...areas.values()].flat();
   const firstParts = [...areas.values()].map(([first]) => first as Part);
@@ -57,6 +58,7 @@ async function loadIndex({ db, reader }: AreaDatabase) {
       AreaKind,
       number
     >,
+    credits: [...new Set(sources.flatMap(({ credit }) => credit ?? []))].sort(),
     municipalities,
     municipalitiesNear: indexBounds(municipalities),
     paragraph3Near: indexBounds(parts.filter(({ kind }) => kind === 'paragraph3')),

@@ -49,5 +49,6 @@ export async function areasAt(index: AreaIndex, point: Point): Promise<AreasAt> 
     nearby: isProtected ? [] : await areasAround(index, point, inside),
     missingTypes: AREA_TYPES.filter((type) => index.counts[type] === 0),
     municipality: await municipalityAt(index, point),
+    credits: index.credits,
   };
 }

@@ -80,10 +80,10 @@ async function switchTo(trx: Trx, source: string, generation: number) {
 }
 
 /** Replaces the areas of one source. If reading `areas` fails, the old ones stay. */
-export async function publishAreas(database: Database, source: string, areas: NewAreas) {
+export async function publishAreas(database: Database, source: string, areas: NewAreas, credit?: string) {
   const { db } = database;
   const generation = await advanceRevision(db, 'areasStaging');
-  await db.insertInto('areaSources').values({ generation, name: source, publishedAt: null }).execute();
+  await db.insertInto('areaSources').values({ generation, name: source, credit, publishedAt: null }).execute();
   try {
     for await (const batch of inBatches(generation, areas)) {
       await db.insertInto('areaParts').values(batch).execute();

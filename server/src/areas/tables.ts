@@ -6,6 +6,8 @@ export interface AreaSourceRow {
   /** One for each import. */
   generation: number;
   name: string;
+  /** Shown to users, as the source's licence asks. */
+  credit: string | null;
   /** Null while it is being written. */
   publishedAt: Instant | null;
 }

@@ -1,3 +1,37 @@
+import { wholeList } from '@feltbog/core/api/schemas';
+import { atlasApi, type SquareSpecies } from '@feltbog/core/atlas/api';
+import { danishDate } from '@feltbog/core/calendar/danish-time';
 import type { Context } from '../context.ts';
+import { handle } from '../http/endpoint.ts';
+import { readCursor, toPage } from '../http/paging.ts';
+import { deleteProject, listProjects, saveProject } from './projects.ts';
+import { watchSquareSpecies } from './square-species.ts';
 
-export const atlasRoutes = (_context: Context) => [];
+export function atlasRoutes(context: Context) {
+  const { db } = context;
+  const speciesOfSquare = watchSquareSpecies(context);
+  return [
+    handle(atlasApi.species, async ({ params, query: { list, groupId, date, cursor, limit } }) => {
+      const [start] = readCursor(cursor) ?? [0];
+      const { seen, missing } = await speciesOfSquare(params.code, date ?? danishDate(Date.now()));
+      const isInGroup = ({ species }: SquareSpecies) => !groupId || species.groupId === groupId;
+      const lists = { seen: seen.filter(isInGroup), missing: missing.filter(isInGroup) };
+      return {
+        ...toPage(lists[list].slice(start), limit, ({ species }) => [start + limit, species.id]),
+        totals: { seen: lists.seen.length, missing: lists.missing.length },
+      };
+    }),
+
+    handle(atlasApi.projects, async () => wholeList((await listProjects(db)).filter(({ active }) => active))),
+
+    handle(atlasApi.allProjects, async () => wholeList(await listProjects(db))),
+
+    handle(atlasApi.saveProject, async ({ params, body }) => {
+      const project = { ...params, ...body };
+      await saveProject(db, project);
+      return project;
+    }),
+
+    handle(atlasApi.deleteProject, ({ params }) => deleteProject(db, params.id)),
+  ];
+}

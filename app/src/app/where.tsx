@@ -1,0 +1,1 @@
+export { WhereScreen as default } from '../areas/WhereScreen.tsx';

@@ -1,0 +1,56 @@
+import { defineMessages } from '../language/messages.ts';
+
+export const areaMessages = defineMessages({
+  en: {
+    title: 'Where am I?',
+    youAreIn: 'You are in',
+    placeIsIn: 'This place is in',
+    outside: 'This place is not in a national park, bird protection area, habitat area, protected area or reserve.',
+    outsideLoaded: 'This place is not in any of the protected areas that this server has loaded.',
+    nothingLoaded:
+      'This server has not loaded any protected areas yet, so it cannot tell whether this place is in one.',
+    notLoaded: (kinds: string) => `Not loaded on this server: ${kinds}. This place may be in such an area.`,
+    nearby: 'Nature areas within 10 km',
+    noneNearby: 'The server knows of none. Try another place.',
+    map: 'Map of the place and its areas',
+    areaGone: 'The outline of this area cannot be shown.',
+    caution: 'Ponds, bogs, meadows and heaths can be protected without being listed here. Follow the signs on site.',
+    credit: (sources: string) => `Borders: ${sources}`,
+    explanations: {
+      nationalPark: 'A large area of nationally important nature and landscape. The usual rules of access apply.',
+      birdProtection: 'A Natura 2000 area that protects breeding and migrating birds under the EU Birds Directive.',
+      habitat: 'A Natura 2000 area that protects threatened habitats and species under the EU Habitats Directive.',
+      protected: 'A conservation order protects the nature or landscape here. Each order has its own rules.',
+      reserve: 'A refuge for wildlife. Access, hunting and sailing may be restricted, often in the breeding season.',
+      natureSite: 'A place worth a visit for its nature. Being listed here gives it no legal protection.',
+      ramsar: 'A wetland of international importance, above all for water birds.',
+      paragraph3: 'Section 3 of the Nature Protection Act forbids changing the state of this kind of nature.',
+    },
+  },
+  da: {
+    title: 'Hvor er jeg?',
+    youAreIn: 'Du er i',
+    placeIsIn: 'Stedet ligger i',
+    outside:
+      'Stedet ligger ikke i en nationalpark, et fuglebeskyttelsesområde, et habitatområde, et fredet område eller et reservat.',
+    outsideLoaded: 'Stedet ligger ikke i nogen af de beskyttede områder, som serveren har indlæst.',
+    nothingLoaded: 'Serveren har endnu ikke indlæst beskyttede områder og kan derfor ikke sige, om stedet ligger i et.',
+    notLoaded: (kinds) => `Ikke indlæst på serveren: ${kinds}. Stedet kan ligge i et sådant område.`,
+    nearby: 'Naturområder inden for 10 km',
+    noneNearby: 'Serveren kender ingen. Prøv et andet sted.',
+    map: 'Kort over stedet og dets områder',
+    areaGone: 'Områdets omrids kan ikke vises.',
+    caution: 'Søer, moser, enge og heder kan være beskyttede uden at stå her. Følg skiltene på stedet.',
+    credit: (sources) => `Grænser: ${sources}`,
+    explanations: {
+      nationalPark: 'Et stort område med natur og landskab af national betydning. De almindelige adgangsregler gælder.',
+      birdProtection: 'Et Natura 2000-område, der beskytter yngle- og trækfugle efter EU’s fuglebeskyttelsesdirektiv.',
+      habitat: 'Et Natura 2000-område, der beskytter truede naturtyper og arter efter EU’s habitatdirektiv.',
+      protected: 'En fredning beskytter naturen eller landskabet her. Hver fredning har sine egne regler.',
+      reserve: 'Et fristed for dyrelivet. Færdsel, jagt og sejlads kan være begrænset, ofte i yngletiden.',
+      natureSite: 'Et sted, der er et besøg værd for sin natur. At det står her, giver ingen retlig beskyttelse.',
+      ramsar: 'Et vådområde af international betydning, især for vandfugle.',
+      paragraph3: 'Naturbeskyttelseslovens § 3 forbyder at ændre tilstanden af denne naturtype.',
+    },
+  },
+});

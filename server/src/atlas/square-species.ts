@@ -1,0 +1,81 @@
+// Hidden finds count here, as their square and month are public. So a season is made of whole months.
+import type { SquareList, SquareSpecies } from '@feltbog/core/atlas/api';
+import { squaresAround } from '@feltbog/core/atlas/grid';
+import { DAY_MS } from '@feltbog/core/calendar/danish-time';
+import { summarize } from '@feltbog/core/species/species';
+import { sql } from 'kysely';
+import type { Context } from '../context.ts';
+import type { Db } from '../database/database.ts';
+import { cacheUntilFindsChange } from '../observations/changes.ts';
+import { countsPublicly } from '../observations/visibility.ts';
+import type { Catalog } from '../species/catalog.ts';
+
+const SEASON_DAYS = 10;
+const MAX_CACHED_SQUARES = 300;
+const MAX_CACHED_LISTS = 40;
+
+/** The month or two that the days around a date fall in. */
+const seasonOf = (date: string) =>
+  [-SEASON_DAYS, SEASON_DAYS].map((days) => new Date(Date.parse(date) + days * DAY_MS).getUTCMonth() + 1);
+
+function countSquare(reader: Db, code: string, months: number[]) {
+  return reader
+    .selectFrom('observations')
+    .select([
+      'speciesId',
+      sql<number>`count(*)`.as('count'),
+      sql<number>`count(*) filter (where "calendarDay" / 100 in (${sql.join(months)}))`.as('countInSeason'),
+    ])
+    .where('atlasSquare', '=', code)
+    .where(countsPublicly)
+    .groupBy('speciesId')
+    .execute();
+}
+
+type Counts = Awaited<ReturnType<typeof countSquare>>;
+
+function bySpecies({ byId }: Catalog, squares: Counts[]): Map<string, SquareSpecies> {
+  const entries = new Map<string, SquareSpecies>();
+  for (const { speciesId, count, countInSeason } of squares.flat()) {
+    const species = byId(speciesId);
+    if (!species) continue;
+    const entry = entries.get(species.id) ?? { species: summarize(species), count: 0, inSeason: false };
+    entry.count += count;
+    entry.inSeason ||= countInSeason > 0;
+    entries.set(species.id, entry);
+  }
+  return entries;
+}
+
+const mostFindsFirst = (a: SquareSpecies, b: SquareSpecies) =>
+  b.count - a.count || Number(a.species.id) - Number(b.species.id);
+
+type Lists = Record<SquareList, SquareSpecies[]>;
+
+function toLists(catalog: Catalog, here: Counts, around: Counts[]): Lists {
+  const seen = bySpecies(catalog, [here]);
+  const missing = [...bySpecies(catalog, around).values()].filter(({ species }) => !seen.has(species.id));
+  return {
+    seen: [...seen.values()].sort(mostFindsFirst),
+    missing: missing.sort((a, b) => Number(b.inSeason) - Number(a.inSeason) || mostFindsFirst(a, b)),
+  };
+}
+
+/** Each square's counts are kept apart, so that a new find has only its own square counted again. */
+export function watchSquareSpecies({ db, reader, catalog }: Pick<Context, 'db' | 'reader' | 'catalog'>) {
+  const cachedCounts = cacheUntilFindsChange<Counts>(db, MAX_CACHED_SQUARES);
+  const cachedLists = cacheUntilFindsChange<Lists>(db, MAX_CACHED_LISTS);
+
+  return async (code: string, date: string): Promise<Lists> => {
+    const months = seasonOf(date);
+    const species = await catalog();
+    const neighbours = squaresAround(code);
+    const count = (atlasSquare: string) =>
+      cachedCounts(`${atlasSquare} ${months}`, [{ atlasSquare }], () => countSquare(reader, atlasSquare, months));
+    const scopes = [code, ...neighbours].map((atlasSquare) => ({ atlasSquare }));
+    return cachedLists(`${code} ${months} ${species.version}`, scopes, async () => {
+      const [here, ...around] = await Promise.all([count(code), ...neighbours.map(count)]);
+      return toLists(species, here, around);
+    });
+  };
+}
