@@ -142,6 +142,6 @@ test('members are found by name or address, with Danish letters and no wildcards
   const { user, email } = await signUp(server.address, 'Åse Ørum');
   const found = async (text) =>
     (await everyPage(admin, `/admin/members?q=${encodeURIComponent(text)}`)).map(({ id }) => id);
-  for (const text of ['åse ø', 'ØRUM', email]) expect(await found(text)).toEqual([user.id]);
+  for (const text of ['åse ø', 'ØRUM', email, user.id]) expect(await found(text)).toEqual([user.id]);
   expect(await found('%')).toEqual([]);
 });

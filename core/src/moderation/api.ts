@@ -64,7 +64,7 @@ export const moderationApi = {
   members: route({
     method: 'GET',
     path: '/admin/members',
-    summary: 'The members whose name or e-mail address holds a text, the newest first',
+    summary: 'The members with this id, or whose name or e-mail address holds this text, the newest first',
     access: 'admin',
     query: v.object({
       q: v.optional(v.pipe(Text, v.trim(), v.maxLength(MAX_MEMBER_SEARCH_LENGTH, 'too_long'))),

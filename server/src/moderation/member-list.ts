@@ -21,7 +21,7 @@ const containing = (text: string) => `%${text.toLowerCase().replace(/[!%_]/g, '!
 export async function pageOfMembers(db: Db, { q, only, cursor, limit }: Search): Promise<List<ManagedMember>> {
   const after = readCursor(cursor);
   let query = db.selectFrom('users').select(['id', 'displayName', 'email', 'suspendedAt', 'createdAt']);
-  if (q) query = query.where(sql<SqlBool>`${searchedText} like ${containing(q)} escape '!'`);
+  if (q) query = query.where(sql<SqlBool>`(id = ${q} or ${searchedText} like ${containing(q)} escape '!')`);
   if (only === 'suspended') query = query.where('suspendedAt', 'is not', null);
   else if (only) query = query.where('id', 'in', db.selectFrom('userRoles').select('userId').where('role', '=', only));
   if (after) query = query.where(({ eb, refTuple, tuple }) => eb(refTuple('createdAt', 'id'), '<', tuple(...after)));

@@ -1,0 +1,4 @@
+import { membersOnly } from '../../accounts/MembersOnly.tsx';
+import { MembersScreen } from '../../moderation/MembersScreen.tsx';
+
+export default membersOnly(MembersScreen, 'admin');

@@ -1,0 +1,41 @@
+import type { NoticeKind } from '@feltbog/core/inbox/notice';
+import { defineMessages } from '../language/messages.ts';
+
+type Headlines = Record<NoticeKind, (who: string, species: string) => string>;
+
+const headlines: Headlines = {
+  suggestion: (who, species) => `${who} suggests ${species} for your find`,
+  comment: (who) => `${who} commented on your find`,
+  reply: (who) => `${who} replied`,
+  accepted: (who, species) => `${who} accepted your suggestion, ${species}`,
+  approved: () => 'Your find was approved',
+  rejected: () => 'Your find was rejected',
+  removed: () => 'An administrator removed one of your finds',
+};
+
+export const inboxMessages = defineMessages({
+  en: {
+    inbox: 'Inbox',
+    headlines,
+    new: 'New',
+    unread: (count: string) => `${count} unread`,
+    empty: 'No news yet',
+    emptyHint: 'Suggestions, comments and reviews of your finds arrive here, and so do answers to your help.',
+  },
+  da: {
+    inbox: 'Indbakke',
+    headlines: {
+      suggestion: (who, species) => `${who} foreslår ${species} til dit fund`,
+      comment: (who) => `${who} har kommenteret dit fund`,
+      reply: (who) => `${who} har svaret`,
+      accepted: (who, species) => `${who} har accepteret dit forslag, ${species}`,
+      approved: () => 'Dit fund er godkendt',
+      rejected: () => 'Dit fund er afvist',
+      removed: () => 'En administrator har fjernet et af dine fund',
+    },
+    new: 'Ny',
+    unread: (count) => `${count} ${count === '1' ? 'ulæst' : 'ulæste'}`,
+    empty: 'Intet nyt endnu',
+    emptyHint: 'Her kommer forslag, kommentarer og afgørelser om dine fund, og svar på din hjælp.',
+  },
+});
