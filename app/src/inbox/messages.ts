@@ -10,6 +10,7 @@ const headlines: Headlines = {
   accepted: (who, species) => `${who} accepted your suggestion, ${species}`,
   approved: () => 'Your find was approved',
   rejected: () => 'Your find was rejected',
+  unhidden: () => 'A reviewer has made the place of your find public',
   removed: () => 'An administrator removed one of your finds',
 };
 
@@ -31,6 +32,7 @@ export const inboxMessages = defineMessages({
       accepted: (who, species) => `${who} har accepteret dit forslag, ${species}`,
       approved: () => 'Dit fund er godkendt',
       rejected: () => 'Dit fund er afvist',
+      unhidden: () => 'En kvalitetssikrer har gjort stedet for dit fund offentligt',
       removed: () => 'En administrator har fjernet et af dine fund',
     },
     new: 'Ny',

@@ -4,7 +4,16 @@ import { Timestamp } from '../api/schemas.ts';
 import { Observation } from '../observations/observation.ts';
 import { SpeciesSummary } from '../species/species.ts';
 
-export const NOTICE_KINDS = ['suggestion', 'comment', 'reply', 'accepted', 'approved', 'rejected', 'removed'] as const;
+export const NOTICE_KINDS = [
+  'suggestion',
+  'comment',
+  'reply',
+  'accepted',
+  'approved',
+  'rejected',
+  'unhidden',
+  'removed',
+] as const;
 export type NoticeKind = (typeof NOTICE_KINDS)[number];
 
 export const Notice = v.object({

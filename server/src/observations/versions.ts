@@ -1,5 +1,5 @@
 import type { Trx } from '../database/database.ts';
-import { noticeDecision } from '../inbox/notices.ts';
+import { noticeDecision, sendNotice } from '../inbox/notices.ts';
 import { noteChangedFinds } from './changes.ts';
 import { derivedColumns } from './derived-columns.ts';
 import type { ObservationEventRow, ObservationRow } from './tables.ts';
@@ -33,6 +33,8 @@ export async function saveVersion(
     .values({ ...cause, observationId: id, version: saved.version, changes, createdAt: saved.updatedAt })
     .execute();
   if (cause.kind === 'reviewed') await noticeDecision(trx, before, saved);
+  if (before.hidden && !saved.hidden && cause.actorId !== saved.ownerId)
+    await sendNotice(trx, saved.ownerId, { kind: 'unhidden', observationId: id });
   await noteChangedFinds(trx, before, saved);
   return saved;
 }
