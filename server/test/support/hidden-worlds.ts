@@ -1,0 +1,93 @@
+// Two installations that differ only in where, by whom and on which day of the month their hidden finds were made.
+import { vi } from 'vitest';
+import { grantRole } from '../../src/accounts/users.ts';
+import { areaIdOf, publishAreas } from '../../src/areas/publish.ts';
+import { hideSpecies } from '../../src/hiding/hide-species.ts';
+import { box, polygon } from './areas.ts';
+import { signUp } from './client.ts';
+import { ask, comment, edit, seen, suggest } from './community.ts';
+
+export const MARKER = 'Hemmeligmose';
+
+/** Both lie in square 32U57622, with the public finds between them in place and time. */
+export const secrets = [
+  { lat: 56.131_711, lon: 10.151_713, date: '2026-07-03', observer: 'Agnete Første' },
+  { lat: 56.185_737, lon: 10.245_739, date: '2026-07-27', observer: 'Bertram Anden' },
+];
+const PUBLIC_DATE = '2026-07-15';
+
+const areaAround = ({ lat, lon }, index) => ({
+  kind: 'reserve',
+  name: `Reservat nummer ${index}`,
+  geometry: polygon(box(lon - 0.01, lat - 0.005, lon + 0.01, lat + 0.005)),
+});
+export const areas = secrets.map(areaAround);
+
+/** Sets the clock, and gives the fields of a find made just before. */
+function onDay(date, hour) {
+  vi.setSystemTime(`${date}T${hour}:00:00Z`);
+  return { observedAt: `${date}T08:00:00.000Z` };
+}
+
+export async function buildWorld(server, secret) {
+  onDay('2026-07-01', 10);
+  const names = ['Member', 'Admin', 'Reviewer', 'Neighbour', ...secrets.map(({ observer }) => observer)];
+  const accounts = [];
+  for (const name of names) accounts.push(await signUp(server.address, name));
+  const [member, admin, reviewer, neighbour, firstObserver] = accounts;
+  const observer = accounts[names.indexOf(secret.observer)];
+  await grantRole(server.context.db, admin.user.id, 'admin');
+  await grantRole(server.context.db, reviewer.user.id, 'reviewer');
+  await member.put(`/blocked-members/${firstObserver.user.id}`);
+  await hideSpecies(server.context, 'Bombina bombina');
+  await publishAreas(server.context, 'test', areas);
+  const sensitiveId = await member.speciesId('Bombina bombina');
+  const approve = async (find) =>
+    reviewer.put(`/review/${find.id}`, { version: (await seen(reviewer, find)).version, status: 'approved' });
+
+  await approve(await neighbour.report(onDay(PUBLIC_DATE, 10)));
+  await neighbour.report(onDay(PUBLIC_DATE, 11));
+  await ask(neighbour, onDay(PUBLIC_DATE, 12));
+
+  const where = { lat: secret.lat, lon: secret.lon, note: `Ved ${MARKER}`, ...onDay(secret.date, 10) };
+  const sensitive = await observer.report({ ...where, speciesId: sensitiveId, photoIds: [await observer.photoId()] });
+  const byChoice = await observer.report({ ...where, hidePlace: true, photoIds: [await observer.photoId()] });
+  const request = await ask(observer, where);
+  await comment(observer, request, `It grows at ${MARKER}`);
+  await edit(observer, sensitive, { note: `Nord for ${MARKER}`, lat: secret.lat + 0.000_001 });
+  await approve(sensitive);
+  await approve(byChoice);
+
+  onDay('2026-07-28', 10);
+  await suggest(member, request, sensitiveId, 'A toad?');
+  onDay('2026-07-28', 11);
+  await comment(observer, request, 'Perhaps', { toMemberId: member.user.id });
+  const finds = [sensitive, byChoice, request];
+  for (const { id } of finds) await neighbour.post(`/observations/${id}/flags`, { reason: 'other' });
+  onDay('2026-07-29', 10);
+  return { server, member, admin, reviewer, observer, finds };
+}
+
+/** Parameters that look for one hidden find at one of the two secrets, without spelling out its point. */
+export function samplesFor(find, secret) {
+  const [lat, lon] = [secret.lat, secret.lon].map((degrees) => Number(degrees.toFixed(3)));
+  const { id, atlasSquare, categoryGroupId: groupId } = find;
+  const speciesId = find.speciesId ?? '1';
+  const areaId = areaIdOf(areas[secrets.indexOf(secret)]);
+  return {
+    ...{
+      lat,
+      lon,
+      south: lat - 0.01,
+      north: lat + 0.01,
+      west: lon - 0.01,
+      east: lon + 0.01,
+      radiusM: 500,
+      accuracyM: 8,
+    },
+    ...{ date: secret.date, from: secret.date, to: secret.date, days: 0, observedAt: `${secret.date}T08:00:00Z` },
+    ...{ speciesId, groupId, areaId, atlasSquare, code: atlasSquare, findId: id, version: find.version },
+    ...{ q: find.species?.scientificName ?? MARKER.slice(0, 6), limit: 1, format: 'csv', status: 'all' },
+    ids: { observations: id, review: id, photos: find.photoIds[0], species: speciesId, areas: areaId },
+  };
+}
