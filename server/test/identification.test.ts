@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { expect, test } from 'vitest';
 import { hideSpecies } from '../src/hiding/hide-species.ts';
-import { ask, comment, discussion, edit, everyPage, notices, seen, suggest } from './support/community.ts';
+import { ask, comment, decide, discussion, edit, everyPage, notices, seen, suggest } from './support/community.ts';
 import { startServer } from './support/server.ts';
 
 const server = await startServer();
@@ -78,7 +78,7 @@ test('a suggestion is refused on one’s own find, on a reviewed one, and for an
   expect((await suggest(owner, find, '2')).body.code).toBe('own_suggestion');
   expect((await suggest(helper, find, '987654')).body.code).toBe('species_unknown');
   expect((await suggest(helper, find, '2', 'x'.repeat(1001))).body.code).toBe('comment_too_long');
-  await server.context.db.updateTable('observations').set({ status: 'approved' }).where('id', '=', find.id).execute();
+  await decide(reviewer, find, 'approved');
   expect((await suggest(helper, find, '2')).body.code).toBe('suggestions_closed');
 });
 
@@ -184,7 +184,7 @@ test('on a hidden find, a helper keeps their own thread with a nameless owner, i
 
 test('H5: editing only the note of a hidden, approved find keeps its pin, approval and hiding', async () => {
   const find = await owner.report({ speciesId: sensitiveId });
-  await server.context.db.updateTable('observations').set({ status: 'approved' }).where('id', '=', find.id).execute();
+  await decide(reviewer, find, 'approved');
   const kept = { view: 'exact', lat: 56.1572, lon: 10.2107, status: 'approved', hidden: true };
   expect(await seen(owner, find)).toMatchObject(kept);
   expect(await edit(owner, find, { note: 'Calling' })).toMatchObject({ ...kept, note: 'Calling' });

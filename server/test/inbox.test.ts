@@ -1,17 +1,10 @@
 import { expect, test } from 'vitest';
-import { withLockedObservation } from '../src/observations/locking.ts';
-import { saveVersion } from '../src/observations/versions.ts';
-import { ask, comment, edit, everyPage, notices, suggest } from './support/community.ts';
+import { ask, comment, decide, edit, everyPage, notices, suggest } from './support/community.ts';
 import { startServer } from './support/server.ts';
 
 const server = await startServer();
 const [owner, helper, reviewer] = [await server.member(), await server.member(), await server.member('reviewer')];
 const unread = async (member) => (await member.get('/inbox/unread')).body.count;
-
-const decide = ({ id }, status, rejectReason = null) =>
-  withLockedObservation(server.context, id, (trx, find) =>
-    saveVersion(trx, find, { ...find, status, rejectReason }, { kind: 'reviewed', actorId: reviewer.user.id }),
-  );
 
 test('the owner hears of suggestions and comments, and reading leaves later ones unread', async () => {
   const member = await server.member();
@@ -51,12 +44,12 @@ test('the notice of an acceptance lasts while the find has that species', async 
 
 test('a decision reaches the owner with its reason, and an undo withdraws only that one', async () => {
   const find = await owner.report();
-  await decide(find, 'rejected', 'A garden escape');
+  await decide(reviewer, find, 'rejected', 'A garden escape');
   await edit(owner, find, { speciesId: '2' });
-  await decide(find, 'approved');
+  const { id, version } = await decide(reviewer, find, 'approved');
   const rejection = { kind: 'rejected', text: 'A garden escape' };
   expect(await notices(owner, find)).toMatchObject([{ kind: 'approved' }, rejection]);
-  await decide(find, 'identified');
+  await reviewer.post('/review/undo', { finds: [{ id, version }] });
   expect(await notices(owner, find)).toMatchObject([rejection]);
 });
 
@@ -65,6 +58,13 @@ test('a rejected find leaves the inbox and the badge of its helpers', async () =
   await suggest(member, find, '1');
   await edit(owner, find, { speciesId: '1' });
   expect(await unread(member)).toBe(1);
-  await decide(find, 'rejected', 'Not wild');
+  await decide(reviewer, find, 'rejected', 'Not wild');
   expect([await unread(member), await notices(member)]).toEqual([0, []]);
+});
+
+test('the owner hears when a reviewer lifts hiding, and not when they lift it themselves', async () => {
+  const [first, second] = [await owner.report({ hidePlace: true }), await owner.report({ hidePlace: true })];
+  await reviewer.post(`/observations/${first.id}/unhide`, { version: 1 });
+  await edit(owner, second, { hidePlace: false });
+  expect([await notices(owner, first), await notices(owner, second)]).toMatchObject([[{ kind: 'unhidden' }], []]);
 });

@@ -17,7 +17,6 @@ const callers = {
   manager: await server.member('manager'),
   admin: await server.member('admin'),
 };
-const { owner } = callers;
 const bystander = await server.member();
 
 const EVERYONE = Object.keys(callers);
@@ -46,6 +45,7 @@ function expectedCallers({ method, path, access }) {
 
 /** A find of the owner's with all that hangs on it. */
 async function newSamples() {
+  const owner = await signInAgain(server, callers.owner);
   const find = await owner.report({ photoIds: [await owner.photoId()] });
   await bystander.post(`/observations/${find.id}/flags`, { reason: 'spam' });
   const flag = await server.context.db
@@ -103,7 +103,8 @@ test.each(cases)('%s %s admits those whom it is for, and nobody else', async (me
 
 test('no route shows a rejected find or its photo to any but its owner and reviewers', async () => {
   const samples = await newSamples();
-  await callers.reviewer.put(`/review/${samples.ids.review}`, {
+  const reviewer = await signInAgain(server, callers.reviewer);
+  await reviewer.put(`/review/${samples.ids.review}`, {
     version: 1,
     status: 'rejected',
     rejectReason: 'Not wild',

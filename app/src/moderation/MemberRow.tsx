@@ -15,6 +15,7 @@ import { Column, Panel, Row } from '../design/layout.tsx';
 import { Text } from '../design/Text.tsx';
 import { formatInstant } from '../language/format.ts';
 import { useLanguage, useMessages } from '../language/messages.ts';
+import { ResetLinkButton } from '../profile/ResetLinkButton.tsx';
 import { adminMessages } from './admin-messages.ts';
 import { SuspendButton } from './SuspendButton.tsx';
 
@@ -40,7 +41,10 @@ function MemberControls({ member }: { member: ManagedMember }) {
           onChange={(granted) => setRole.mutate({ role, granted })}
         />
       ))}
-      <Row wrap>{!isMe && <SuspendButton member={member} suspended={member.suspended} />}</Row>
+      <Row wrap>
+        <ResetLinkButton member={member} />
+        {!isMe && <SuspendButton member={member} suspended={member.suspended} />}
+      </Row>
     </Panel>
   );
 }

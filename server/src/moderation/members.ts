@@ -1,5 +1,6 @@
 import type { Role } from '@feltbog/core/accounts/user';
 import { Problem } from '@feltbog/core/api/problem';
+import { endSignInsOf } from '../accounts/sign-ins.ts';
 import { describeUser, grantRole, revokeRole } from '../accounts/users.ts';
 import type { Db } from '../database/database.ts';
 import { logAction } from './log.ts';
@@ -20,7 +21,7 @@ export async function setSuspended(db: Db, actorId: string, memberId: string, su
       .set({ suspendedAt: suspended ? Date.now() : null })
       .where('id', '=', memberId)
       .execute();
-    await trx.deleteFrom('signIns').where('userId', '=', memberId).execute();
+    await endSignInsOf(trx, memberId);
     await logAction(trx, { action: suspended ? 'memberSuspended' : 'memberReinstated', actorId, memberId });
   });
 }

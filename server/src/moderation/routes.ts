@@ -3,6 +3,7 @@ import { moderationApi } from '@feltbog/core/moderation/api';
 import type { Context } from '../context.ts';
 import { handle } from '../http/endpoint.ts';
 import { readCursor } from '../http/paging.ts';
+import { spend } from '../operations/allowances.ts';
 import { blockedMembers, blockMember, unblockMember } from './blocks.ts';
 import { pageOfFlags } from './flag-list.ts';
 import { flagContent, resolveFlag } from './flags.ts';
@@ -11,7 +12,10 @@ import { pageOfMembers } from './member-list.ts';
 import { setRole, setSuspended } from './members.ts';
 
 export const moderationRoutes = (context: Context) => [
-  handle(moderationApi.flag, ({ viewer, params, body }) => flagContent(context, viewer, params.id, body)),
+  handle(moderationApi.flag, async ({ viewer, params, body }) => {
+    await spend(context, { postsPerMember: viewer.id });
+    return flagContent(context, viewer, params.id, body);
+  }),
 
   handle(moderationApi.blocked, async ({ viewer }) => wholeList(await blockedMembers(context.db, viewer.id))),
 

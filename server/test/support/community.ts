@@ -15,6 +15,10 @@ export const discussion = async (viewer, find) => (await viewer.get(`/observatio
 export const edit = async (owner, find, changes) =>
   (await owner.patch(`/observations/${find.id}`, { version: (await seen(owner, find)).version, ...changes })).body;
 
+export const decide = async (reviewer, find, status, rejectReason?) =>
+  (await reviewer.put(`/review/${find.id}`, { version: (await seen(reviewer, find)).version, status, rejectReason }))
+    .body;
+
 export const notices = async (member, find?) =>
   (await member.get('/inbox')).body.items.filter((notice) => !find || notice.find?.id === find.id);
 

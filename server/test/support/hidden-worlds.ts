@@ -5,7 +5,7 @@ import { areaIdOf, publishAreas } from '../../src/areas/publish.ts';
 import { hideSpecies } from '../../src/hiding/hide-species.ts';
 import { box, polygon } from './areas.ts';
 import { signUp } from './client.ts';
-import { ask, comment, edit, seen, suggest } from './community.ts';
+import { ask, comment, decide, edit, suggest } from './community.ts';
 
 export const MARKER = 'Hemmeligmose';
 
@@ -42,8 +42,7 @@ export async function buildWorld(server, secret) {
   await hideSpecies(server.context, 'Bombina bombina');
   await publishAreas(server.context, 'test', areas);
   const sensitiveId = await member.speciesId('Bombina bombina');
-  const approve = async (find) =>
-    reviewer.put(`/review/${find.id}`, { version: (await seen(reviewer, find)).version, status: 'approved' });
+  const approve = (find) => decide(reviewer, find, 'approved');
 
   await approve(await neighbour.report(onDay(PUBLIC_DATE, 10)));
   await neighbour.report(onDay(PUBLIC_DATE, 11));
@@ -65,7 +64,7 @@ export async function buildWorld(server, secret) {
   const finds = [sensitive, byChoice, request];
   for (const { id } of finds) await neighbour.post(`/observations/${id}/flags`, { reason: 'other' });
   onDay('2026-07-29', 10);
-  return { server, member, admin, reviewer, observer, finds };
+  return { member, admin, reviewer, observer, finds };
 }
 
 /** Parameters that look for one hidden find at one of the two secrets, without spelling out its point. */
