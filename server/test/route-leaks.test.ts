@@ -79,7 +79,7 @@ const cases = allRoutes
   .flatMap(({ route }) => viewersOf(route).map((viewer) => [route.method, route.path, viewer, route]));
 
 /** These name members or areas for reasons of their own. H2 still shows that no hidden find is among them. */
-const NAMING = /^\/(admin\/members|areas)\b/;
+const NAMING = /^\/(admin\/members|areas|municipalities)\b/;
 
 /** Reads that no viewer here can complete. Any other must succeed once, or the comparison would show nothing. */
 const OWNERS_ONLY = ['/observations/:id/doubts'];

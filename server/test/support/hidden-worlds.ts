@@ -22,6 +22,7 @@ const areaAround = ({ lat, lon }, index) => ({
   geometry: polygon(box(lon - 0.01, lat - 0.005, lon + 0.01, lat + 0.005)),
 });
 export const areas = secrets.map(areaAround);
+const municipalities = areas.map((area) => ({ ...area, kind: 'municipality' }));
 
 /** Sets the clock, and gives the fields of a find made just before. */
 function onDay(date, hour) {
@@ -40,7 +41,7 @@ export async function buildWorld(server, secret) {
   await grantRole(server.context.db, reviewer.user.id, 'reviewer');
   await member.put(`/blocked-members/${firstObserver.user.id}`);
   await hideSpecies(server.context, 'Bombina bombina');
-  await publishAreas(server.context, 'test', areas);
+  await publishAreas(server.context, 'test', [...areas, ...municipalities]);
   const sensitiveId = await member.speciesId('Bombina bombina');
   const approve = (find) => decide(reviewer, find, 'approved');
 
@@ -72,7 +73,7 @@ export function samplesFor(find, secret) {
   const [lat, lon] = [secret.lat, secret.lon].map((degrees) => Number(degrees.toFixed(3)));
   const { id, atlasSquare, categoryGroupId: groupId } = find;
   const speciesId = find.speciesId ?? '1';
-  const areaId = areaIdOf(areas[secrets.indexOf(secret)]);
+  const [areaId, municipalityId] = [areas, municipalities].map((all) => areaIdOf(all[secrets.indexOf(secret)]));
   return {
     ...{
       lat,
@@ -85,7 +86,16 @@ export function samplesFor(find, secret) {
       accuracyM: 8,
     },
     ...{ date: secret.date, from: secret.date, to: secret.date, days: 0, observedAt: `${secret.date}T08:00:00Z` },
-    ...{ speciesId, groupId, areaId, atlasSquare, code: atlasSquare, findId: id, version: find.version },
+    ...{
+      speciesId,
+      groupId,
+      areaId,
+      municipalityId,
+      atlasSquare,
+      code: atlasSquare,
+      findId: id,
+      version: find.version,
+    },
     ...{ q: find.species?.scientificName ?? MARKER.slice(0, 6), limit: 1, format: 'csv', status: 'all' },
     ids: { observations: id, review: id, photos: find.photoIds[0], species: speciesId, areas: areaId },
   };
