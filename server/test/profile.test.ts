@@ -1,7 +1,9 @@
+import { Readable } from 'node:stream';
 import { buffer } from 'node:stream/consumers';
 import { expect, test } from 'vitest';
 import { fromBufferPromise } from 'yauzl';
-import { apiClient, PASSWORD } from './support/client.ts';
+import { listTables } from '../src/database/dump.ts';
+import { apiClient, PASSWORD, plainPhoto } from './support/client.ts';
 import { startServer } from './support/server.ts';
 
 const server = await startServer();
@@ -149,4 +151,32 @@ test('the terms are built in until the operator replaces them', async () => {
   await server.cli('page', 'terms', 'da', await server.file('terms.txt', '\uFEFF# Vilkår\r\n\r\nVores egne.\r\n'));
   expect([await terms('da'), await terms('en')]).toEqual(Array(2).fill('# Vilkår\n\nVores egne.'));
   expect((await visitor.get('/pages/privacy')).body.text).toContain('Datatilsynet');
+});
+
+test("R4: when a helper and reviewer leaves, other people's species and statuses stand", async () => {
+  const [owner, leaver] = [await server.member(), await server.member('reviewer')];
+  await leaver.patch('/account', { displayName: 'Leaving Larsen' });
+  const photo = await plainPhoto(8, 8);
+  async function helpWithOne(approve: boolean) {
+    const photoIds = [(await owner.upload(photo)).body.id];
+    const { id } = await owner.report({ speciesId: undefined, categoryGroupId: 'butterflies', photoIds });
+    await leaver.post(`/observations/${id}/suggestions`, { speciesId: '1' });
+    const { version } = (await owner.patch(`/observations/${id}`, { version: 1, speciesId: '1' })).body;
+    if (approve) await leaver.put(`/review/${id}`, { version, status: 'approved' });
+  }
+  const approvals = Array.from({ length: 200 }, (_, index) => index < 100);
+  await Readable.from(approvals).forEach(helpWithOne, { concurrency: 8 });
+  const ownersFinds = async () => (await owner.get('/observations/mine?limit=200')).body.items;
+  const before = await ownersFinds();
+  expect(before.filter(({ speciesId }) => speciesId === '1')).toHaveLength(200);
+  expect(before.filter(({ status }) => status === 'approved')).toHaveLength(100);
+
+  expect((await leaver.delete('/account', { finds: 'erase', password: PASSWORD })).status).toBe(204);
+  expect(await ownersFinds()).toEqual(before);
+  expect(await isSignedIn(leaver)).toBe(false);
+  for (const table of await listTables(db, server.context.engine)) {
+    const rows = JSON.stringify(await db.selectFrom(table).selectAll().execute());
+    for (const trace of ['Leaving Larsen', leaver.email, leaver.user.id])
+      expect(rows.includes(trace), table).toBe(false);
+  }
 });

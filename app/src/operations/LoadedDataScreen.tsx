@@ -1,3 +1,4 @@
+import { areaKindNames } from '@feltbog/core/areas/kinds';
 import type { Language } from '@feltbog/core/language';
 import { type LoadedData, operationsApi } from '@feltbog/core/operations/api';
 import { useQuery } from '@tanstack/react-query';
@@ -53,7 +54,7 @@ function Contents({ members, species, ownFinds, photos, importedFinds, areas }: 
         ]}
       />
       <Facts title={t.importedFinds} facts={importedFinds.map(({ source, count }) => [source, number(count)])} />
-      <Facts title={t.areas} facts={areas.map(({ kind, count }) => [kind, number(count)])} />
+      <Facts title={t.areas} facts={areas.map(({ kind, count }) => [areaKindNames[kind][language], number(count)])} />
     </>
   );
 }
