@@ -14,6 +14,7 @@ import {
   awaitsAssessment,
   awaitsReview,
   doubtLevel,
+  findAssessed,
   withAssessments,
 } from './queue-columns.ts';
 
@@ -86,11 +87,7 @@ async function reassessAll(context: Context, signal?: AbortSignal) {
     const ids = (await queue.select('id').where('speciesId', '=', speciesId).execute()).map(({ id }) => id);
     while (ids.length > 0) {
       signal?.throwIfAborted();
-      const batch = withAssessments(context.db)
-        .selectFrom('observations')
-        .selectAll()
-        .where('id', 'in', ids.splice(0, BATCH_SIZE));
-      await assess(context, await batch.execute());
+      await assess(context, await findAssessed(context.db, ids.splice(0, BATCH_SIZE)));
       await letOthersWrite();
     }
   }

@@ -21,6 +21,9 @@ export type AssessedRow = ObservationRow & Assessment;
 export const withAssessments = (db: Db) =>
   db.$omitTables<'observations'>().$extendTables<{ observations: AssessedRow }>();
 
+export const findAssessed = async (db: Db, ids: string[]) =>
+  ids.length === 0 ? [] : withAssessments(db).selectFrom('observations').selectAll().where('id', 'in', ids).execute();
+
 // Partial indexes repeat the words of these two.
 export const awaitsReview = sql<SqlBool>`status = 'identified' and "sourceName" is null`;
 export const awaitsAssessment = sql<SqlBool>`${awaitsReview} and "assessedVersion" < version`;

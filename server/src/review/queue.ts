@@ -2,8 +2,8 @@ import { Problem } from '@feltbog/core/api/problem';
 import { MAX_COUNTED_FINDS, type QueueFilter, type QueueOrder } from '@feltbog/core/review/queue';
 import { type SqlBool, sql } from 'kysely';
 import type { Context } from '../context.ts';
-import { type Cursor, toPage } from '../http/paging.ts';
-import { type AssessedRow, awaitsReview, MAX_DOUBT_LEVEL, withAssessments } from './queue-columns.ts';
+import { type Cursor, readCursor, toPage } from '../http/paging.ts';
+import { awaitsReview, findAssessed, MAX_DOUBT_LEVEL, withAssessments } from './queue-columns.ts';
 
 // The queue is indexed in lanes, one for each level of doubt with and without a photo, each in order of age. A page
 // merges the heads of its lanes, so three indexes serve every filter and both orders, however long the queue is.
@@ -12,6 +12,8 @@ const LEVELS = Array.from({ length: MAX_DOUBT_LEVEL + 1 }, (_, level) => level);
 
 /** Above any time of reporting, so that one number can hold both level and age. */
 const LEVEL_SPAN = 1e14;
+
+const BEFORE_ALL: Cursor = [-LEVEL_SPAN, ''];
 
 const sortOffset = (order: QueueOrder, level: number) =>
   order === 'doubt' ? (MAX_DOUBT_LEVEL - level) * LEVEL_SPAN : 0;
@@ -28,30 +30,46 @@ async function waitingFor({ catalog }: Context, reviewerId: string, { speciesId,
   return sql<SqlBool>`${forReviewer} and "speciesId" in (${sql.join([Number(species.id), ...species.formerIds])})`;
 }
 
-export async function pageOfQueue(
+type PageQuery = QueueFilter & { order: QueueOrder; limit: number };
+
+/** The cursors of the first finds in every lane, in the order of the queue. */
+async function headsOfLanes(
   context: Context,
   reviewerId: string,
-  { order, limit, ...filter }: QueueFilter & { order: QueueOrder; limit: number },
-  [afterValue, afterId]: Cursor = [-1, ''],
-) {
-  const waiting = await waitingFor(context, reviewerId, filter);
+  { order, limit, ...filter }: PageQuery,
+  [afterValue, afterId]: Cursor,
+): Promise<Cursor[]> {
   const lanes = LEVELS.flatMap((level) =>
-    photoLanes(filter).map((hasPhoto) => {
-      const offset = sortOffset(order, level);
-      return sql`select * from (
-        select id, "createdAt" + ${sql.lit(offset)} as place from observations
-        where ${waiting} and "doubtLevel" = ${sql.lit(level)} and "hasPhoto" = ${sql.lit(hasPhoto)}
-          and ("createdAt", id) > (${afterValue - offset}, ${afterId})
-        order by "createdAt", id limit ${sql.lit(limit + 1)}
-      ) as lane`;
-    }),
+    photoLanes(filter).map((hasPhoto) => sql.raw(`(${level}, ${hasPhoto}, ${sortOffset(order, level)})`)),
   );
-  const { rows } = await sql<AssessedRow>`
-    select observations.*
-    from (${sql.join(lanes, sql` union all `)} order by place, id limit ${sql.lit(limit + 1)}) as page
-    join observations on observations.id = page.id
-    order by page.place, page.id`.execute(context.db);
-  return toPage(rows, limit, ({ doubtLevel, createdAt, id }) => [sortOffset(order, doubtLevel) + createdAt, id]);
+  // SQLite has no lateral join, and a union would have PostgreSQL plan each lane apart, which takes longer than the rest.
+  const { rows } = await sql<{ cursors: string | null }>`
+    with lanes (level, photo, shift) as (values ${sql.join(lanes)})
+    select (
+      select string_agg(cast(place as text) || '_' || id, ' ') from (
+        select id, "createdAt" + lanes.shift as place from observations
+        where ${await waitingFor(context, reviewerId, filter)}
+          and "doubtLevel" = lanes.level and "hasPhoto" = lanes.photo
+          and ("createdAt", id) > (cast(${afterValue} as bigint) - lanes.shift, ${afterId})
+        order by "createdAt", id limit ${sql.lit(limit + 1)}
+      ) as head
+    ) as cursors from lanes`.execute(context.db);
+  return rows
+    .flatMap(({ cursors }) => cursors?.split(' ') ?? [])
+    .map(readCursor)
+    .filter((cursor) => cursor !== undefined)
+    .sort(([placeA, idA], [placeB, idB]) => placeA - placeB || (idA < idB ? -1 : 1));
+}
+
+export async function pageOfQueue(context: Context, reviewerId: string, query: PageQuery, after: Cursor = BEFORE_ALL) {
+  const heads = await headsOfLanes(context, reviewerId, query, after);
+  const { items, nextCursor } = toPage(heads, query.limit, (cursor) => cursor);
+  const ids = items.map(([, id]) => id);
+  const finds = new Map((await findAssessed(context.db, ids)).map((find) => [find.id, find]));
+  return {
+    items: ids.flatMap((id) => finds.get(id) ?? []).filter(({ status }) => status === 'identified'),
+    nextCursor,
+  };
 }
 
 export async function countQueue(context: Context, reviewerId: string, filter: QueueFilter): Promise<number> {

@@ -10,7 +10,7 @@ import { cardsOf } from './cards.ts';
 import { decide, outcomesOf, undoDecision } from './decisions.ts';
 import { historyOf } from './history.ts';
 import { countQueue, pageOfQueue } from './queue.ts';
-import { withAssessments } from './queue-columns.ts';
+import { findAssessed } from './queue-columns.ts';
 
 export const reviewRoutes = (context: Context) => [
   handle(reviewApi.queue, async ({ viewer, query }) => {
@@ -25,8 +25,7 @@ export const reviewRoutes = (context: Context) => [
   }),
 
   handle(reviewApi.card, async ({ viewer, params }) => {
-    const find = withAssessments(context.db).selectFrom('observations').selectAll().where('id', '=', params.id);
-    const [card] = await cardsOf(context, await find.execute(), viewer);
+    const [card] = await cardsOf(context, await findAssessed(context.db, [params.id]), viewer);
     if (!card) throw new Problem('not_found');
     return card;
   }),
