@@ -1,0 +1,39 @@
+import { existsSync } from 'node:fs';
+import { homedir } from 'node:os';
+import { join, resolve } from 'node:path';
+import { addPhoto, device, openApp, press, screen, see, signedInMember, withServer } from './support/phone.ts';
+
+const FELTBOG_MODELS = process.env.FELTBOG_MODELS || join(homedir(), '.cache/feltbog/models');
+const peacock = resolve(process.env.FELTBOG_REFERENCE_DATA ?? '../../shared/data', 'butterflies/Aglais_io/001.jpg');
+const canRecognise =
+  existsSync(peacock) && existsSync(join(FELTBOG_MODELS, 'siglip2-large-patch16-256/image-encoder.onnx'));
+
+const server = withServer({ env: { FELTBOG_MODELS } });
+
+async function chooseButterflies() {
+  const member = await signedInMember(server);
+  await openApp('/determination');
+  await press('Butterflies (adult, diurnal)');
+  return member;
+}
+
+(canRecognise ? test : test.skip)('acceptance check 6: Auto-identify shows suggestions with confidence', async () => {
+  const member = await chooseButterflies();
+  device.pickedAssets = [{ uri: peacock }];
+  await press('Photo library');
+  await press('Auto-identify');
+  expect(await screen.findAllByText(/\d+ %/, {}, { timeout: 30_000 })).toHaveLength(3);
+  await press('Choose Dagpåfugleøje');
+  await press(/It is wild/);
+  await press('Save');
+  await see('Sent');
+  expect((await member.get('/observations/mine')).body.items).toMatchObject([{ status: 'identified', speciesId: '1' }]);
+});
+
+test('without the server, automatic identification is unavailable', async () => {
+  await chooseButterflies();
+  await addPhoto();
+  device.online = false;
+  await press('Auto-identify');
+  expect(await see('Automatic identification unavailable')).toBeOnTheScreen();
+});
