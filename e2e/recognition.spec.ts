@@ -27,7 +27,7 @@ test('acceptance check 6: Auto-identify shows up to three suggestions with confi
   await expect(text(page, 'Sent')).toBeVisible();
   const [find] = (await member.get('/observations/mine')).body.items;
   expect(find).toMatchObject({ status: 'identified', speciesId: '1' });
-  expect((await member.get(`/observations/${find.id}/suggestions`)).body.items).toMatchObject([
+  expect((await member.get(`/observations/${find.id}/discussion`)).body.suggestions).toMatchObject([
     { source: 'auto', confidence: expect.any(Number) },
   ]);
 });

@@ -1,6 +1,6 @@
 import { execFileSync } from 'node:child_process';
 import { once } from 'node:events';
-import { chownSync, existsSync, globSync, mkdtempSync, rmSync } from 'node:fs';
+import { chownSync, existsSync, globSync, mkdirSync, mkdtempSync, rmSync } from 'node:fs';
 import { type AddressInfo, createServer } from 'node:net';
 import { tmpdir } from 'node:os';
 import { delimiter, join } from 'node:path';
@@ -28,9 +28,13 @@ function unprivilegedUser() {
   return { uid: id('-u'), gid: id('-g') };
 }
 
-/** Starts a throw-away cluster on loopback. */
-export async function startPostgres(binaries: string, settings = ['fsync=off', 'max_connections=200']) {
-  const folder = mkdtempSync(join(tmpdir(), 'feltbog-postgres-'));
+/** Starts a cluster on loopback. It is thrown away when stopped, unless it has a folder to be kept in. */
+export async function startPostgres(
+  binaries: string,
+  { settings = ['fsync=off', 'max_connections=200'], keptIn = '' } = {},
+) {
+  const folder = keptIn || mkdtempSync(join(tmpdir(), 'feltbog-postgres-'));
+  mkdirSync(folder, { recursive: true });
   const user = unprivilegedUser();
   if (user) chownSync(folder, user.uid, user.gid);
   const call = (program: string, args: string[]) =>
@@ -38,7 +42,8 @@ export async function startPostgres(binaries: string, settings = ['fsync=off', '
 
   const port = await freePort();
   const options = [`port=${port}`, 'listen_addresses=127.0.0.1', `unix_socket_directories=${folder}`, ...settings];
-  call('initdb', ['--username=feltbog', '--auth=trust', '--encoding=UTF8', '--no-locale', '--no-sync']);
+  if (!existsSync(join(folder, 'data')))
+    call('initdb', ['--username=feltbog', '--auth=trust', '--encoding=UTF8', '--no-locale', '--no-sync']);
   call('pg_ctl', [
     'start',
     '--wait',
@@ -50,8 +55,8 @@ export async function startPostgres(binaries: string, settings = ['fsync=off', '
   return {
     url: `postgres://feltbog@127.0.0.1:${port}/postgres`,
     stop() {
-      call('pg_ctl', ['stop', '--mode=immediate']);
-      rmSync(folder, { recursive: true });
+      call('pg_ctl', ['stop', `--mode=${keptIn ? 'fast' : 'immediate'}`]);
+      if (!keptIn) rmSync(folder, { recursive: true });
     },
   };
 }
