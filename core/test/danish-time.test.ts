@@ -8,9 +8,9 @@ const intl = new Intl.DateTimeFormat('sv-SE', {
   timeStyle: 'medium',
 });
 
-test('the Danish clock agrees with the time zone database', () => {
+test('the Danish clock agrees with the time zone database', async () => {
   const halfHours = fc.integer({ min: 0, max: 67 * 365 * 48 }).map((count) => count * 1_800_000);
-  fc.assert(
+  await fc.assert(
     fc.property(halfHours, (instant) => {
       expect(danishClock(instant)).toBe(intl.format(instant).replace(' ', 'T'));
       expect(danishClock(instantOfDanishClock(danishClock(instant)))).toBe(danishClock(instant));
