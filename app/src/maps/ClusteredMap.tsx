@@ -8,7 +8,7 @@ import { MapView, type MapViewProps } from './MapView.tsx';
 import type { Bounds, MapMarker, MapViewport } from './map-types.ts';
 
 const messages = defineMessages({
-  en: { finds: (count: number) => (count === 1 ? '1 find' : `${count} finds`) },
+  en: { finds: (count: string) => (count === '1' ? '1 find' : `${count} finds`) },
   da: { finds: (count) => `${count} fund` },
 });
 
@@ -69,16 +69,17 @@ export function ClusteredMap<Item extends MapPoint>({ points, onOpen, frame, onV
     .map(({ geometry, properties }): MapMarker => {
       const single = 'item' in properties ? properties.item : undefined;
       const count = 'item' in properties ? (properties.item.count ?? 1) : properties.count;
+      const text =
+        count < 2
+          ? undefined
+          : count < 1000
+            ? String(count)
+            : `${formatNumber(count / 1000, language, count < 10_000 ? 1 : 0)}k`;
       return {
         ...toPoint(geometry.coordinates),
         id: `${geometry.coordinates}:${count}`,
-        label: single?.label ?? t.finds(count),
-        text:
-          count < 2
-            ? undefined
-            : count < 1000
-              ? String(count)
-              : `${formatNumber(count / 1000, language, count < 10_000 ? 1 : 0)}k`,
+        label: single?.label ?? t.finds(text ?? '1'),
+        text,
         onPress: () =>
           open(
             'item' in properties

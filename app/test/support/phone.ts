@@ -1,6 +1,7 @@
 import { rmSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
+import { notifyManager } from '@tanstack/react-query';
 import { act, configure, fireEvent, screen } from '@testing-library/react-native';
 import { renderRouter } from 'expo-router/testing-library';
 import { Platform } from 'react-native';
@@ -14,6 +15,10 @@ import { usePreferences } from '../../src/settings/preferences.ts';
 import { device } from '../fakes/device.ts';
 
 export { act, device, fireEvent, screen };
+
+// An answer that comes while renderRouter has fake timers on would otherwise never be announced.
+const realSetTimeout = setTimeout;
+notifyManager.setScheduler((announce) => realSetTimeout(announce, 0));
 
 configure({ asyncUtilTimeout: 20_000 });
 

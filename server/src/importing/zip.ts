@@ -1,5 +1,6 @@
-import type { Readable } from 'node:stream';
-import { openPromise } from 'yauzl';
+import { Readable } from 'node:stream';
+import { crc32 } from 'node:zlib';
+import { type Entry, openPromise } from 'yauzl';
 import { OperatorError } from '../operator-error.ts';
 
 const MAX_ENTRIES = 10_000;
@@ -21,6 +22,16 @@ export interface Zip extends Disposable {
 
 export const expansionLimit = (packedBytes: number, maxBytes: number) =>
   Math.min(maxBytes, Math.max(ALWAYS_ALLOWED_BYTES, packedBytes * MAX_EXPANSION));
+
+/** yauzl leaves the checksum to its caller. */
+async function* checked(chunks: Readable, entry: Entry) {
+  let checksum = 0;
+  for await (const chunk of chunks) {
+    checksum = crc32(chunk, checksum);
+    yield chunk;
+  }
+  if (checksum !== entry.crc32) throw new OperatorError(`${entry.fileName} in the zip file is damaged.`);
+}
 
 /** Refuses, before unpacking anything, an archive that would grow past `maxBytes` or to 200 times its size. */
 export async function openZip(path: string, maxBytes: number): Promise<Zip> {
@@ -45,7 +56,7 @@ export async function openZip(path: string, maxBytes: number): Promise<Zip> {
       entries: files.map((file) => ({
         name: file.fileName,
         size: file.uncompressedSize,
-        open: () => zip.openReadStreamPromise(file),
+        open: async () => Readable.from(checked(await zip.openReadStreamPromise(file), file), { objectMode: false }),
       })),
       [Symbol.dispose]: () => zip.close(),
     };

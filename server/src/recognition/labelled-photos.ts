@@ -28,13 +28,24 @@ async function handlesOfApprovedFinds({ reader }: Context, speciesId: number): P
   return photos.map(({ storageHandle }) => storageHandle);
 }
 
+async function handlesOfFetchedPhotos({ db }: Context, speciesId: number): Promise<string[]> {
+  const photos = await db
+    .selectFrom('referencePhotos')
+    .select('storageHandle')
+    .where('speciesId', '=', speciesId)
+    .execute();
+  return photos.map(({ storageHandle }) => storageHandle);
+}
+
 /** The butterfly photos that the server holds itself. */
 export async function storedPhotos(context: Context): Promise<LabelledPhoto[]> {
   const catalog = await context.catalog();
   const photos: LabelledPhoto[] = [];
   for (const { scientificName } of MODEL_SPECIES) {
     const id = Number(catalog.byName(scientificName)?.id);
-    const handles = id ? await handlesOfApprovedFinds(context, id) : [];
+    const handles = id
+      ? [...(await handlesOfFetchedPhotos(context, id)), ...(await handlesOfApprovedFinds(context, id))]
+      : [];
     photos.push(
       ...handles.map((key) => ({ key, scientificName, read: () => context.photoStore.get(fileKey(key, 'medium')) })),
     );
