@@ -11,7 +11,7 @@ import { Share } from 'react-native';
 import { pagedQuery, QUIET, refreshRoutes, routeQuery } from '../api/queries.ts';
 import { hasServerSetting, serverAddress } from '../api/server-address.ts';
 import { Button } from '../design/Button.tsx';
-import { Row, SideBySide } from '../design/layout.tsx';
+import { Column, Row, SideBySide } from '../design/layout.tsx';
 import { MoreButton } from '../design/MoreButton.tsx';
 import { Screen } from '../design/Screen.tsx';
 import { EmptyState, Failure, QueryView } from '../design/states.tsx';
@@ -81,13 +81,13 @@ function FilteredFinds({ filter, activeCount, change, clear }: Props) {
     >
       {isDesk ? (
         <SideBySide
-          first={form}
-          second={
-            <>
-              {map}
+          first={
+            <Column gap="s">
+              {form}
               {actions}
-            </>
+            </Column>
           }
+          second={map}
         />
       ) : (
         <>

@@ -15,7 +15,7 @@ import { StatusBadge } from '../observations/StatusBadge.tsx';
 import { HiddenBadge } from './HiddenBadge.tsx';
 import { findsMessages } from './messages.ts';
 
-const WIDTHS = { species: 6, date: 5, count: 1.5, accuracy: 2.6, square: 3, observer: 4, status: 4.5 };
+const WIDTHS = { species: 7, date: 4.3, count: 1.5, accuracy: 2.7, square: 2.8, observer: 4.3, status: 4.2 };
 type Cells = Record<keyof typeof WIDTHS, ReactNode>;
 
 function TableRow({ cells, isHeader }: { cells: Cells; isHeader?: boolean }) {
@@ -44,7 +44,8 @@ function FindCells({ find }: { find: Observation }) {
         <FindName find={find} />
       </Touchable>
     ),
-    date: formatFindDate(find, language),
+    // The order is by day, so times of day would look shuffled.
+    date: formatFindDate(open?.timePrecision === 'time' ? { ...open, timePrecision: 'day' } : find, language),
     count: open?.count,
     accuracy: find.view === 'exact' ? find.accuracyM && formatDistance(find.accuracyM, language) : '10 × 10 km',
     square: find.atlasSquare,
