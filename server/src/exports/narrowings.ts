@@ -23,7 +23,7 @@ const isOneOf = (column: string, numbers: number[]) =>
 function inSquare(code: string, status: FindFilter['status']): Narrowing {
   const condition = sql`"atlasSquare" = ${code}`;
   if (status === 'all' || status === 'pendingId') return { condition };
-  return { condition: allOf([countsPublicly, condition]) };
+  return { condition: allOf([countsPublicly, condition]), index: 'observationsBySquare' };
 }
 
 /** The finds that may lie inside the areas, among those whose point may be seen. */
