@@ -1,7 +1,7 @@
 import { describe, expect, onTestFinished, test, vi } from 'vitest';
 import { areaIdOf, publishAreas } from '../src/areas/publish.ts';
 import { reviseSpeciesList } from '../src/species/generations.ts';
-import { blankRecord } from '../src/species/merge.ts';
+import { blankRecord } from '../src/species/record.ts';
 import { readCsv } from './support/export-readers.ts';
 import { replaceFinds } from './support/exported-finds.ts';
 import { startServer } from './support/server.ts';
@@ -153,7 +153,7 @@ test.for([
   ['from=2026-02-02&to=2026-02-01', 'dates_reversed'],
   ['speciesId=0', 'species_unknown'],
   ['areaId=0123456789abcdef', 'area_unknown'],
-  ["atlasSquare=32U57622'--", 'square_code_invalid'],
+  ["atlasSquare=32U57622'--", 'square_invalid'],
   ['status=rejected', 'invalid_value'],
   ['places=exact', 'forbidden'],
 ])('%s is refused', async ([query, code]) => {

@@ -23,7 +23,7 @@ export function SquareField({ value, onChange }: { value?: string; onChange(code
       label={useMessages(observationMessages).atlasSquare}
       placeholder="32U…"
       value={draft}
-      error={isFaulty && !isTyping ? 'square_code_invalid' : undefined}
+      error={isFaulty && !isTyping ? 'square_invalid' : undefined}
       onChangeText={enter}
       onFocus={() => setIsTyping(true)}
       onBlur={() => setIsTyping(false)}

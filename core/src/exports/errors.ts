@@ -5,9 +5,4 @@ export const exportsErrors = {
     en: 'The last day lies before the first.',
     da: 'Den sidste dag ligger før den første.',
   },
-  square_code_invalid: {
-    status: 400,
-    en: 'Give the code of a 10 km square, such as 32U57622.',
-    da: 'Angiv koden for et 10 km-kvadrat, fx 32U57622.',
-  },
 };

@@ -25,10 +25,10 @@ const Day = v.pipe(
 );
 
 export const SquareCode = v.pipe(
-  v.string('square_code_invalid'),
+  v.string('square_invalid'),
   v.trim(),
   v.toUpperCase(),
-  v.regex(/^32U\d{5}$/, 'square_code_invalid'),
+  v.regex(/^32U\d{5}$/, 'square_invalid'),
 );
 
 /** The same on the Finds page, in the API and on the command line. */
