@@ -116,6 +116,11 @@ test('a member flags and blocks; an admin removes, suspends and reads the log', 
   await otherPage.goto('/admin/flags');
   await link(otherPage, 'By Pest').click();
   await otherPage.getByRole('button', { name: /^Pest/ }).click();
+  await otherPage.getByRole('checkbox', { name: /^Reviewer/ }).click();
+  await expect(otherPage.getByRole('button', { name: /^Pest Reviewer/ })).toBeVisible();
+  await button(otherPage, 'Reset link').click();
+  await expect(otherPage.getByRole('dialog').getByRole('textbox')).toHaveValue(/^http.*reset/);
+  await confirm(otherPage, 'Close');
   await button(otherPage, 'Suspend').click();
   await confirm(otherPage, 'Suspend');
   await expect(button(otherPage, 'Reinstate')).toBeVisible();
