@@ -8,7 +8,6 @@ import { pagedQuery } from '../api/queries.ts';
 import { Badge } from '../design/Badge.tsx';
 import { Button } from '../design/Button.tsx';
 import { Choice } from '../design/Choice.tsx';
-import { ListRow } from '../design/ListRow.tsx';
 import { Column, Row, Section } from '../design/layout.tsx';
 import { MoreButton } from '../design/MoreButton.tsx';
 import { EmptyState, QueryView } from '../design/states.tsx';
@@ -16,8 +15,7 @@ import { Text } from '../design/Text.tsx';
 import { formatNumber } from '../language/format.ts';
 import { useLanguage, useMessages } from '../language/messages.ts';
 import { GroupChoice } from '../species/GroupChoice.tsx';
-import { GroupIcon } from '../species/GroupIcon.tsx';
-import { SpeciesName } from '../species/SpeciesName.tsx';
+import { SpeciesRow } from '../species-pages/SpeciesRow.tsx';
 import { atlasMessages } from './messages.ts';
 
 const Params = v.object({
@@ -25,22 +23,18 @@ const Params = v.object({
   groupId: v.fallback(v.optional(GroupId), undefined),
 });
 
-function SpeciesRow({ entry: { species, count, inSeason }, isMissing }: { entry: SquareSpecies; isMissing: boolean }) {
+function Entry({ entry: { species, count, inSeason }, isMissing }: { entry: SquareSpecies; isMissing: boolean }) {
   const t = useMessages(atlasMessages);
-  const language = useLanguage();
-  const finds = (
-    <Text variant="small" color="muted" style={{ flexShrink: 0 }}>
-      {t.finds(formatNumber(count, language))}
-    </Text>
-  );
+  const finds = t.finds(formatNumber(count, useLanguage()));
   return (
-    <ListRow
-      href={`/species/${species.id}`}
-      leading={<GroupIcon groupId={species.groupId} size={44} />}
-      trailing={isMissing ? inSeason && <Badge tone="good" label={t.inSeason} /> : finds}
-    >
-      <SpeciesName species={species} />
-    </ListRow>
+    <SpeciesRow species={species}>
+      <Row wrap>
+        {isMissing && inSeason && <Badge tone="good" label={t.inSeason} />}
+        <Text variant="small" color="muted">
+          {isMissing ? t.around(finds) : finds}
+        </Text>
+      </Row>
+    </SpeciesRow>
   );
 }
 
@@ -78,7 +72,7 @@ export function SquareSpeciesList({ code }: { code: string }) {
               {pages
                 .flatMap(({ items }) => items)
                 .map((entry) => (
-                  <SpeciesRow key={entry.species.id} entry={entry} isMissing={list === 'missing'} />
+                  <Entry key={entry.species.id} entry={entry} isMissing={list === 'missing'} />
                 ))}
             </Column>
           )

@@ -24,6 +24,7 @@ export const atlasMessages = defineMessages({
     },
     report: 'Report a find',
     finds: (count: string) => (count === '1' ? '1 find' : `${count} finds`),
+    around: (finds: string) => `${finds} in the squares around`,
     inSeason: 'In season',
   },
   da: {
@@ -46,6 +47,7 @@ export const atlasMessages = defineMessages({
     emptyLists: { seen: 'Der er endnu ikke indberettet noget her', missing: 'Nabokvadraterne har ikke flere arter' },
     report: 'Indberet et fund',
     finds: (count) => `${count} fund`,
+    around: (finds) => `${finds} i nabokvadraterne`,
     inSeason: 'I sæson',
   },
 });

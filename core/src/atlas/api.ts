@@ -2,15 +2,15 @@ import * as v from 'valibot';
 import { route } from '../api/route.ts';
 import { IdParams, listOf, pageQuery } from '../api/schemas.ts';
 import { isCalendarDate } from '../calendar/danish-time.ts';
+import { ListedSpecies } from '../species/api.ts';
 import { GroupId } from '../species/groups.ts';
-import { SpeciesSummary } from '../species/species.ts';
 import { AtlasProject, ProjectFields } from './project.ts';
 
 export const SQUARE_LISTS = ['seen', 'missing'] as const;
 export type SquareList = (typeof SQUARE_LISTS)[number];
 
 export const SquareSpecies = v.object({
-  species: SpeciesSummary,
+  species: ListedSpecies,
   count: v.pipe(v.number(), v.description('Finds in the square, or for a missing species in those around it')),
   inSeason: v.pipe(v.boolean(), v.description('Whether any of those finds are from this time of year')),
 });

@@ -1,23 +1,31 @@
 import { wholeList } from '@feltbog/core/api/schemas';
-import { atlasApi, type SquareSpecies } from '@feltbog/core/atlas/api';
+import { atlasApi } from '@feltbog/core/atlas/api';
 import { danishDate } from '@feltbog/core/calendar/danish-time';
 import type { Context } from '../context.ts';
 import { handle } from '../http/endpoint.ts';
 import { readCursor, toPage } from '../http/paging.ts';
+import { watchRankedSpecies } from '../species-pages/ranked-species.ts';
 import { deleteProject, listProjects, saveProject } from './projects.ts';
-import { watchSquareSpecies } from './square-species.ts';
+import { type CountedSpecies, watchSquareSpecies } from './square-species.ts';
 
 export function atlasRoutes(context: Context) {
   const { db } = context;
   const speciesOfSquare = watchSquareSpecies(context);
+  const rankedSpecies = watchRankedSpecies(context);
   return [
     handle(atlasApi.species, async ({ params, query: { list, groupId, date, cursor, limit } }) => {
       const [start] = readCursor(cursor) ?? [0];
       const { seen, missing } = await speciesOfSquare(params.code, date ?? danishDate(Date.now()));
-      const isInGroup = ({ species }: SquareSpecies) => !groupId || species.groupId === groupId;
+      const isInGroup = ({ species }: CountedSpecies) => !groupId || species.groupId === groupId;
       const lists = { seen: seen.filter(isInGroup), missing: missing.filter(isInGroup) };
+      const { items, nextCursor } = toPage(lists[list].slice(start), limit, ({ species }) => [
+        start + limit,
+        species.id,
+      ]);
+      const { listed } = await rankedSpecies();
       return {
-        ...toPage(lists[list].slice(start), limit, ({ species }) => [start + limit, species.id]),
+        items: items.map((entry) => ({ ...entry, species: listed(entry.species) })),
+        nextCursor,
         totals: { seen: lists.seen.length, missing: lists.missing.length },
       };
     }),

@@ -2,13 +2,12 @@
 import type { SquareList, SquareSpecies } from '@feltbog/core/atlas/api';
 import { squaresAround } from '@feltbog/core/atlas/grid';
 import { DAY_MS } from '@feltbog/core/calendar/danish-time';
-import { summarize } from '@feltbog/core/species/species';
 import { sql } from 'kysely';
 import type { Context } from '../context.ts';
 import type { Db } from '../database/database.ts';
 import { cacheUntilFindsChange } from '../observations/changes.ts';
 import { countsPublicly } from '../observations/visibility.ts';
-import type { Catalog } from '../species/catalog.ts';
+import type { Catalog, CatalogSpecies } from '../species/catalog.ts';
 
 const SEASON_DAYS = 10;
 const MAX_CACHED_SQUARES = 300;
@@ -34,12 +33,14 @@ function countSquare(reader: Db, code: string, months: number[]) {
 
 type Counts = Awaited<ReturnType<typeof countSquare>>;
 
-function bySpecies({ byId }: Catalog, squares: Counts[]): Map<string, SquareSpecies> {
-  const entries = new Map<string, SquareSpecies>();
+export type CountedSpecies = SquareSpecies & { species: CatalogSpecies };
+
+function bySpecies({ byId }: Catalog, squares: Counts[]): Map<string, CountedSpecies> {
+  const entries = new Map<string, CountedSpecies>();
   for (const { speciesId, count, countInSeason } of squares.flat()) {
     const species = byId(speciesId);
     if (!species) continue;
-    const entry = entries.get(species.id) ?? { species: summarize(species), count: 0, inSeason: false };
+    const entry = entries.get(species.id) ?? { species, count: 0, inSeason: false };
     entry.count += count;
     entry.inSeason ||= countInSeason > 0;
     entries.set(species.id, entry);
@@ -47,10 +48,10 @@ function bySpecies({ byId }: Catalog, squares: Counts[]): Map<string, SquareSpec
   return entries;
 }
 
-const mostFindsFirst = (a: SquareSpecies, b: SquareSpecies) =>
+const mostFindsFirst = (a: CountedSpecies, b: CountedSpecies) =>
   b.count - a.count || Number(a.species.id) - Number(b.species.id);
 
-type Lists = Record<SquareList, SquareSpecies[]>;
+type Lists = Record<SquareList, CountedSpecies[]>;
 
 function toLists(catalog: Catalog, here: Counts, around: Counts[]): Lists {
   const seen = bySpecies(catalog, [here]);
