@@ -1,11 +1,14 @@
 import { hasRole } from '@feltbog/core/accounts/user';
+import type { List } from '@feltbog/core/api/schemas';
 import type { FindsOverview } from '@feltbog/core/exports/api';
 import type { Observation } from '@feltbog/core/observations/observation';
+import type { InfiniteData, UseInfiniteQueryResult } from '@tanstack/react-query';
 import Binoculars from 'lucide-react-native/icons/binoculars';
 import { useUser } from '../accounts/session.ts';
 import { Button } from '../design/Button.tsx';
 import { Column } from '../design/layout.tsx';
 import { Notice } from '../design/Notice.tsx';
+import { PagedList } from '../design/PagedList.tsx';
 import { EmptyState } from '../design/states.tsx';
 import { Text } from '../design/Text.tsx';
 import { formatNumber } from '../language/format.ts';
@@ -33,27 +36,26 @@ function Count({ overview: { count, hasMore } }: { overview: FindsOverview }) {
 
 interface Props {
   filter: AddressFilter;
-  finds: Observation[];
+  list: UseInfiniteQueryResult<InfiniteData<List<Observation>>>;
   overview: FindsOverview | undefined;
   onChange: FilterChange;
 }
 
-export function FindsResults({ filter, finds, overview, onChange }: Props) {
+export function FindsResults({ filter, list, overview, onChange }: Props) {
   const t = useMessages(findsMessages);
   const isManager = hasRole(useUser(), 'manager');
+  const empty = (
+    <EmptyState icon={Binoculars} title={t.none} text={t.noneHint}>
+      {filter.status === 'approved' && <Button label={t.showAllStatuses} onPress={() => onChange({ status: 'all' })} />}
+    </EmptyState>
+  );
   return (
     <Column gap="s">
-      {finds.length > 0 && overview && <Count overview={overview} />}
+      {overview && overview.count > 0 && <Count overview={overview} />}
       {(filter.areaId || filter.municipalityId) && <Notice text={isManager ? t.vagueLeftOut : t.hiddenLeftOut} />}
-      {finds.length > 0 ? (
-        <FindsTable finds={finds} />
-      ) : (
-        <EmptyState icon={Binoculars} title={t.none} text={t.noneHint}>
-          {filter.status === 'approved' && (
-            <Button label={t.showAllStatuses} onPress={() => onChange({ status: 'all' })} />
-          )}
-        </EmptyState>
-      )}
+      <PagedList query={list} empty={empty}>
+        {(finds) => <FindsTable finds={finds} />}
+      </PagedList>
     </Column>
   );
 }

@@ -12,9 +12,9 @@ import { pagedQuery, QUIET, refreshRoutes, routeQuery } from '../api/queries.ts'
 import { hasServerSetting, serverAddress } from '../api/server-address.ts';
 import { Button } from '../design/Button.tsx';
 import { Column, Row, SideBySide } from '../design/layout.tsx';
-import { MoreButton } from '../design/MoreButton.tsx';
 import { Screen } from '../design/Screen.tsx';
-import { EmptyState, Failure, QueryView } from '../design/states.tsx';
+import { StaleNotice } from '../design/StaleNotice.tsx';
+import { EmptyState } from '../design/states.tsx';
 import { useIsDesk } from '../design/theme.ts';
 import { useMessages } from '../language/messages.ts';
 import { DownloadSheet } from './DownloadSheet.tsx';
@@ -42,7 +42,7 @@ function FilteredFinds({ filter, activeCount, change, clear }: Props) {
   const [isDownloading, setIsDownloading] = useState(false);
   const list = useInfiniteQuery(pagedQuery(exportsApi.finds, { query: filter }));
   const overview = useQuery({ ...routeQuery(exportsApi.overview, { query: filter }), meta: QUIET });
-  const finds = list.data?.pages.flatMap(({ items }) => items) ?? [];
+  const hasFinds = Boolean(list.data?.pages[0]?.items.length);
 
   const form = <FilterForm filter={filter} species={overview.data?.species} onChange={change} />;
   const map = <FindsMap filter={filter} overview={overview.data} onChange={change} />;
@@ -66,7 +66,7 @@ function FilteredFinds({ filter, activeCount, change, clear }: Props) {
       grow={!isDesk}
       label={t.download}
       icon={Download}
-      disabled={finds.length === 0}
+      disabled={!hasFinds}
       onPress={() => setIsDownloading(true)}
     />
   );
@@ -96,11 +96,8 @@ function FilteredFinds({ filter, activeCount, change, clear }: Props) {
           {map}
         </>
       )}
-      {overview.isError && list.isSuccess && <Failure error={overview.error} onRetry={overview.refetch} />}
-      <QueryView query={list}>
-        {() => <FindsResults filter={filter} finds={finds} overview={overview.data} onChange={change} />}
-      </QueryView>
-      <MoreButton query={list} />
+      {list.data && <StaleNotice query={list.error ? list : overview} />}
+      <FindsResults filter={filter} list={list} overview={overview.data} onChange={change} />
       {isDownloading && <DownloadSheet filter={filter} onClose={() => setIsDownloading(false)} />}
     </Screen>
   );
