@@ -267,6 +267,15 @@ describe('feltbog export', () => {
     ]);
   });
 
+  test('writes a file that is not doubled by importing it again', async () => {
+    const before = await download('csv', '&status=all');
+    for (const format of ['csv', 'zip']) {
+      const { stdout } = await server.cli('import', 'finds', await downloadToFile(format, '&status=all'));
+      expect(stdout).toContain('3 already known');
+    }
+    expect(await download('csv', '&status=all')).toEqual(before);
+  });
+
   test('says what is wrong, and leaves no file', async () => {
     const refusals = await Promise.all([
       server.cli('export', path('bad.shp')),

@@ -31,7 +31,7 @@ export async function exportToFile(context: Context, file: string, options: Expo
     for await (const piece of await exportFinds(context, { selection, format, actorId: null }, interrupted.signal)) {
       await output.appendFile(piece.bytes);
       count = piece.findsSoFar;
-      progress('Finds written', count);
+      if (count > 0) progress('Finds written', count);
     }
     await output.sync();
     await rename(partial, file);
