@@ -89,20 +89,26 @@ test('an admin sees what is loaded', async ({ page, server }) => {
   await expect(text(page, 'Never fetched')).toHaveCount(4);
 });
 
-test('the content policy lets the map, photos and the API page work, and stops a script in the page', async ({
-  page,
-  member: _,
-}) => {
-  const violations = [];
-  page.on('console', (message) => /Content.Security.Policy/i.test(message.text()) && violations.push(message.text()));
-  const mapWorker = page.waitForEvent('worker');
-  await page.goto('/report');
-  await addPhoto(page);
-  await expect(page.locator('img[src^="blob:"]').first()).toHaveJSProperty('naturalWidth', 2048);
-  expect((await mapWorker).url()).toContain('/maplibre/');
+test.describe(() => {
+  test.use({ serviceWorkers: 'allow' });
 
-  await page.goto('/api/docs');
-  await expect(text(page, 'Create an account and sign in')).toBeVisible();
-  expect(violations).toEqual([]);
-  await expect(page.addScriptTag({ content: 'document.title = "taken"' })).rejects.toThrow('Content Security Policy');
+  test('the content policy lets the map, photos, offline use and the API page work, and stops a script in the page', async ({
+    page,
+    member: _,
+  }) => {
+    const violations = [];
+    page.on('console', (message) => /Content.Security.Policy/i.test(message.text()) && violations.push(message.text()));
+    const mapWorker = page.waitForEvent('worker');
+    await page.goto('/report');
+    await addPhoto(page);
+    await expect(page.locator('img[src^="blob:"]').first()).toHaveJSProperty('naturalWidth', 2048);
+    expect((await mapWorker).url()).toContain('/maplibre/');
+
+    await page.waitForFunction(() => navigator.serviceWorker.controller);
+
+    await page.goto('/api/docs');
+    await expect(text(page, 'Create an account and sign in')).toBeVisible();
+    expect(violations).toEqual([]);
+    await expect(page.addScriptTag({ content: 'document.title = "taken"' })).rejects.toThrow('Content Security Policy');
+  });
 });

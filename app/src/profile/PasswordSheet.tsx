@@ -2,16 +2,16 @@ import { PasswordChange, profileApi } from '@feltbog/core/profile/api';
 import { valibotResolver } from '@hookform/resolvers/valibot';
 import { useForm } from 'react-hook-form';
 import { usePasswordInput } from '../accounts/fields.tsx';
-import { accountMessages } from '../accounts/messages.ts';
 import { beginSession } from '../accounts/signing.ts';
 import { api } from '../api/client.ts';
 import { Button } from '../design/Button.tsx';
-import { FormText, submitter } from '../design/form.tsx';
+import { FormText, submitter, useBinding } from '../design/form.tsx';
 import { Sheet } from '../design/Sheet.tsx';
 import { Text } from '../design/Text.tsx';
 import { showToast } from '../device/toast';
 import { useMessages } from '../language/messages.ts';
 import { profileMessages } from './messages.ts';
+import { NewPasswordField } from './NewPasswordField.tsx';
 
 export function PasswordSheet({ onClose }: { onClose(): void }) {
   const t = useMessages(profileMessages);
@@ -30,14 +30,7 @@ export function PasswordSheet({ onClose }: { onClose(): void }) {
         label={t.currentPassword}
         {...usePasswordInput('current-password')}
       />
-      <FormText
-        control={form.control}
-        name="newPassword"
-        label={t.newPassword}
-        hint={useMessages(accountMessages).passwordHint}
-        {...usePasswordInput('new-password')}
-        onSubmitEditing={submit}
-      />
+      <NewPasswordField {...useBinding(form.control, 'newPassword')} onSubmit={submit} />
       <Button kind="main" label={t.changePassword} busy={form.formState.isSubmitting} onPress={submit} />
     </Sheet>
   );

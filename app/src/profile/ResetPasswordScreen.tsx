@@ -2,18 +2,17 @@ import { PasswordReset, profileApi } from '@feltbog/core/profile/api';
 import { valibotResolver } from '@hookform/resolvers/valibot';
 import { router, useLocalSearchParams } from 'expo-router';
 import { useForm } from 'react-hook-form';
-import { usePasswordInput } from '../accounts/fields.tsx';
-import { accountMessages } from '../accounts/messages.ts';
 import { beginSession } from '../accounts/signing.ts';
 import { api } from '../api/client.ts';
 import { Button } from '../design/Button.tsx';
-import { FormText, submitter } from '../design/form.tsx';
+import { submitter, useBinding } from '../design/form.tsx';
 import { Notice } from '../design/Notice.tsx';
 import { Screen } from '../design/Screen.tsx';
 import { showToast } from '../device/toast';
 import { codeText } from '../language/errors.ts';
 import { useLanguage, useMessages } from '../language/messages.ts';
 import { profileMessages } from './messages.ts';
+import { NewPasswordField } from './NewPasswordField.tsx';
 
 export function ResetPasswordScreen() {
   const t = useMessages(profileMessages);
@@ -32,14 +31,7 @@ export function ResetPasswordScreen() {
           <Button label={t.askAgain} href="/forgot-password" />
         </Notice>
       )}
-      <FormText
-        control={form.control}
-        name="newPassword"
-        label={t.newPassword}
-        hint={useMessages(accountMessages).passwordHint}
-        {...usePasswordInput('new-password')}
-        onSubmitEditing={submit}
-      />
+      <NewPasswordField {...useBinding(form.control, 'newPassword')} onSubmit={submit} />
       <Button kind="main" label={t.setPassword} busy={form.formState.isSubmitting} onPress={submit} />
     </Screen>
   );
