@@ -215,10 +215,48 @@ test('rows without ids are known by their contents, and row numbers of other dat
   });
 });
 
+test('ids that a spreadsheet has rounded do not make two finds one', async () => {
+  const rounded = (decimalLatitude) => row({ occurrenceID: '', gbifID: '2,88957E+09', decimalLatitude });
+  expect(await importRows([rounded('55'), rounded('56')])).toMatchObject({ added: 2 });
+});
+
 test('a file that is damaged far down adds nothing', async () => {
   const rows = Array.from({ length: 1500 }, () => row({ datasetName: 'Damaged' }));
   await expect(importFile(`${tableOf(rows)}"unclosed;Bufo bufo\n`)).rejects.toThrow('row 1502');
   expect(await importRows(rows)).toMatchObject({ added: 1500, known: 0 });
+});
+
+test('our own exports double and revive nothing, here or by way of another server', async () => {
+  const [here, there] = [await startServer(), await startServer()];
+  const into = ({ context }, path) => importFinds(context, path, {}, noProgress);
+  const exportFrom = async (server, name) => {
+    const path = join(server.env.FELTBOG_DATA, name);
+    await server.cli('export', path, '--status', 'all');
+    return path;
+  };
+  const member = await here.member();
+  const [deleted] = await Promise.all([
+    member.report(),
+    member.report({ note: '=1;"æ"' }),
+    member.report({ hidePlace: true }),
+  ]);
+  const original = await here.file(
+    'original.csv',
+    tableOf([row(), row({ occurrenceID: '7' }), row({ occurrenceID: '' })]),
+  );
+  await into(here, original);
+  const [csv, archive] = await Promise.all([exportFrom(here, 'all.csv'), exportFrom(here, 'all.zip')]);
+  await member.delete(`/observations/${deleted.id}`);
+
+  expect(await into(here, archive)).toMatchObject({ added: 0, known: 6 });
+  expect(await into(there, csv)).toMatchObject({ added: 6, hidden: 1 });
+  expect(await there.context.db.selectFrom('observations').select('note').execute()).toContainEqual({ note: '=1;"æ"' });
+  for (const path of [archive, original]) expect(await into(there, path)).toMatchObject({ added: 0 });
+  expect(await into(here, await exportFrom(there, 'back.csv'))).toMatchObject({
+    added: 0,
+    known: 5,
+    rejected: new Map([['a generalised copy of a find from another source', 1]]),
+  });
 });
 
 test.runIf(hasReferenceData)('real files import, or are refused for their true reason', async () => {

@@ -1,5 +1,5 @@
-import type { CompiledQuery, Insertable } from 'kysely';
-import type { Db } from './database.ts';
+import { type CompiledQuery, type Insertable, sql } from 'kysely';
+import type { Database, Db } from './database.ts';
 import type { Schema } from './schema.ts';
 
 /** Small enough for SQLite's connection to keep the statement prepared. */
@@ -31,4 +31,14 @@ export function bulkInserter<Name extends keyof Schema>(table: Name) {
     }
     return added;
   };
+}
+
+/**
+ * SQLite then keeps the busy index pages in memory, and copies them from its log less often. It stops mapping the
+ * file, which would count as the command's memory.
+ */
+export async function prepareForBulkWrites({ db, engine }: Pick<Database, 'db' | 'engine'>) {
+  if (engine !== 'sqlite') return;
+  const settings = ['cache_size = -65536', 'temp_store = memory', 'mmap_size = 0', 'wal_autocheckpoint = 20000'];
+  for (const setting of settings) await sql.raw(`pragma ${setting}`).execute(db);
 }

@@ -1,5 +1,7 @@
 import { DAY_MS, instantOfDanishClock } from '@feltbog/core/calendar/danish-time';
 import type { TimePrecision } from '@feltbog/core/observations/observation';
+import { LRUCache } from 'lru-cache';
+import { withoutDecimalZero } from '../importing/values.ts';
 import type { Fields } from './columns.ts';
 
 export type DateOrder = 'dmy' | 'mdy';
@@ -83,11 +85,15 @@ function instantAt(date: string, time: string): number | undefined {
 /** Arter.dk shows an unknown time as midnight, or as midnight in UTC on a Danish winter clock. */
 const arterTime = (time: string) => (/^0?[01][:.]00(:00)?$/.test(time) ? '' : time);
 
-const wholeNumber = (text: string) => text.replace(/[.,]0$/, '');
+const dayStarts = new LRUCache<string, number>({
+  max: 50_000,
+  memoMethod: (date) => instantOfDanishClock(`${`${date}-01-01`.slice(0, 10)}T00:00`),
+});
 
 /** Gives the reason when the row has no usable date. */
 export function readTime(row: Fields, orderOf: OrderOf): FindTime | string {
-  const fromParts = row.year && isoDate(wholeNumber(row.year), wholeNumber(row.month), wholeNumber(row.day));
+  const fromParts =
+    row.year && isoDate(withoutDecimalZero(row.year), withoutDecimalZero(row.month), withoutDecimalZero(row.day));
   const text = row.date || fromParts;
   if (!text) return 'no date';
   if (text.length > MAX_LENGTH) return 'a date that cannot be read';
@@ -100,7 +106,7 @@ export function readTime(row: Fields, orderOf: OrderOf): FindTime | string {
   // Older GBIF downloads fill an unknown month or day with 1, and tell the truth in the other columns.
   if (fromParts && date === `${fromParts}-01-01`.slice(0, 10)) date = fromParts;
 
-  const start = instantOfDanishClock(`${`${date}-01-01`.slice(0, 10)}T00:00`);
+  const start = dayStarts.memo(date);
   if (Number.isNaN(start)) return 'a date that does not exist';
   if (date.length < 10) return { observedAt: start, timePrecision: date.length === 4 ? 'year' : 'month' };
   const otherTime = row.time || arterTime(row.arterTime);

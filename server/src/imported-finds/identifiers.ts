@@ -1,11 +1,12 @@
 import { hash, randomBytes } from 'node:crypto';
 import { danishDate } from '@feltbog/core/calendar/danish-time';
 import type { Db } from '../database/database.ts';
+import { withoutDecimalZero } from '../importing/values.ts';
 import { valueSetOnce } from '../installation/values.ts';
 import type { Fields } from './columns.ts';
 
 const UUID = /^(?:urn:uuid:)?([0-9a-f]{8}-[0-9a-f]{4}-[0-9a-f]{4}-[0-9a-f]{4}-[0-9a-f]{12})$/i;
-const IMPORTED_FIND_ID = /^(urn:uuid:)?.{14}8.{21}$/;
+const IMPORTED_FIND_ID = /^(urn:uuid:)?.{14}8.{4}8.{16}$/;
 const MAX_ID_LENGTH = 500;
 
 export interface Identifiers {
@@ -26,6 +27,10 @@ interface Contents {
   lon: number;
 }
 
+/** Whether a row is a Feltbog server's export of a find that it had imported. Those have UUIDs of version 8. */
+export const isReexported = ({ occurrenceId }: Fields) =>
+  IMPORTED_FIND_ID.test(occurrenceId) && UUID.test(occurrenceId);
+
 const fingerprint = (...parts: unknown[]) => `sha256:${hash('sha256', JSON.stringify(parts), 'base64url')}`;
 
 function normalized(identifier: string, { observedAt }: Contents): string {
@@ -35,11 +40,15 @@ function normalized(identifier: string, { observedAt }: Contents): string {
   return UUID.exec(identifier)?.[1]?.toLowerCase() ?? identifier.replace(/^http:/, 'https:');
 }
 
+/** A spreadsheet rounds a long number to 2.88957E+09, which many finds then share. */
+const undamaged = (identifier: string) => (/^\d[.,]\d+E\+\d+$/i.test(identifier) ? '' : withoutDecimalZero(identifier));
+
 /** The most lasting one first. */
 function identifiersOf(row: Fields, contents: Contents): string[] {
-  const { occurrenceId, institution, collection, catalogNumber, gbifId, arterLink } = row;
+  const { institution, collection, catalogNumber, arterLink } = row;
+  const [occurrenceId, gbifId] = [undamaged(row.occurrenceId), undamaged(row.gbifId)];
   // A Feltbog export of an imported find has the source's id as its catalogue number.
-  const original = IMPORTED_FIND_ID.test(occurrenceId) && UUID.test(occurrenceId) ? catalogNumber : '';
+  const original = isReexported(row) ? catalogNumber : '';
   const stated = occurrenceId || (/\/\/(www\.)?arter\.dk\/observation\//.test(arterLink) ? arterLink : '');
   const catalogued =
     !stated && catalogNumber && (institution || collection)

@@ -7,7 +7,7 @@ import { readYesNo } from '../importing/values.ts';
 import type { ObservationRow } from '../observations/tables.ts';
 import type { Fields } from './columns.ts';
 import { type OrderOf, readTime } from './dates.ts';
-import { type Identifiers, identifierReader } from './identifiers.ts';
+import { type Identifiers, identifierReader, isReexported } from './identifiers.ts';
 import { readAmount, readPlace } from './places.ts';
 import { speciesReader } from './species-names.ts';
 
@@ -57,6 +57,8 @@ function whyNoFind(row: Fields, count: number): string | undefined {
   if (count === 0 || /^(absent|not ?detected|fravær|ikke fundet)/i.test(row.presence)) return 'a record of absence';
   if (/^(fossil|living)/i.test(row.basis) || /^(captive|cultivated)/i.test(row.establishment))
     return 'a fossil, or not wild';
+  // Such a row keeps its source's id secret, so nothing could tell whether the find is here already.
+  if (row.generalised && isReexported(row)) return 'a generalised copy of a find from another source';
   return REFUTED.test(row.verification) ? 'rejected by its source' : undefined;
 }
 
@@ -74,7 +76,8 @@ const freeText = (text: string, maxLength: number) =>
     .replace(/^'(?=[=+@-])/, '')
     .replaceAll('\r\n', '\n')
     .slice(0, maxLength)
-    .toWellFormed();
+    .toWellFormed()
+    .normalize('NFC');
 
 /** Gives a function that makes a find of a row, or gives the reason why it cannot be used. */
 export async function findReader({ db, catalog }: Pick<Context, 'db' | 'catalog'>, origin: Origin, orderOf: OrderOf) {

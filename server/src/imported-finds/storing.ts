@@ -1,6 +1,6 @@
 import type { Context } from '../context.ts';
 import { letOthersWrite } from '../database/batches.ts';
-import { bulkInserter } from '../database/bulk-insert.ts';
+import { bulkInserter, prepareForBulkWrites } from '../database/bulk-insert.ts';
 import { flag } from '../database/columns.ts';
 import type { Db } from '../database/database.ts';
 import { hideFindsOfSensitiveSpecies } from '../hiding/hide-species.ts';
@@ -123,6 +123,7 @@ export async function storeFinds(
   }
 
   // PostgreSQL can write several batches while the next is being prepared.
+  await prepareForBulkWrites(context);
   const batches = staging.distinctFinds(FINDS_PER_WRITE);
   const writers = Array.from({ length: context.engine === 'postgres' ? 3 : 1 }, async () => {
     for (const finds of batches) await storeBatch(finds);

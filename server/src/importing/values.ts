@@ -6,3 +6,6 @@ export function readYesNo(text: string): boolean | undefined {
 
 export const plural = (count: number, one: string, many = `${one}s`) =>
   `${count.toLocaleString('en-GB')} ${count === 1 ? one : many}`;
+
+/** Data frames write a whole number as 12.0 when its column has gaps. */
+export const withoutDecimalZero = (text: string) => (/^\d+[.,]0$/.test(text) ? text.slice(0, -2) : text);

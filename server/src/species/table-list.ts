@@ -10,6 +10,7 @@ import {
   isShifted,
   type Table,
 } from '../importing/table.ts';
+import { withoutDecimalZero } from '../importing/values.ts';
 import { OperatorError } from '../operator-error.ts';
 import { describe } from './descriptions.ts';
 import { addExtensions, isDanish } from './list-extensions.ts';
@@ -67,17 +68,17 @@ function usageReader({ headings }: Table, credit: string) {
     const row = read(cells);
     const vernacular = !row.language || isDanish(row.language) ? row.vernacularName : '';
     const preferred = split(row.danishName || vernacular, /[;|]/);
-    const { id, coreId, name, rank, status, acceptedId, acceptedName, parentId } = row;
+    const { coreId, name, status, acceptedName } = row;
     const { kingdom, phylum, subphylum, order, superfamily, family, genus } = row;
     return {
-      id,
+      id: withoutDecimalZero(row.id),
       coreId,
       name,
-      rank,
+      rank: withoutDecimalZero(row.rank),
       status,
-      acceptedId,
+      acceptedId: withoutDecimalZero(row.acceptedId),
       acceptedName,
-      parentId,
+      parentId: withoutDecimalZero(row.parentId),
       higher: { kingdom, phylum, subphylum, class: row.class, order, superfamily, family, genus },
       // A comma parts two names where a genus and an epithet follow it. Other commas belong to authors.
       synonyms: split(row.synonyms, /[;|\n]|,\s*(?=\p{Lu}\p{Ll}+ (?!(?:et|ex|in|non)\b)\p{Ll}{3})/u),
