@@ -1,11 +1,6 @@
-import { notifyManager } from '@tanstack/react-query';
 import { signUp } from '../../server/test/support/client.ts';
 import { ask, comment, discussion, seen, suggest } from '../../server/test/support/community.ts';
 import { addPhoto, openApp, press, screen, see, signedInMember, type, withServer } from './support/phone.ts';
-
-// An answer that comes while renderRouter has fake timers on would otherwise never be announced.
-const realSetTimeout = setTimeout;
-notifyManager.setScheduler((announce) => realSetTimeout(announce, 0));
 
 const server = withServer();
 

@@ -1,9 +1,10 @@
 import { expect, test } from 'vitest';
+import { newFind } from './support/client.ts';
+import { comment, seen } from './support/community.ts';
 import { startServer } from './support/server.ts';
 
 const server = await startServer();
 const [owner, other] = [await server.member(), await server.member()];
-const seenBy = async (viewer, { id }) => (await viewer.get(`/observations/${id}`)).body;
 
 test('others get only the allowed fields of a hidden find', async () => {
   const find = await owner.report({ hidePlace: true, note: 'By the oak', photoIds: [await owner.photoId()] });
@@ -22,9 +23,22 @@ test('others get only the allowed fields of a hidden find', async () => {
     atlasSquare,
   };
   for (const viewer of [server.visitor, other, await server.member('admin')])
-    expect(await seenBy(viewer, find)).toEqual(allowed);
+    expect(await seen(viewer, find)).toEqual(allowed);
   for (const viewer of [owner, await server.member('reviewer'), await server.member('manager')])
-    expect(await seenBy(viewer, find)).toEqual(find);
+    expect(await seen(viewer, find)).toEqual(find);
+});
+
+test('no id that holds a time is taken for a find, its photo or a comment', async () => {
+  const id = '019f2a6c-5d00-7000-8000-000000000001';
+  await owner.upload(undefined, id);
+  const find = await owner.report();
+  const answers = [
+    await owner.post('/observations', newFind({ id })),
+    await owner.post('/observations', newFind({ photoIds: [id] })),
+    await owner.patch(`/observations/${find.id}`, { version: 1, photoIds: [id] }),
+    await comment(owner, find, 'Hello', { id }),
+  ];
+  expect(answers.map(({ body }) => body.code)).toEqual(Array(4).fill('id_holds_time'));
 });
 
 test('an open request shows its square and not its point', async () => {
@@ -33,21 +47,21 @@ test('an open request shows its square and not its point', async () => {
     categoryGroupId: 'unknown',
     photoIds: [await owner.photoId()],
   });
-  const seen = await seenBy(other, find);
-  expect(seen).toMatchObject({ view: 'square', atlasSquare: '32U57622' });
-  expect(JSON.stringify(seen)).not.toMatch(/56\.157|10\.210/);
+  const shown = await seen(other, find);
+  expect(shown).toMatchObject({ view: 'square', atlasSquare: '32U57622' });
+  expect(JSON.stringify(shown)).not.toMatch(/56\.157|10\.210/);
 });
 
 test('species hide hides old and new finds, until the owner lifts it from another species', async () => {
   const speciesId = await owner.speciesId('Klokkefrø');
   const old = await owner.report({ speciesId });
-  expect((await seenBy(other, old)).lat).toBe(56.1572);
+  expect((await seen(other, old)).lat).toBe(56.1572);
   expect((await server.cli('species', 'hide', 'klokkefrø')).stdout).toContain('Finds newly hidden: 1');
-  expect((await seenBy(other, old)).view).toBe('generalised');
+  expect((await seen(other, old)).view).toBe('generalised');
   expect((await owner.report({ speciesId })).hidden).toBe(true);
 
   const edit = async (changes) =>
-    (await owner.patch(`/observations/${old.id}`, { version: (await seenBy(owner, old)).version, ...changes })).body
+    (await owner.patch(`/observations/${old.id}`, { version: (await seen(owner, old)).version, ...changes })).body
       .hidden;
   expect(await edit({ hidePlace: false })).toBe(true);
   expect(await edit({ speciesId: '1' })).toBe(true);

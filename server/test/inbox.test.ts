@@ -1,4 +1,5 @@
 import { expect, test } from 'vitest';
+import { deleteAccount } from '../src/profile/deletion.ts';
 import { ask, comment, decide, edit, everyPage, notices, suggest } from './support/community.ts';
 import { startServer } from './support/server.ts';
 
@@ -60,6 +61,17 @@ test('a rejected find leaves the inbox and the badge of its helpers', async () =
   expect(await unread(member)).toBe(1);
   await decide(reviewer, find, 'rejected', 'Not wild');
   expect([await unread(member), await notices(member)]).toEqual([0, []]);
+});
+
+test('a helper is told nothing when the observer of a hidden find leaves', async () => {
+  const member = await server.member();
+  const find = await ask(member, { hidePlace: true });
+  await suggest(helper, find, '1');
+  await edit(member, find, { speciesId: '1' });
+  const before = await notices(helper, find);
+  expect(before).toMatchObject([{ kind: 'accepted', actor: null, createdAt: null }]);
+  await deleteAccount(server.context, member.user.id, 'keep');
+  expect(await notices(helper, find)).toEqual(before);
 });
 
 test('the owner hears when a reviewer lifts hiding, and not when they lift it themselves', async () => {

@@ -3,8 +3,7 @@
 import { randomUUID } from 'node:crypto';
 import { allRoutes } from '@feltbog/core/api/declaration';
 import { expect, test } from 'vitest';
-import { newFind } from './support/client.ts';
-import { comment, suggest } from './support/community.ts';
+import { comment, decide, suggest } from './support/community.ts';
 import { callRoute, inputsFor, resourceOf, signInAgain } from './support/route-calls.ts';
 import { startServer } from './support/server.ts';
 
@@ -43,74 +42,86 @@ function expectedCallers({ method, path, access }) {
   return { anyone: EVERYONE, member: MEMBERS }[access] ?? [access];
 }
 
-/** A find of the owner's with all that hangs on it. */
-async function newSamples() {
-  const owner = await signInAgain(server, callers.owner);
-  const find = await owner.report({ photoIds: [await owner.photoId()] });
-  await bystander.post(`/observations/${find.id}/flags`, { reason: 'spam' });
-  const flag = await server.context.db
-    .selectFrom('flags')
-    .select('id')
-    .where('observationId', '=', find.id)
-    .executeTakeFirst();
-  const { lat, lon, observedAt, accuracyM } = newFind();
-  return {
-    ...{ lat, lon, observedAt, accuracyM, speciesId: '2', version: 1, code: find.atlasSquare },
-    ...{ password: 'not the password', newPassword: 'lichen on a granite stone', displayName: 'Caller' },
-    email: `${randomUUID()}@example.org`,
-    finds: [{ id: find.id, version: 1 }],
-    ids: {
-      observations: find.id,
-      review: find.id,
-      photos: find.photoIds[0],
-      species: find.speciesId,
-      suggestions: (await suggest(bystander, find, '2')).body.id,
-      comments: (await comment(owner, find, 'Hello')).body.id,
-      flags: flag.id,
-      members: (await server.member()).user.id,
-      'blocked-members': bystander.user.id,
-    },
-  };
+const clients = {};
+
+/** A route may have ended the sign-ins of those who called it. */
+async function signEveryoneIn() {
+  for (const [caller, member] of Object.entries(callers)) clients[caller] = await signInAgain(server, member);
 }
 
-async function admittedCallers(route, given) {
-  const isKnown = resourceOf(route) in given.ids;
+async function flagOn({ id }) {
+  await bystander.post(`/observations/${id}/flags`, { reason: 'spam' });
+  return server.context.db.selectFrom('flags').select('id').where('observationId', '=', id).executeTakeFirst();
+}
+
+const ownersFind = (changes?) => clients.owner.report(changes);
+
+/** How to make a new one of each thing that `:id` can stand for. */
+const makers = {
+  observations: ownersFind,
+  review: ownersFind,
+  photos: async () => ({ id: (await ownersFind({ photoIds: [await clients.owner.photoId()] })).photoIds[0] }),
+  species: () => ({ id: '1' }),
+  suggestions: async () => (await suggest(bystander, await ownersFind(), '2')).body,
+  comments: async () => (await comment(clients.owner, await ownersFind(), 'Hello')).body,
+  flags: async () => flagOn(await ownersFind()),
+  members: async () => (await server.member()).user,
+  'blocked-members': () => bystander.user,
+};
+
+await signEveryoneIn();
+const { id, lat, lon, observedAt, accuracyM, atlasSquare } = await ownersFind();
+const samples = {
+  ...{ lat, lon, observedAt, accuracyM, speciesId: '2', version: 1, code: atlasSquare, finds: [{ id, version: 1 }] },
+  ...{ password: 'not the password', newPassword: 'lichen on a granite stone', displayName: 'Caller' },
+  email: `${randomUUID()}@example.org`,
+};
+
+async function isAdmitted(caller, route, id) {
+  const [input] = inputsFor(route, { ...samples, ids: { [resourceOf(route)]: id } });
+  const { status, body } = await callRoute(clients[caller], route, input);
+  expect(status, caller).not.toBe(500);
+  // Invalid input would be refused before the route's own checks of who is calling.
+  if (id) expect(status, `${caller}: ${body.code} ${body.field}`).not.toBe(400);
+  const isRefused =
+    body.code === 'sign_in_required' ||
+    (status === 403 && body.code !== 'wrong_password') ||
+    (status === 404 && id !== undefined);
+  return !isRefused;
+}
+
+async function admittedAtOnce(route, id) {
+  const admitted = await Promise.all(EVERYONE.map((caller) => isAdmitted(caller, route, id)));
+  return EVERYONE.filter((_, index) => admitted[index]);
+}
+
+async function admittedCallers(route) {
+  const newId = async () => (await makers[resourceOf(route)]?.())?.id;
+  if (route.method === 'GET' && !route.download) return admittedAtOnce(route, await newId());
   const admitted = [];
-  let samples = given;
-  for (const [caller, member] of Object.entries(callers)) {
-    samples ??= await newSamples();
-    const { status, body } = await callRoute(await signInAgain(server, member), route, inputsFor(route, samples)[0]);
-    expect(status, caller).not.toBe(500);
-    // Invalid input would be refused before the route's own checks of who is calling.
-    if (isKnown) expect(status, `${caller}: ${body.code} ${body.field}`).not.toBe(400);
-    const isRefused =
-      body.code === 'sign_in_required' ||
-      (status === 403 && body.code !== 'wrong_password') ||
-      (status === 404 && isKnown);
-    if (!isRefused) admitted.push(caller);
-    if (!isRefused && isKnown && route.method !== 'GET') samples = undefined;
+  let id: string | undefined;
+  for (const caller of EVERYONE) {
+    id ??= await newId();
+    if (!(await isAdmitted(caller, route, id))) continue;
+    admitted.push(caller);
+    if (route.method !== 'GET') id = undefined;
   }
+  if (route.method !== 'GET' && /^\/(auth|account)\b/.test(route.path)) await signEveryoneIn();
   return admitted;
 }
 
-const untouched = await newSamples();
 const cases = allRoutes.map(({ route }) => [route.method, route.path, route]);
 
-test.each(cases)('%s %s admits those whom it is for, and nobody else', async (method, _path, route) => {
-  const samples = method !== 'GET' && resourceOf(route) ? await newSamples() : untouched;
-  expect(await admittedCallers(route, samples)).toEqual(expectedCallers(route));
+test.each(cases)('%s %s admits those whom it is for, and nobody else', async (_method, _path, route) => {
+  expect(await admittedCallers(route)).toEqual(expectedCallers(route));
 });
 
 test('no route shows a rejected find or its photo to any but its owner and reviewers', async () => {
-  const samples = await newSamples();
-  const reviewer = await signInAgain(server, callers.reviewer);
-  await reviewer.put(`/review/${samples.ids.review}`, {
-    version: 1,
-    status: 'rejected',
-    rejectReason: 'Not wild',
-  });
+  const find = await ownersFind({ photoIds: [await clients.owner.photoId()] });
+  await decide(clients.reviewer, find, 'rejected', 'Not wild');
+  const ids = { observations: find.id, photos: find.photoIds[0] };
   const reads = allRoutes.filter(({ route }) => route.method === 'GET' && CONTENT.includes(resourceOf(route)));
   expect(reads).not.toEqual([]);
   for (const { route } of reads)
-    expect(await admittedCallers(route, samples), route.path).toEqual(['owner', 'reviewer']);
+    expect(await admittedAtOnce(route, ids[resourceOf(route)]), route.path).toEqual(['owner', 'reviewer']);
 });

@@ -5,6 +5,7 @@ import { allRoutes } from '@feltbog/core/api/declaration';
 import { speciesApi } from '@feltbog/core/species/api';
 import { afterAll, expect, test, vi } from 'vitest';
 import { fromBufferPromise } from 'yauzl';
+import { MAX_DOWNLOADS_PER_ADDRESS } from '../src/exports/downloads.ts';
 import { areas, buildWorld, MARKER, samplesFor, secrets } from './support/hidden-worlds.ts';
 import { callRoute, inputsFor, pathOf, signInAgain } from './support/route-calls.ts';
 import { startServer } from './support/server.ts';
@@ -28,9 +29,15 @@ for (const secret of secrets) {
   // Some figures are counted in the background. A new server has counted all or nothing.
   const server = await startServer(builder.env);
   while ((await server.visitor.get(speciesApi.mostReported.path)).body.items.length === 0) await setTimeout(20);
-  worlds.push({ ...world, server });
+  ids.made = 900;
+  const readers = { visitor: server.visitor };
+  for (const viewer of ['member', 'admin']) readers[viewer] = await signInAgain(server, world[viewer]);
+  ids.made = undefined;
+  worlds.push({ ...world, server, readers });
 }
 ids.made = 1000;
+
+const READS_AT_ONCE = 16;
 
 /** These differ between any two installations. */
 const INCOMPARABLE = ['token', 'freeBytes'];
@@ -55,19 +62,38 @@ function distinctInputs(route) {
   return [...new Map(all.map((input) => [JSON.stringify(input), input])).values()];
 }
 
-/** Each answer as one text, with lists followed to their end. */
-async function answers(world, viewer, route) {
-  const { server } = world;
-  const texts = [];
-  const inputs = distinctInputs(route);
-  const client = await signInAgain(server, world[viewer]);
-  for (const input of inputs) {
-    const { status, headers, body } = await callRoute(client, route, input);
-    const text = (await asText(body)).replaceAll(server.address, '').replaceAll(server.context.identity.id, '');
-    texts.push({ path: pathOf(route, input), status, disposition: headers.get('content-disposition'), text });
-    if (body.nextCursor) inputs.push({ ...input, query: { ...input.query, cursor: body.nextCursor } });
+/** The answer as one text, or one for each page of a list. */
+async function pagesOf({ server }, client, route, input) {
+  const { status, headers, body } = await callRoute(client, route, input);
+  const text = (await asText(body)).replaceAll(server.address, '').replaceAll(server.context.identity.id, '');
+  const page = { path: pathOf(route, input), status, disposition: headers.get('content-disposition'), text };
+  if (!body.nextCursor) return [page];
+  const next = { ...input, query: { ...input.query, cursor: body.nextCursor } };
+  return [page, ...(await pagesOf({ server }, client, route, next))];
+}
+
+async function answers(world, client, route, inputs, atOnce) {
+  const pages = [];
+  for (let start = 0; start < inputs.length; start += atOnce) {
+    const some = inputs.slice(start, start + atOnce);
+    pages.push(...(await Promise.all(some.map((input) => pagesOf(world, client, route, input)))).flat());
   }
-  return texts;
+  return pages;
+}
+
+/** Writes take turns, so that both installations make the same ids. */
+async function answersOfBoth(viewer, route) {
+  const inputs = distinctInputs(route);
+  if (route.method === 'GET') {
+    const atOnce = route.download ? MAX_DOWNLOADS_PER_ADDRESS / 2 : READS_AT_ONCE;
+    return Promise.all(worlds.map((world) => answers(world, world.readers[viewer], route, inputs, atOnce)));
+  }
+  const [both, before] = [[], ids.made];
+  for (const world of worlds) {
+    ids.made = before;
+    both.push(await answers(world, await signInAgain(world.server, world[viewer]), route, inputs, 1));
+  }
+  return both;
 }
 
 const viewersOf = ({ access }) =>
@@ -92,17 +118,14 @@ test('the two installations differ for a reviewer, and hide the same finds', asy
     expect(body).toMatchObject({
       hidden: true,
       note: expect.stringContaining(MARKER),
-      observer: { displayName: secrets[0].observer },
+      observer: body.source ? null : { displayName: secrets[0].observer },
     });
     expect(second[index].body).toMatchObject({ id: body.id, atlasSquare: body.atlasSquare, lon: secrets[1].lon });
   }
 });
 
 test.each(cases)('H2, H3: %s %s tells the %s nothing of a hidden find', async (method, path, viewer, route) => {
-  const before = ids.made;
-  const first = await answers(worlds[0], viewer, route);
-  ids.made = before;
-  const second = await answers(worlds[1], viewer, route);
+  const [first, second] = await answersOfBoth(viewer, route);
   expect(second).toEqual(first);
 
   const { lat, lon, observer } = secrets[1];

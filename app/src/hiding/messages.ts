@@ -23,7 +23,7 @@ export const hidingMessages = defineMessages({
     removeText: 'New finds will show their exact place to everyone. Finds that are hidden now stay hidden.',
     lift: 'Show the place',
     liftTitle: 'Show the place to everyone?',
-    liftText: 'Everyone will see the exact place, the time, the note and who observed it.',
+    liftText: 'Everyone will see the exact place, the time, the note, all comments and who observed it.',
     ownersChoice: 'The owner chose Hide place for this find.',
   },
   da: {
@@ -48,7 +48,7 @@ export const hidingMessages = defineMessages({
     removeText: 'Nye fund vil vise deres præcise sted for alle. Fund, der er skjult nu, forbliver skjult.',
     lift: 'Vis stedet',
     liftTitle: 'Vis stedet for alle?',
-    liftText: 'Alle vil kunne se det præcise sted, tidspunktet, noten og observatøren.',
+    liftText: 'Alle vil kunne se det præcise sted, tidspunktet, noten, alle kommentarer og observatøren.',
     ownersChoice: 'Ejeren har valgt Skjul sted for dette fund.',
   },
 });

@@ -12,7 +12,6 @@ export const historyMessages = defineMessages({
       rejected: 'Rejected by a reviewer',
       reopened: 'Decision taken back',
       unhidden: 'Place shown by a reviewer',
-      moderated: 'Changed by an admin',
     },
     fields: {
       species: 'Species',
@@ -43,7 +42,6 @@ export const historyMessages = defineMessages({
       rejected: 'Afvist af en kvalitetssikrer',
       reopened: 'Afgørelsen er fortrudt',
       unhidden: 'Stedet vist af en kvalitetssikrer',
-      moderated: 'Ændret af en administrator',
     },
     fields: {
       species: 'Art',

@@ -38,7 +38,7 @@ export const changedFields = (before: FindState, after: FindState) =>
   FIELDS.filter((field) => comparedValue[field](before) !== comparedValue[field](after));
 
 export const HistoryEntry = v.object({
-  kind: v.picklist(['reported', 'imported', 'edited', 'approved', 'rejected', 'reopened', 'unhidden', 'moderated']),
+  kind: v.picklist(['reported', 'imported', 'edited', 'approved', 'rejected', 'reopened', 'unhidden']),
   at: v.nullable(Timestamp),
   by: v.nullable(PublicMember),
   reason: v.nullable(v.string()),

@@ -5,6 +5,7 @@ import type { NewComment } from '@feltbog/core/identification/discussion';
 import { lookUpMembers } from '../accounts/public-names.ts';
 import type { Context } from '../context.ts';
 import type { Db, Trx } from '../database/database.ts';
+import { refuseTimedIds } from '../hiding/timed-ids.ts';
 import { sendNotice } from '../inbox/notices.ts';
 import { withLockedObservation } from '../observations/locking.ts';
 import type { ObservationRow } from '../observations/tables.ts';
@@ -43,6 +44,7 @@ async function storeComment(
   authorId: string,
   { id = randomUUID(), text, toMemberId }: NewComment,
 ) {
+  refuseTimedIds('id', [id]);
   const observationId = find.id;
   const earlier = await trx.selectFrom('comments').selectAll().where('id', '=', id).executeTakeFirst();
   if (earlier) {

@@ -7,6 +7,7 @@ import type { Context } from '../context.ts';
 import type { Db } from '../database/database.ts';
 import { readCursor, toPage } from '../http/paging.ts';
 import { idsBlockedBy } from '../moderation/blocks.ts';
+import type { ObservationRow } from '../observations/tables.ts';
 import { showObservations } from '../observations/visibility.ts';
 import { maySeeEntry } from './discussion.ts';
 
@@ -52,28 +53,30 @@ function selectRequests(db: Db, helper: User, { groupId, order, cursor, limit }:
     .limit(limit + 1);
 }
 
+/** Only those that the helper may see. */
+async function countSuggestions(db: Db, finds: ObservationRow[], helper: User) {
+  const ids = finds.map(({ id }) => id);
+  const suggestions =
+    ids.length === 0
+      ? []
+      : await db
+          .selectFrom('suggestions')
+          .select(['observationId', 'helperId'])
+          .where('observationId', 'in', ids)
+          .execute();
+  const byFind = Map.groupBy(suggestions, ({ observationId }) => observationId);
+  return new Map(
+    finds.map((find) => [find.id, byFind.get(find.id)?.filter((row) => maySeeEntry(find, row, helper)).length]),
+  );
+}
+
 export async function pageOfRequests(context: Context, helper: User, filter: Filter): Promise<List<OpenRequest>> {
   const { db } = context;
   const rows = await selectRequests(db, helper, filter).execute();
   const { items, nextCursor } = toPage(rows, filter.limit, ({ listedAt, id }) => [listedAt, id]);
-  if (items.length === 0) return { items: [], nextCursor };
-
-  const suggestions = await db
-    .selectFrom('suggestions')
-    .select(['observationId', 'helperId'])
-    .where(
-      'observationId',
-      'in',
-      items.map(({ id }) => id),
-    )
-    .execute();
-  const suggestionsByFind = Map.groupBy(suggestions, ({ observationId }) => observationId);
-  const counts = new Map(
-    items.map((find) => [
-      find.id,
-      suggestionsByFind.get(find.id)?.filter((row) => maySeeEntry(find, row, helper)).length,
-    ]),
-  );
-  const finds = await showObservations(context, items, helper);
+  const [counts, finds] = await Promise.all([
+    countSuggestions(db, items, helper),
+    showObservations(context, items, helper),
+  ]);
   return { items: finds.map((find) => ({ find, suggestionCount: counts.get(find.id) ?? 0 })), nextCursor };
 }

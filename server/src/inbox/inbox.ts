@@ -4,13 +4,13 @@ import { MAX_UNREAD_COUNT } from '@feltbog/core/inbox/api';
 import type { Notice } from '@feltbog/core/inbox/notice';
 import { summarize } from '@feltbog/core/species/species';
 import { sql } from 'kysely';
-import { lookUpMembers } from '../accounts/public-names.ts';
 import type { Context } from '../context.ts';
 import { toIso } from '../database/columns.ts';
 import type { Db } from '../database/database.ts';
 import { type Cursor, toPage } from '../http/paging.ts';
 import { idsBlockedBy } from '../moderation/blocks.ts';
-import { lookUpObservations } from '../observations/visibility.ts';
+import type { ObservationRow } from '../observations/tables.ts';
+import { showObservations } from '../observations/visibility.ts';
 
 /** What a member may see changes after a notice is sent: finds are hidden or rejected, and members blocked. */
 function selectShownNotices(db: Db, member: User) {
@@ -22,7 +22,7 @@ function selectShownNotices(db: Db, member: User) {
     .leftJoin('comments', 'comments.id', 'notices.commentId')
     .where('recipientId', '=', member.id)
     .where(({ eb, and, or, not, lit }) => {
-      const isOwn = eb('ownerId', '=', member.id);
+      const isOwn = eb('ownerId', 'is not distinct from', member.id);
       const isGeneralised = and([lit(!seesHidden), eb('hidden', '=', 1), not(isOwn)]);
       const isVisible = or([lit(isReviewer), isOwn, eb('status', '<>', 'rejected')]);
       const isInOwnThread = or([eb('commentId', 'is', null), eb('comments.helperId', '=', member.id)]);
@@ -35,53 +35,46 @@ function selectShownNotices(db: Db, member: User) {
     });
 }
 
+/** Each notice comes with its find, so that both are judged as they were at one moment. */
+function selectNoticesWithFinds(db: Db, member: User, after?: Cursor) {
+  const query = selectShownNotices(db, member)
+    .leftJoin('suggestions', 'suggestions.id', 'notices.suggestionId')
+    .leftJoin('users', 'users.id', 'notices.actorId')
+    .selectAll('observations')
+    .select(['notices.id as noticeId', 'notices.createdAt as sentAt', 'number', 'kind', 'unread', 'reason'])
+    .select(['actorId', 'displayName', 'comments.text', 'suggestions.comment', 'suggestions.speciesId as suggestedId'])
+    .orderBy('number', 'desc')
+    .orderBy('notices.id', 'desc');
+  return after ? query.where(sql<boolean>`(number, notices.id) < (cast(${after[0]} as bigint), ${after[1]})`) : query;
+}
+
 export async function pageOfNotices(
   context: Context,
   member: User,
   limit: number,
   after?: Cursor,
 ): Promise<List<Notice>> {
-  let query = selectShownNotices(context.db, member)
-    .leftJoin('suggestions', 'suggestions.id', 'notices.suggestionId')
-    .selectAll('notices')
-    .select(['comments.text', 'suggestions.comment', 'suggestions.speciesId']);
-  if (after) {
-    const [number, id] = after;
-    query = query.where(sql<boolean>`(number, notices.id) < (cast(${number} as bigint), ${id})`);
-  }
-  const rows = await query
-    .orderBy('number', 'desc')
-    .orderBy('notices.id', 'desc')
+  const rows = await selectNoticesWithFinds(context.db, member, after)
     .limit(limit + 1)
     .execute();
-  const { items, nextCursor } = toPage(rows, limit, ({ number, id }) => [number, id]);
-  const [catalog, named, shown] = await Promise.all([
-    context.catalog(),
-    lookUpMembers(
-      context.db,
-      items.map(({ actorId }) => actorId),
-    ),
-    lookUpObservations(
-      context,
-      items.map(({ observationId }) => observationId),
-      member,
-    ),
-  ]);
+  const { items, nextCursor } = toPage(rows, limit, ({ number, noticeId }) => [number, noticeId]);
+  const withFinds = items.filter((row): row is typeof row & ObservationRow => row.id !== null);
+  const [catalog, finds] = await Promise.all([context.catalog(), showObservations(context, withFinds, member)]);
 
-  function present({ id, number, kind, ...notice }: (typeof items)[number]): Notice {
-    const find = shown(notice.observationId);
+  function present({ kind, actorId, displayName, ...row }: (typeof items)[number]): Notice {
+    const find = finds.find(({ id }) => id === row.id) ?? null;
     const isGeneralised = find?.view === 'generalised';
-    const species = catalog.byId(notice.speciesId);
+    const species = catalog.byId(row.suggestedId);
     return {
-      id,
-      number,
+      id: row.noticeId,
+      number: row.number,
       kind,
-      unread: notice.unread === 1,
+      unread: row.unread === 1,
       find,
-      actor: isGeneralised ? null : named(notice.actorId),
+      actor: actorId && displayName && !isGeneralised ? { id: actorId, displayName } : null,
       species: species ? summarize(species) : null,
-      text: kind === 'suggestion' ? notice.comment : (notice.text ?? notice.reason),
-      createdAt: isGeneralised ? null : toIso(notice.createdAt),
+      text: kind === 'suggestion' ? row.comment : (row.text ?? row.reason),
+      createdAt: isGeneralised ? null : toIso(row.sentAt),
     };
   }
   return { items: items.map(present), nextCursor };

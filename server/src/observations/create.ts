@@ -5,6 +5,7 @@ import { unreviewedStatus } from '@feltbog/core/observations/status';
 import type { Context } from '../context.ts';
 import { flag } from '../database/columns.ts';
 import { isSensitive } from '../hiding/sensitive-list.ts';
+import { refuseTimedIds } from '../hiding/timed-ids.ts';
 import { keepRecognition } from '../identification/recognised.ts';
 import { attachPhotos } from '../photos/attachments.ts';
 import { noteChangedFinds } from './changes.ts';
@@ -16,6 +17,8 @@ import type { ObservationRow } from './tables.ts';
 
 /** Stores a report. The same id from the same member again changes nothing, and gives the find as it is now. */
 export async function createObservation(context: Context, owner: User, report: NewObservation) {
+  refuseTimedIds('id', [report.id]);
+  refuseTimedIds('photoIds', report.photoIds);
   const catalog = await context.catalog();
   return withLockedObservation(context, report.id, async (trx, existing) => {
     if (existing) {

@@ -5,6 +5,7 @@ import { statusAfterEdit } from '@feltbog/core/observations/status';
 import type { Context } from '../context.ts';
 import { flag } from '../database/columns.ts';
 import { mustStayHidden } from '../hiding/sensitive-list.ts';
+import { refuseTimedIds } from '../hiding/timed-ids.ts';
 import { keepRecognition } from '../identification/recognised.ts';
 import { noticeAcceptance } from '../inbox/notices.ts';
 import { attachPhotos, deletePhotosOf, photosOf } from '../photos/attachments.ts';
@@ -40,6 +41,7 @@ function applyEdit(
     photoIds: photoIdsAfter(before.photoIds, edit),
   };
   if (after.photoIds.length > MAX_PHOTOS) throw new Problem('too_many_photos', 'photoIds');
+  refuseTimedIds('photoIds', after.photoIds);
   requireEvidence(after, after.photoIds);
   const status = statusAfterEdit(before, after);
   return { ...after, status, rejectReason: status === 'rejected' ? before.rejectReason : null };

@@ -20,7 +20,9 @@ export async function saveVersion(
   );
   if (fields.length === 0) return before;
 
-  const { photoIds: _, id, ...columns } = after;
+  const { id } = after;
+  // Only what changed is written, since an import may hide the find, or move it to another species, without its lock.
+  const columns = Object.fromEntries(fields.flatMap((field) => (field === 'photoIds' ? [] : [[field, after[field]]])));
   const saved = await trx
     .updateTable('observations')
     .set({ ...columns, ...derivedColumns(after), version: before.version + 1, updatedAt: Date.now() })

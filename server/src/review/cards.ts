@@ -5,7 +5,7 @@ import { asExact, showObservations } from '../observations/visibility.ts';
 import type { Catalog } from '../species/catalog.ts';
 import { assess } from './assessing.ts';
 import type { AssessedRow } from './queue-columns.ts';
-import { isDecision, type Step, stateOf, stepsOf } from './steps.ts';
+import { isDecision, lookUpSteps, type Step, stateOf } from './steps.ts';
 
 /** The latest decision that its reviewer, or another, did not take back. */
 function earlierDecision(catalog: Catalog, steps: Step[]): ReviewCard['earlierDecision'] {
@@ -19,21 +19,20 @@ function earlierDecision(catalog: Catalog, steps: Step[]): ReviewCard['earlierDe
 }
 
 export async function cardsOf(context: Context, rows: AssessedRow[], reviewer: User): Promise<ReviewCard[]> {
-  const assessedNow = await assess(
-    context,
-    rows.filter(({ assessedVersion, version }) => assessedVersion < version),
-  );
-  const doubts = new Map([...rows, ...assessedNow].map((row) => [row.id, row.doubts]));
-  const finds = (await showObservations(context, rows, reviewer)).map(asExact);
-  const photoIds = new Map(finds.map((find) => [find.id, find.photoIds]));
-  const steps = await stepsOf(
-    context.db,
-    rows.map((row) => ({ ...row, photoIds: photoIds.get(row.id) ?? [] })),
-  );
-  const catalog = await context.catalog();
-  return finds.map((find) => ({
-    ...find,
-    doubts: JSON.parse(doubts.get(find.id) ?? '[]'),
-    earlierDecision: earlierDecision(catalog, steps.get(find.id) ?? []),
-  }));
+  const outdated = rows.filter(({ assessedVersion, version }) => assessedVersion < version);
+  const [catalog, finds, stepsOf, assessedNow] = await Promise.all([
+    context.catalog(),
+    showObservations(context, rows, reviewer),
+    lookUpSteps(context.db, rows),
+    assess(context, outdated),
+  ]);
+  const rowsById = new Map([...rows, ...assessedNow].map((row) => [row.id, row]));
+  return finds.map(asExact).map((find) => {
+    const row = rowsById.get(find.id) as AssessedRow;
+    return {
+      ...find,
+      doubts: JSON.parse(row.doubts ?? '[]'),
+      earlierDecision: earlierDecision(catalog, stepsOf({ ...row, photoIds: find.photoIds })),
+    };
+  });
 }

@@ -5,7 +5,7 @@ import type { Viewer } from '../http/endpoint.ts';
 import type { ObservationRow } from '../observations/tables.ts';
 import { showObservation } from '../observations/visibility.ts';
 import type { Catalog } from '../species/catalog.ts';
-import { isDecision, type Step, stateOf, stepsOf } from './steps.ts';
+import { isDecision, lookUpSteps, type Step, stateOf } from './steps.ts';
 
 const bare = (kind: HistoryEntry['kind']): HistoryEntry => ({
   kind,
@@ -22,12 +22,10 @@ function entryOf(catalog: Catalog, step: Step): HistoryEntry {
     const kind = after.status === 'approved' || after.status === 'rejected' ? after.status : 'reopened';
     return { ...bare(kind), at, by, reason: after.rejectReason };
   }
-  if (step.kind !== 'edited' && before.hidden > after.hidden) return { ...bare('unhidden'), at, by };
+  if (step.kind === 'moderated') return { ...bare('unhidden'), at, by };
 
   const values = { before: stateOf(catalog, before), after: stateOf(catalog, after) };
-  const fields = changedFields(values.before, values.after);
-  // What an admin has removed is not shown again, and nor is the admin's name.
-  return step.kind === 'edited' ? { ...bare('edited'), at, by, fields, values } : { ...bare('moderated'), at, fields };
+  return { ...bare('edited'), at, by, fields: changedFields(values.before, values.after), values };
 }
 
 /** Others learn which fields changed, but no former value: it may be a home address, or a sensitive species. */
@@ -46,8 +44,8 @@ export async function historyOf(context: Context, find: ObservationRow, viewer: 
   if (shown.view === 'generalised')
     return [...(shown.status === 'approved' ? [bare('approved')] : []), bare('reported')];
 
-  const catalog = await context.catalog();
-  const steps = (await stepsOf(context.db, [{ ...find, photoIds: shown.photoIds }])).get(find.id) ?? [];
+  const [catalog, stepsOf] = await Promise.all([context.catalog(), lookUpSteps(context.db, [find])]);
+  const steps = stepsOf({ ...find, photoIds: shown.photoIds });
   const seesAll = find.ownerId === viewer?.id || hasRole(viewer, 'reviewer');
   return [
     ...steps.flatMap((step) => (seesAll ? entryOf(catalog, step) : entryForOthers(catalog, step))),

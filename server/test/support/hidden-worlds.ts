@@ -3,9 +3,12 @@ import { vi } from 'vitest';
 import { grantRole } from '../../src/accounts/users.ts';
 import { areaIdOf, publishAreas } from '../../src/areas/publish.ts';
 import { hideSpecies } from '../../src/hiding/hide-species.ts';
+import { importFinds } from '../../src/imported-finds/import.ts';
+import { noProgress } from '../../src/importing/progress.ts';
+import { writeValue } from '../../src/installation/values.ts';
 import { box, polygon } from './areas.ts';
 import { signUp } from './client.ts';
-import { ask, comment, decide, edit, suggest } from './community.ts';
+import { ask, comment, decide, edit, seen, suggest } from './community.ts';
 
 export const MARKER = 'Hemmeligmose';
 
@@ -28,6 +31,21 @@ const municipalities = areas.map((area) => ({ ...area, kind: 'municipality' }));
 function onDay(date, hour) {
   vi.setSystemTime(`${date}T${hour}:00:00Z`);
   return { observedAt: `${date}T08:00:00.000Z` };
+}
+
+/** One of a sensitive species and one that its source obscures. Gives the id of the first. */
+async function importHiddenFinds({ context, file }, { lat, lon, date, observer }) {
+  const secret = (id) =>
+    `${MARKER}-${id},${date},${lat},${lon},${observer},Ved ${MARKER},https://example.org/${MARKER}`;
+  const rows = [
+    'scientificName,informationWithheld,occurrenceID,eventDate,decimalLatitude,decimalLongitude,recordedBy,occurrenceRemarks,references,identificationVerificationStatus',
+    `Bombina bombina,,${secret(1)},approved`,
+    `Aglais io,Obscured,${secret(2)},approved`,
+  ];
+  await writeValue(context.db, 'importedFindKey', 'the same in both');
+  await importFinds(context, await file('finds.csv', rows.join('\n')), {}, noProgress);
+  const hidden = context.db.selectFrom('observations').select('id').where('sourceId', '=', `${MARKER}-1`);
+  return (await hidden.executeTakeFirstOrThrow()).id;
 }
 
 export async function buildWorld(server, secret) {
@@ -53,6 +71,8 @@ export async function buildWorld(server, secret) {
   const sensitive = await observer.report({ ...where, speciesId: sensitiveId, photoIds: [await observer.photoId()] });
   const byChoice = await observer.report({ ...where, hidePlace: true, photoIds: [await observer.photoId()] });
   const request = await ask(observer, where);
+  const answered = await ask(observer, where);
+  const imported = await seen(reviewer, { id: await importHiddenFinds(server, secret) });
   await comment(observer, request, `It grows at ${MARKER}`);
   await edit(observer, sensitive, { note: `Nord for ${MARKER}`, lat: secret.lat + 0.000_001 });
   await approve(sensitive);
@@ -60,9 +80,11 @@ export async function buildWorld(server, secret) {
 
   onDay('2026-07-28', 10);
   await suggest(member, request, sensitiveId, 'A toad?');
+  await suggest(member, answered, sensitiveId);
   onDay('2026-07-28', 11);
+  await edit(observer, answered, { speciesId: sensitiveId });
   await comment(observer, request, 'Perhaps', { toMemberId: member.user.id });
-  const finds = [sensitive, byChoice, request];
+  const finds = [sensitive, byChoice, request, imported];
   for (const { id } of finds) await neighbour.post(`/observations/${id}/flags`, { reason: 'other' });
   onDay('2026-07-29', 10);
   return { member, admin, reviewer, observer, finds };
@@ -97,6 +119,6 @@ export function samplesFor(find, secret) {
       version: find.version,
     },
     ...{ q: find.species?.scientificName ?? MARKER.slice(0, 6), limit: 1, format: 'csv', status: 'all' },
-    ids: { observations: id, review: id, photos: find.photoIds[0], species: speciesId, areas: areaId },
+    ids: { observations: id, review: id, photos: find.photoIds[0] ?? id, species: speciesId, areas: areaId },
   };
 }

@@ -9,7 +9,7 @@ const photo = new Blob([await plainPhoto()]);
 /** What `:id` stands for: `observations` in `/observations/:id/history`. */
 export const resourceOf = ({ path }) => path.match(/([\w-]+)\/:id\b/)?.[1];
 
-function fieldsOf(route) {
+function readFields(route) {
   return PARTS.filter((part) => route[part]).flatMap((part) => {
     const { properties = {}, required = [] } = toJsonSchema(route[part], { errorMode: 'ignore', typeMode: 'input' });
     return Object.entries(properties).map(([name, schema]) => ({
@@ -19,6 +19,13 @@ function fieldsOf(route) {
       required: required.includes(name),
     }));
   });
+}
+
+const knownFields = new Map();
+
+function fieldsOf(route) {
+  if (!knownFields.has(route)) knownFields.set(route, readFields(route));
+  return knownFields.get(route);
 }
 
 function anyValue({ enum: choices, type, format, minimum = 1 }) {
