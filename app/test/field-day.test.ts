@@ -5,7 +5,6 @@ import {
   act,
   addPhoto,
   device,
-  fireEvent,
   openApp,
   press,
   screen,
@@ -120,7 +119,8 @@ test('My observations is searched, and has a life list', async () => {
   await member.report({ speciesId: await member.speciesId('Gøg') });
   await openApp('/observations');
   await see('Dagpåfugleøje');
-  await fireEvent.changeText(screen.getByLabelText('Search your finds'), 'gøg');
+  await press('Search and filter');
+  await type('Search your finds', 'gøg');
   expect(screen.queryByText('Dagpåfugleøje')).toBeNull();
   await press('Life list');
   await see('First found 14 July 2026 · 1 find');

@@ -330,4 +330,6 @@ test('in time the device keeps only thumbnails and what is unsent, and signing o
   expect(photoFiles().sort()).toEqual(files(`${sent.photoIds[0]}-thumb`, unsent.photoIds[0], inDraft));
   await app.clearCopies();
   expect([photoFiles().sort(), await app.read.sent()]).toEqual([files(unsent.photoIds[0], inDraft), []]);
+  await app.clearAll();
+  expect([photoFiles(), await app.read.queued(), await app.read.drafts()]).toEqual([[], [], []]);
 });

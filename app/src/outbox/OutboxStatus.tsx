@@ -19,6 +19,7 @@ export function OutboxStatus({ aboveList }: { aboveList?: boolean }) {
   const isOnline = useIsOnline();
   const canSend = !useSession(({ ended }) => ended) && isOnline;
   const failed = queued.filter((find) => syncStateOf(find) === 'failed').length;
+  const mayRetry = queued.some((find) => syncStateOf(find) === 'failed' && find.clashes.length === 0);
   const waiting = queued.length - failed;
   const isAllSent = queued.length === 0 && sent.length > 0 && !sent.some(({ lost }) => lost);
 
@@ -27,7 +28,7 @@ export function OutboxStatus({ aboveList }: { aboveList?: boolean }) {
       <LostFindsNotice />
       {failed > 0 && (
         <Notice tone="danger" text={t.troubled(failed)}>
-          <Button label={t.retryAll} onPress={() => outbox().retryAll().catch(toastError)} />
+          {mayRetry && <Button label={t.retryAll} onPress={() => outbox().retryAll().catch(toastError)} />}
           {!aboveList && <Button label={t.show} href="/observations" />}
         </Notice>
       )}

@@ -166,5 +166,13 @@ export function createOutbox(dependencies: OutboxDependencies) {
       await sentFinds.clear();
       await tidy(true, photoIds);
     },
+
+    /** For an account that no longer exists. */
+    async clearAll() {
+      for (const { id } of await read.queued()) await queue.change(id, () => undefined);
+      for (const { findId } of await read.drafts()) await drafts.remove(findId);
+      for (const { find } of await read.sent()) await sentFinds.keep(find.id, null);
+      await tidy(true, [...(await photos.storedIds())]);
+    },
   };
 }

@@ -12,7 +12,7 @@ import { Sheet } from '../design/Sheet.tsx';
 import { Text } from '../design/Text.tsx';
 import { showToast } from '../device/toast';
 import { useMessages } from '../language/messages.ts';
-import { useQueuedFinds } from '../outbox/current-outbox.ts';
+import { outbox, useQueuedFinds } from '../outbox/current-outbox.ts';
 import { profileMessages } from './messages.ts';
 
 /** Erasing many years of finds and photos takes longer than other calls. */
@@ -25,6 +25,7 @@ export function DeletionSheet({ onClose }: { onClose(): void }) {
   const fate = useBinding(form.control, 'finds');
   const submit = submitter(form, async (body) => {
     await api(profileApi.remove, { body, timeoutMs: DELETION_TIMEOUT_MS });
+    await outbox().clearAll();
     await forgetSession();
     showToast(t.deleted, 'done');
   });

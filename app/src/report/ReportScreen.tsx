@@ -2,11 +2,11 @@ import { groupName } from '@feltbog/core/species/groups';
 import { summarize } from '@feltbog/core/species/species';
 import { router, useLocalSearchParams } from 'expo-router';
 import { useMemo, useState } from 'react';
+import { Notice } from '../design/Notice.tsx';
 import { Screen } from '../design/Screen.tsx';
 import { Loading } from '../design/states.tsx';
 import { newId } from '../device/ids.ts';
 import { protectStorage } from '../device/installed-app';
-import { showToast } from '../device/toast';
 import { useLanguage, useMessages } from '../language/messages.ts';
 import { useDeviceNames } from '../name-list/device-names.ts';
 import { outbox } from '../outbox/current-outbox.ts';
@@ -35,6 +35,7 @@ function Report({ title, asksForHelp }: { title: string; asksForHelp: boolean })
     const kept = useOutbox.getState().drafts.find(({ findId }) => findId === params.draft);
     return kept ? { ...kept, isLive: false, speciesId: undefined } : newReport(params.speciesId);
   });
+  const [lastSaved, setLastSaved] = useState<string>();
   const names = useDeviceNames();
   const presetSpecies = useMemo(() => {
     const species = speciesId && names.species.find(({ id }) => id === speciesId);
@@ -49,7 +50,7 @@ function Report({ title, asksForHelp }: { title: string; asksForHelp: boolean })
   }
 
   function next({ identity: { species, categoryGroupId } }: FindFields) {
-    showToast(t.saved(species ? speciesLabel(species) : groupName(categoryGroupId)[language]), 'done');
+    setLastSaved(species ? speciesLabel(species) : groupName(categoryGroupId)[language]);
     setReport(newReport());
   }
 
@@ -66,6 +67,7 @@ function Report({ title, asksForHelp }: { title: string; asksForHelp: boolean })
       onSaved={() => router.replace(`/observations/${findId}`)}
       onNext={next}
     >
+      {lastSaved ? <Notice tone="good" text={t.saved(lastSaved)} /> : null}
       <DraftOffers openFindId={findId} />
     </FindForm>
   );
