@@ -14,6 +14,8 @@ import {
   withServer,
 } from './support/phone.ts';
 
+const { DatabaseSync } = process.getBuiltinModule('node:sqlite');
+
 const server = withServer();
 const stored = async (member) => (await member.get('/observations/mine')).body.items;
 const AARHUS = { latitude: 56.1572, longitude: 10.2107, accuracy: 8 };
@@ -124,4 +126,34 @@ test('My observations is searched, and has a life list', async () => {
   expect(screen.queryByText('Dagpåfugleøje')).toBeNull();
   await press('Life list');
   await see('First found 14 July 2026 · 1 find');
+});
+
+test('S5: an edit of a find that was deleted elsewhere shows why, and is saved as a new find', async () => {
+  const member = await signedInMember(server);
+  const { id } = await member.report();
+  await openApp(`/observations/${id}/edit`);
+  await type('Count', '4');
+  await member.delete(`/observations/${id}`);
+  await press('Save');
+  await see(/deleted on another device/);
+  await press('Save as a new find');
+  await see('Sent');
+  expect(await stored(member)).toMatchObject([{ count: 4, version: 1 }]);
+});
+
+test('a find that the server has lost is offered for resending', async () => {
+  const member = await startReport();
+  await addPhoto('Camera');
+  const { id, photoIds } = await saved(member);
+  // What restoring an older backup does to it.
+  const database = new DatabaseSync(join(server.env.FELTBOG_DATA, 'feltbog.sqlite'), { timeout: 8000 });
+  database.prepare('delete from photos where "observationId" = ?').run(id);
+  database.prepare('delete from observations where id = ?').run(id);
+  database.close();
+
+  await screen.unmount();
+  await openApp();
+  await press('Send again');
+  await see('All is sent.');
+  expect(await stored(member)).toMatchObject([{ id, photoIds }]);
 });

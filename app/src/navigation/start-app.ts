@@ -1,5 +1,6 @@
 import { focusManager, onlineManager } from '@tanstack/react-query';
 import { followOtherTabs, loadSession, refreshAccount } from '../accounts/signing.ts';
+import { refreshAtlasProjects } from '../atlas/stored-projects.ts';
 import { loadFonts } from '../design/fonts.ts';
 import { keepAppOnDevice, lookForNewVersion } from '../device/installed-app';
 import { watchConnection, watchForeground } from '../device/network.ts';
@@ -12,7 +13,13 @@ import { usePreferences } from '../settings/preferences.ts';
 
 function catchUp() {
   // Without the server, the app goes on with what it last knew.
-  void Promise.allSettled([catchUpOutbox(), refreshInstallation(), refreshAccount(), lookForNewVersion()]);
+  void Promise.allSettled([
+    catchUpOutbox(),
+    refreshInstallation(),
+    refreshAccount(),
+    refreshAtlasProjects(),
+    lookForNewVersion(),
+  ]);
 }
 
 /** Reads what the first screen needs from the device, and starts the background work. Gives the way to stop it. */

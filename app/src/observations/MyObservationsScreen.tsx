@@ -46,7 +46,6 @@ export function MyObservationsScreen() {
       {hasFinds && (
         <Column gap="s">
           <Row wrap style={{ alignItems: 'flex-end', justifyContent: 'space-between' }}>
-            {' '}
             <Choice
               label={t.views.label}
               options={views.map((value) => ({ value, label: t.views[value] }))}
