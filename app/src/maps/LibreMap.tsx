@@ -2,13 +2,13 @@ import 'maplibre-gl/dist/maplibre-gl.css';
 import * as maplibre from 'maplibre-gl';
 import { useEffect, useEffectEvent, useRef, useState } from 'react';
 import { View } from 'react-native';
-import { useInstallation } from '../installation/installation.ts';
 import { useMessages } from '../language/messages.ts';
 import { LibreMarker } from './LibreMarker.tsx';
 import { mapStyle, SHAPES_SOURCE } from './libre-style.ts';
 import type { MapProps } from './map-types.ts';
 import { MarkerButton, PinMark, ZoomButtons } from './marks.tsx';
 import { mapMessages } from './messages.ts';
+import { useBasemap } from './use-basemap.ts';
 
 // Metro does not bundle workers, so the build copies this one.
 maplibre.setWorkerUrl(`/maplibre/worker-${maplibre.getVersion()}.mjs`);
@@ -23,7 +23,6 @@ export default function LibreMap({
   onViewportChange,
 }: MapProps) {
   const t = useMessages(mapMessages);
-  const styleUrl = useInstallation(({ known }) => known?.mapStyleUrl);
   const container = useRef<HTMLDivElement>(null);
   const [map, setMap] = useState<maplibre.Map>();
   const { south, north, west, east } = frame;
@@ -76,9 +75,7 @@ export default function LibreMap({
     return () => created.remove();
   }, []);
 
-  useEffect(() => {
-    if (styleUrl) map?.setStyle(styleUrl, { transformStyle: (_, basemap) => mapStyle(basemap) });
-  }, [map, styleUrl]);
+  useBasemap(map);
 
   useEffect(() => void map?.fitBounds([west, south, east, north], { animate: false }), [map, south, north, west, east]);
 

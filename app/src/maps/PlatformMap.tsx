@@ -1,14 +1,16 @@
 import type { Point } from '@feltbog/core/observations/position';
 import Constants from 'expo-constants';
-import { useEffect, useRef } from 'react';
+import { useEffect, useRef, useState } from 'react';
 import { Platform, useWindowDimensions } from 'react-native';
 import NativeMap, { type LatLng, Marker, Polygon, type Region } from 'react-native-maps';
 import { useIsOnline } from '../api/queries.ts';
 import { mapColors } from '../design/theme.ts';
+import { useMessages } from '../language/messages.ts';
 import { denmarkOutline } from './denmark.ts';
 import { partsOf, toPoint, zoomOf } from './geometry.ts';
 import type { Bounds, MapProps } from './map-types.ts';
 import { DotMark } from './marks.tsx';
+import { mapMessages } from './messages.ts';
 import { OutlineMap } from './OutlineMap.tsx';
 
 const toLatLng = ({ lat, lon }: Point): LatLng => ({ latitude: lat, longitude: lon });
@@ -44,11 +46,16 @@ function polygons(shapes: NonNullable<MapProps['shapes']>, strokeColor: string, 
 }
 
 function PhoneMap({ label, frame, pin, onPinChange, shapes = [], markers = [], onViewportChange }: MapProps) {
+  const t = useMessages(mapMessages);
   const map = useRef<NativeMap>(null);
   const { width } = useWindowDimensions();
   const isOnline = useIsOnline();
   const { south, north, west, east } = frame;
-  useEffect(() => map.current?.animateToRegion(toRegion({ south, north, west, east })), [south, north, west, east]);
+  // Android drops a move that comes before the map is ready, as the first GPS fix often does.
+  const [isReady, setIsReady] = useState(false);
+  useEffect(() => {
+    if (isReady) map.current?.animateToRegion(toRegion({ south, north, west, east }));
+  }, [isReady, south, north, west, east]);
 
   const placePin = ({ nativeEvent: { coordinate } }: { nativeEvent: { coordinate: LatLng } }) =>
     onPinChange?.({ lat: coordinate.latitude, lon: coordinate.longitude });
@@ -63,7 +70,10 @@ function PhoneMap({ label, frame, pin, onPinChange, shapes = [], markers = [], o
       pitchEnabled={false}
       toolbarEnabled={false}
       onPress={(event) => event.nativeEvent.action !== 'marker-press' && placePin(event)}
-      onMapReady={() => reportViewport(frame)}
+      onMapReady={() => {
+        setIsReady(true);
+        reportViewport(frame);
+      }}
       onRegionChangeComplete={(region) => reportViewport(toBounds(region))}
     >
       {!isOnline && polygons([denmarkOutline], mapColors.coast, 'transparent')}
@@ -82,6 +92,7 @@ function PhoneMap({ label, frame, pin, onPinChange, shapes = [], markers = [], o
       {pin && (
         <Marker
           coordinate={toLatLng(pin)}
+          accessibilityLabel={t.pin}
           pinColor={mapColors.pin}
           draggable={Boolean(onPinChange)}
           onDragEnd={placePin}

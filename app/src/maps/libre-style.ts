@@ -3,6 +3,7 @@ import { mapColors } from '../design/theme.ts';
 import { denmarkOutline } from './denmark.ts';
 
 export const SHAPES_SOURCE = 'shapes';
+export const BASEMAP_LAND = 'basemap-land';
 
 const outlineLayers: LayerSpecification[] = [
   { id: 'outline-sea', type: 'background', paint: { 'background-color': mapColors.sea } },
@@ -26,9 +27,12 @@ const shapeLayers: LayerSpecification[] = [
   { id: 'shape-line', type: 'line', source: SHAPES_SOURCE, paint: { 'line-color': mapColors.shape, 'line-width': 2 } },
 ];
 
-/** The grey map of Denmark, with the basemap over it if there is one: wherever a tile is missing, the grey shows. */
+/** A basemap draws its land as a background, which starts hidden because it would cover the outline. */
+const hidingLand = (layer: LayerSpecification, index: number): LayerSpecification =>
+  layer.type === 'background' && index === 0 ? { ...layer, id: BASEMAP_LAND, layout: { visibility: 'none' } } : layer;
+
+/** The grey map of Denmark, with the basemap over it if there is one. */
 export function mapStyle(basemap?: StyleSpecification): StyleSpecification {
-  const basemapLayers = basemap?.layers.filter(({ type }) => type !== 'background');
   return {
     ...basemap,
     version: 8,
@@ -37,6 +41,6 @@ export function mapStyle(basemap?: StyleSpecification): StyleSpecification {
       outline: { type: 'geojson', data: denmarkOutline },
       [SHAPES_SOURCE]: { type: 'geojson', data: { type: 'GeometryCollection', geometries: [] } },
     },
-    layers: [...outlineLayers, ...(basemapLayers ?? [coast]), ...shapeLayers],
+    layers: [...outlineLayers, coast, ...(basemap?.layers.map(hidingLand) ?? []), ...shapeLayers],
   };
 }
