@@ -59,10 +59,15 @@ export default {
         locationWhenInUsePermission: reasons.location.en,
         locationAlwaysPermission: false,
         locationAlwaysAndWhenInUsePermission: false,
+        locationFullAccuracyPermission: false,
         motionUsagePermission: false,
       },
     ],
     ['react-native-maps', { androidGoogleMapsApiKey: androidMapsKey }],
   ],
-  extra: { serverUrl: process.env.FELTBOG_SERVER_URL, hasAndroidMapsKey: Boolean(androidMapsKey) },
+  extra: {
+    eas: { projectId: process.env.FELTBOG_EAS_PROJECT_ID },
+    serverUrl: process.env.FELTBOG_SERVER_URL,
+    hasAndroidMapsKey: Boolean(androidMapsKey),
+  },
 } satisfies ExpoConfig;
