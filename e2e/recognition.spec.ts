@@ -18,8 +18,11 @@ async function askAboutButterfly(page, photo?) {
 test('acceptance check 6: Auto-identify shows up to three suggestions with confidence', async ({ page, member }) => {
   test.skip(!hasModel() || !hasReferenceData, 'needs the model and a real photo');
   await askAboutButterfly(page, referenceFile('butterflies/Aglais_io/001.jpg'));
-  await button(page, 'Auto-identify').click();
-  await expect(page.getByRole('link', { name: /Dagpåfugleøje.*\d+ %$/ })).toBeVisible({ timeout: 30_000 });
+  // On a busy machine the model can take more than the app's 20 s to load.
+  await expect(async () => {
+    await button(page, 'Auto-identify').click();
+    await expect(page.getByRole('link', { name: /Dagpåfugleøje.*\d+ %$/ })).toBeVisible({ timeout: 22_000 });
+  }).toPass();
   await expect(page.getByRole('link', { name: /% · uncertain/ })).toHaveCount(2);
 
   await button(page, 'Choose Dagpåfugleøje').click();

@@ -1,4 +1,4 @@
-import { type Spot, SURE_CONFIDENCE } from '@feltbog/core/recognition/api';
+import { recognitionApi, type Spot, SURE_CONFIDENCE } from '@feltbog/core/recognition/api';
 import { allowsAutoId, type GroupId } from '@feltbog/core/species/groups';
 import type { SpeciesSummary } from '@feltbog/core/species/species';
 import { useQuery } from '@tanstack/react-query';
@@ -6,13 +6,12 @@ import Crosshair from 'lucide-react-native/icons/crosshair';
 import ScanSearch from 'lucide-react-native/icons/scan-search';
 import Users from 'lucide-react-native/icons/users';
 import { useState } from 'react';
-import { QUIET } from '../api/queries.ts';
+import { QUIET, routeQuery } from '../api/queries.ts';
 import { Badge } from '../design/Badge.tsx';
 import { Button } from '../design/Button.tsx';
 import { ListRow } from '../design/ListRow.tsx';
 import { Column, Row, Section } from '../design/layout.tsx';
 import { Notice } from '../design/Notice.tsx';
-import { Loading } from '../design/states.tsx';
 import { Text } from '../design/Text.tsx';
 import { codeText } from '../language/errors.ts';
 import { useLanguage, useMessages } from '../language/messages.ts';
@@ -74,7 +73,7 @@ function Recognition({ photoId, onChoose, onAskMembers }: Props & { photoId: str
     setRequest({ at: Date.now(), focus });
   }
 
-  if (isFetching) return <Loading />;
+  if (isFetching) return <Button label={t.looking} busy />;
   const askMembers = onAskMembers && request && <Button label={t.askMembers} icon={Users} onPress={onAskMembers} />;
   if (!data) {
     return (
@@ -102,7 +101,10 @@ function Recognition({ photoId, onChoose, onAskMembers }: Props & { photoId: str
 
 export function AutoIdentify({ photoId, ...props }: Props) {
   const t = useMessages(recognitionMessages);
-  if (!allowsAutoId(props.groupId)) return null;
+  const isOffered = allowsAutoId(props.groupId);
+  // Wakes the server's model while the member is still choosing a photo.
+  useQuery({ ...routeQuery(recognitionApi.describe, {}), enabled: isOffered, meta: QUIET });
+  if (!isOffered) return null;
   return photoId ? (
     <Recognition key={photoId} photoId={photoId} {...props} />
   ) : (

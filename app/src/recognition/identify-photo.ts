@@ -1,24 +1,24 @@
 import { Problem } from '@feltbog/core/api/problem';
-import { routeUrl } from '@feltbog/core/api/url';
 import { photosApi } from '@feltbog/core/photos/api';
-import { recognitionApi, type Spot } from '@feltbog/core/recognition/api';
+import { RECOGNITION_TIMEOUT_MS, recognitionApi, type Spot } from '@feltbog/core/recognition/api';
 import { api } from '../api/client.ts';
-import { serverAddress } from '../api/server-address.ts';
+import { download } from '../api/download.ts';
 import { storage } from '../device/storage';
+import { outbox } from '../outbox/current-outbox.ts';
 import { serverRecognizer } from './recognizer.ts';
 
-/** A sent find's photo is no longer on the device, so it is fetched back. */
+/** A sent find's photo may no longer be on the device, and is then fetched back. */
 async function uriOnDevice(id: string): Promise<string> {
   if (!(await storage.photoUri(id))) {
-    const response = await fetch(serverAddress() + routeUrl(photosApi.image, { params: { id }, query: {} }));
-    if (response.ok) await storage.putPhoto(id, new Uint8Array(await response.arrayBuffer()));
+    const jpeg = await download(photosApi.image, { params: { id }, query: {} });
+    if (jpeg) await outbox().addPhoto(id, jpeg);
   }
   const uri = await storage.photoUri(id);
   if (!uri) throw new Problem('photo_missing');
   return uri;
 }
 
-export async function identifyPhoto(photoId: string, focus?: Spot) {
+async function findMatches(photoId: string, focus?: Spot) {
   const { available, species } = await api(recognitionApi.describe, {});
   if (!available) throw new Problem('recognition_unavailable');
   const uri = await uriOnDevice(photoId);
@@ -32,3 +32,12 @@ export async function identifyPhoto(photoId: string, focus?: Spot) {
   );
   return { uri, matches };
 }
+
+/** The time limit is for all the calls together. */
+export const identifyPhoto = (photoId: string, focus?: Spot) =>
+  new Promise<Awaited<ReturnType<typeof findMatches>>>((resolve, reject) => {
+    const timer = setTimeout(() => reject(new Problem('recognition_unavailable')), RECOGNITION_TIMEOUT_MS);
+    findMatches(photoId, focus)
+      .then(resolve, reject)
+      .finally(() => clearTimeout(timer));
+  });

@@ -4,6 +4,7 @@ export const recognitionMessages = defineMessages({
   en: {
     autoIdentify: 'Auto-identify',
     needsPhoto: 'Add a photo, and Feltbog can suggest the species.',
+    looking: 'Looking at the photo…',
     suggestions: 'Automatic suggestions',
     caution: 'Look-alikes are often confused. Compare with the species page before you choose.',
     nothing: 'No Danish butterfly was recognised in the photo.',
@@ -17,6 +18,7 @@ export const recognitionMessages = defineMessages({
   da: {
     autoIdentify: 'Bestem automatisk',
     needsPhoto: 'Tilføj et foto, så kan Feltbog foreslå arten.',
+    looking: 'Kigger på fotoet…',
     suggestions: 'Automatiske forslag',
     caution: 'Arter, der ligner hinanden, forveksles ofte. Sammenlign med artssiden, før du vælger.',
     nothing: 'Der blev ikke genkendt en dansk dagsommerfugl på fotoet.',

@@ -23,7 +23,6 @@ export const serverRecognizer: ButterflyRecognizer = {
         allowedNames: JSON.stringify(allowedNames),
         ...(focus && { focusX: focus.x.toFixed(3), focusY: focus.y.toFixed(3) }),
       },
-      signal: timeLimit(),
       timeoutMs: RECOGNITION_TIMEOUT_MS,
     });
     return v.parse(
@@ -35,10 +34,3 @@ export const serverRecognizer: ButterflyRecognizer = {
     );
   },
 };
-
-/** An upload otherwise times out only when it stalls. Phones lack AbortSignal.timeout. */
-function timeLimit(): AbortSignal {
-  const controller = new AbortController();
-  setTimeout(() => controller.abort(), RECOGNITION_TIMEOUT_MS);
-  return controller.signal;
-}

@@ -26,7 +26,7 @@ export const recognitionApi = {
   describe: route({
     method: 'GET',
     path: '/recognition',
-    summary: 'Whether recognition is ready, and the butterflies that it knows',
+    summary: 'Whether recognition is ready, and the butterflies that it knows. A member’s call wakes the model',
     access: 'anyone',
     response: v.object({ available: v.boolean(), species: v.array(SpeciesSummary) }),
   }),

@@ -23,14 +23,18 @@ export type Encoder = ReturnType<typeof createEncoder>;
 function startProcess(settings: Settings): ChildProcess {
   // ONNX Runtime would otherwise send telemetry.
   const env = { ...settings.env, ORT_DISABLE_TELEMETRY: '1' };
-  return fork(fileURLToPath(new URL('./encoder-process.ts', import.meta.url)), [graphPath(settings)], {
+  const child = fork(fileURLToPath(new URL('./encoder-process.ts', import.meta.url)), [graphPath(settings)], {
     env,
     execArgv: [],
     serialization: 'advanced',
   });
+  // An idle model must not keep the server's process alive, nor a failed start end it.
+  child.on('error', () => {}).unref();
+  child.channel?.unref();
+  return child;
 }
 
-/** Looks at one photo at a time. The model is loaded for the first, and dropped after a quiet while. */
+/** Looks at one photo at a time. The model is loaded when needed, and dropped after a quiet while. */
 export function createEncoder(settings: Settings) {
   let child: ChildProcess | undefined;
   let idleTimer: NodeJS.Timeout | undefined;
@@ -43,11 +47,16 @@ export function createEncoder(settings: Settings) {
     child = undefined;
   }
 
-  async function run(job: Job): Promise<Look> {
+  function awake(): ChildProcess {
     clearTimeout(idleTimer);
+    idleTimer = setTimeout(stop, IDLE_LIFETIME_MS).unref();
     if (!child?.connected) child = startProcess(settings);
-    const running = child;
-    running.channel?.ref();
+    return child;
+  }
+
+  async function run(job: Job): Promise<Look> {
+    const running = awake();
+    running.ref();
     const finished = new AbortController();
     const ended = once(running, 'exit', finished).then(() => Promise.reject(new Problem('recognition_unavailable')));
     running.send(job);
@@ -55,14 +64,15 @@ export function createEncoder(settings: Settings) {
       return (await Promise.race([once(running, 'message', finished), ended]))[0];
     } finally {
       finished.abort();
-      idleTimer = setTimeout(stop, IDLE_LIFETIME_MS).unref();
-      // An idle model must not keep the server's process alive.
       running.unref();
-      running.channel?.unref();
     }
   }
 
   return {
+    /** Starts to load the model, which takes longer than a photo does. */
+    prepare() {
+      if (isModelInstalled(settings)) awake();
+    },
     async look(image: Buffer, focus?: Spot): Promise<Look> {
       if (queued >= MAX_QUEUED_PHOTOS) throw new Problem('recognition_busy');
       queued++;

@@ -11,10 +11,10 @@ export function recognitionRoutes({ db, settings, catalog }: Context) {
   const encoder = createEncoder(settings);
   const references = watchReferences(db);
   return [
-    handle(recognitionApi.describe, async () => ({
-      available: isModelInstalled(settings),
-      species: coveredSpecies(await catalog()).map(summarize),
-    })),
+    handle(recognitionApi.describe, async ({ viewer }) => {
+      if (viewer) encoder.prepare();
+      return { available: isModelInstalled(settings), species: coveredSpecies(await catalog()).map(summarize) };
+    }),
 
     handle(recognitionApi.recognize, async ({ file, body: { allowedNames, focusX: x, focusY: y } }) => {
       const look = await encoder.look(file, x === undefined || y === undefined ? undefined : { x, y });
