@@ -1,11 +1,13 @@
 import { randomUUID } from 'node:crypto';
 import { DAY_MS } from '@feltbog/core/calendar/danish-time';
 import { jwtVerify, SignJWT } from 'jose';
+import { LRUCache } from 'lru-cache';
 import type { Context } from '../context.ts';
 import type { Db } from '../database/database.ts';
 import type { Member } from '../http/endpoint.ts';
+import type { Identity } from '../installation/identity.ts';
 import type { UserRow } from './tables.ts';
-import { describeUser } from './users.ts';
+import { toUser } from './users.ts';
 
 /** Counted from the last use. The limit is kept with the stored sign-in, so the token itself never changes. */
 export const SIGN_IN_LIFETIME_MS = 30 * DAY_MS;
@@ -28,30 +30,44 @@ export async function startSignIn({ db, identity }: Dependencies, user: UserRow,
     .sign(identity.signingKey);
 }
 
+// Verifying waits in the thread pool behind photos and passwords, so each token is verified once.
+const verifiedTokens = new LRUCache<string, { identity: Identity; signInId: string }>({ max: 10_000 });
+
+async function signInIdOf(token: string, identity: Identity): Promise<string | undefined> {
+  const known = verifiedTokens.get(token);
+  if (known?.identity === identity) return known.signInId;
+  const verified = await jwtVerify(token, identity.signingKey, { algorithms: ['HS256'] }).catch(() => undefined);
+  const signInId = verified?.payload.jti;
+  if (signInId) verifiedTokens.set(token, { identity, signInId });
+  return signInId;
+}
+
 /** The member whose sign-in a token names, if it is still in force. */
 export async function resumeSignIn(
   { db, identity }: Dependencies,
   token: string,
 ): Promise<{ member: Member; renewed: boolean } | undefined> {
-  const verified = await jwtVerify(token, identity.signingKey, { algorithms: ['HS256'] }).catch(() => undefined);
-  const signInId = verified?.payload.jti;
+  const signInId = await signInIdOf(token, identity);
   if (!signInId) return undefined;
 
   const now = Date.now();
-  const row = await db
+  const rows = await db
     .selectFrom('signIns')
     .innerJoin('users', 'users.id', 'signIns.userId')
+    .leftJoin('userRoles', 'userRoles.userId', 'users.id')
     .selectAll('users')
-    .select('renewedAt')
+    .select(['renewedAt', 'role'])
     .where('signIns.id', '=', signInId)
     .where('renewedAt', '>', now - SIGN_IN_LIFETIME_MS)
     .where('suspendedAt', 'is', null)
-    .executeTakeFirst();
+    .execute();
+  const [row] = rows;
   if (!row) return undefined;
 
   const renewed = now - row.renewedAt > RENEWAL_INTERVAL_MS;
   if (renewed) await db.updateTable('signIns').set({ renewedAt: now }).where('id', '=', signInId).execute();
-  return { member: { ...(await describeUser(db, row)), signInId }, renewed };
+  const roles = rows.flatMap(({ role }) => role ?? []).sort();
+  return { member: { ...toUser(row, roles), signInId }, renewed };
 }
 
 export async function endSignIn(db: Db, userId: string, signInId: string) {

@@ -16,7 +16,13 @@ export async function describeUser(db: Db, row: UserRow): Promise<User> {
     .where('userId', '=', row.id)
     .orderBy('role')
     .execute();
-  const roles = granted.map(({ role }) => role);
+  return toUser(
+    row,
+    granted.map(({ role }) => role),
+  );
+}
+
+export function toUser(row: UserRow, roles: Role[]): User {
   const { id, authSubject, email, displayName, photoLicense } = row;
   return {
     id,

@@ -2,6 +2,7 @@ import { statSync } from 'node:fs';
 import Sqlite from 'better-sqlite3';
 import { StorageUnavailable } from './storage-faults.ts';
 
+export const LOCK_TIMEOUT_MS = 8000;
 const MAX_CACHED_STATEMENTS = 500;
 const MAX_CACHED_SQL_LENGTH = 20_000;
 
@@ -20,7 +21,7 @@ function watchFile(file: string) {
 }
 
 export function connectSqlite(file: string, { readonly = false } = {}) {
-  const connection = new Sqlite(file, { readonly, timeout: 8000 });
+  const connection = new Sqlite(file, { readonly, timeout: LOCK_TIMEOUT_MS });
   if (!readonly) {
     connection.pragma('journal_mode = WAL');
     connection.pragma('synchronous = FULL');

@@ -1,3 +1,5 @@
+import { setTimeout } from 'node:timers/promises';
+import Sqlite from 'better-sqlite3';
 import {
   CompiledQuery,
   type DatabaseConnection,
@@ -12,10 +14,32 @@ import {
 import { Piscina } from 'piscina';
 import type { Database } from './database.ts';
 import type { Schema } from './schema.ts';
-import { connectSqlite } from './sqlite-connection.ts';
+import { connectSqlite, LOCK_TIMEOUT_MS } from './sqlite-connection.ts';
 
-/** Takes the write lock at once: a transaction that asks for it later fails instead of waiting. */
-class ImmediateDriver extends SqliteDriver {
+/** SQLite's own waiting blocks the event loop, and sleeps through the short gaps that bulk writers leave. */
+async function whenUnlocked<Result>(execute: () => Promise<Result>): Promise<Result> {
+  const deadline = performance.now() + LOCK_TIMEOUT_MS;
+  for (;;) {
+    try {
+      return await execute();
+    } catch (error) {
+      const isLocked = error instanceof Sqlite.SqliteError && error.code.startsWith('SQLITE_BUSY');
+      if (!isLocked || performance.now() > deadline) throw error;
+      await setTimeout(1);
+    }
+  }
+}
+
+class WriterDriver extends SqliteDriver {
+  override async init() {
+    await super.init();
+    const connection = await this.acquireConnection();
+    const execute = connection.executeQuery.bind(connection);
+    await execute(CompiledQuery.raw('pragma busy_timeout = 0'));
+    connection.executeQuery = (query) => whenUnlocked(() => execute(query));
+  }
+
+  /** Takes the write lock at once: a transaction that asks for it later can find its reads outdated. */
   override async beginTransaction(connection: DatabaseConnection) {
     await connection.executeQuery(CompiledQuery.raw('begin immediate'));
   }
@@ -24,7 +48,7 @@ class ImmediateDriver extends SqliteDriver {
 function openWriter(file: string) {
   const config = { database: connectSqlite(file) };
   const dialect = new SqliteDialect(config);
-  dialect.createDriver = () => new ImmediateDriver(config);
+  dialect.createDriver = () => new WriterDriver(config);
   return new Kysely<Schema>({ dialect });
 }
 
