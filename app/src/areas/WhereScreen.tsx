@@ -3,9 +3,9 @@ import type { AreasAt } from '@feltbog/core/areas/area';
 import { areaKindNames } from '@feltbog/core/areas/kinds';
 import type { Point } from '@feltbog/core/observations/position';
 import { keepPreviousData, useQuery } from '@tanstack/react-query';
-import { router, useLocalSearchParams } from 'expo-router';
 import { useRef } from 'react';
 import type { ScrollViewInstance } from 'react-native';
+import * as v from 'valibot';
 import { routeQuery } from '../api/queries.ts';
 import { Column, Fact, SideBySide } from '../design/layout.tsx';
 import { Screen } from '../design/Screen.tsx';
@@ -15,9 +15,12 @@ import { useIsDesk } from '../design/theme.ts';
 import { useLanguage, useMessages } from '../language/messages.ts';
 import { PlaceChooser } from '../maps/PlaceChooser.tsx';
 import { usePlace } from '../maps/use-place.ts';
+import { useAddress } from '../navigation/use-address.ts';
 import { AreaVerdict, isProtected, NearbyAreas } from './AreaLists.tsx';
 import { AreasMap } from './AreasMap.tsx';
 import { areaMessages } from './messages.ts';
+
+const addressEntries = { area: v.optional(v.string()) };
 
 function SmallPrint({ areas: { municipality, credits } }: { areas: AreasAt }) {
   const t = useMessages(areaMessages);
@@ -39,12 +42,12 @@ function SmallPrint({ areas: { municipality, credits } }: { areas: AreasAt }) {
 
 function AreasHere({ point, isChosenPlace, showMap }: { point: Point; isChosenPlace: boolean; showMap(): void }) {
   const isDesk = useIsDesk();
-  const { area: openId } = useLocalSearchParams<{ area?: string }>();
+  const [{ area: openId }, change] = useAddress(addressEntries);
   // While walking, the last answer stays until the next has come.
   const query = useQuery({ ...routeQuery(areasApi.at, { query: point }), placeholderData: keepPreviousData });
 
   function open(id?: string) {
-    router.setParams({ area: id });
+    change({ area: id });
     showMap();
   }
 

@@ -24,7 +24,6 @@ export function ProjectLinks({ names }: { names: SquareNames }) {
             {projects.map((project) => (
               <ListRow
                 key={project.id}
-                aria-label={t.openProject(project.name)}
                 onPress={() => Linking.openURL(projectLink(project.websiteUrlTemplate, names)).catch(toastError)}
                 trailing={<Icon glyph={ExternalLink} color="muted" />}
               >

@@ -1,7 +1,6 @@
 import { atlasApi, SQUARE_LISTS, type SquareSpecies } from '@feltbog/core/atlas/api';
 import { GroupId } from '@feltbog/core/species/groups';
 import { useInfiniteQuery } from '@tanstack/react-query';
-import { router, useLocalSearchParams } from 'expo-router';
 import Binoculars from 'lucide-react-native/icons/binoculars';
 import * as v from 'valibot';
 import { pagedQuery } from '../api/queries.ts';
@@ -14,14 +13,12 @@ import { EmptyState, QueryView } from '../design/states.tsx';
 import { Text } from '../design/Text.tsx';
 import { formatNumber } from '../language/format.ts';
 import { useLanguage, useMessages } from '../language/messages.ts';
+import { useAddress } from '../navigation/use-address.ts';
 import { GroupChoice } from '../species/GroupChoice.tsx';
 import { SpeciesRow } from '../species-pages/SpeciesRow.tsx';
 import { atlasMessages } from './messages.ts';
 
-const Params = v.object({
-  list: v.fallback(v.picklist(SQUARE_LISTS), 'seen'),
-  groupId: v.fallback(v.optional(GroupId), undefined),
-});
+const addressEntries = { list: v.optional(v.picklist(SQUARE_LISTS), 'seen'), groupId: v.optional(GroupId) };
 
 function Entry({ entry: { species, count, inSeason }, isMissing }: { entry: SquareSpecies; isMissing: boolean }) {
   const t = useMessages(atlasMessages);
@@ -41,7 +38,7 @@ function Entry({ entry: { species, count, inSeason }, isMissing }: { entry: Squa
 export function SquareSpeciesList({ code }: { code: string }) {
   const t = useMessages(atlasMessages);
   const language = useLanguage();
-  const { list, groupId } = v.parse(Params, useLocalSearchParams());
+  const [{ list, groupId }, change] = useAddress(addressEntries);
   const query = useInfiniteQuery(pagedQuery(atlasApi.species, { params: { code }, query: { list, groupId } }));
   const totals = query.data?.pages[0]?.totals;
   const options = SQUARE_LISTS.map((value) => ({
@@ -56,10 +53,10 @@ export function SquareSpeciesList({ code }: { code: string }) {
         hint={t.listHints[list]}
         options={options}
         value={list}
-        onChange={(list) => router.setParams({ list })}
+        onChange={(list) => change({ list })}
       />
       <Row>
-        <GroupChoice value={groupId} onChange={(groupId) => router.setParams({ groupId })} />
+        <GroupChoice value={groupId} onChange={(groupId) => change({ groupId })} />
       </Row>
       <QueryView query={query}>
         {({ pages }) =>
