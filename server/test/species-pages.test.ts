@@ -1,12 +1,12 @@
-import { expect, test } from 'vitest';
-import { COMMON_SPECIES_FINDS } from '../src/species-pages/figure-cache.ts';
+import { afterAll, beforeAll, describe, expect, test, vi } from 'vitest';
+import { MANY_FINDS } from '../src/observations/lagging-figures.ts';
 import { pointAt } from './support/places.ts';
 import { startServer } from './support/server.ts';
 import { storeFinds } from './support/stored-finds.ts';
 
 const server = await startServer();
 const { visitor, context } = server;
-const member = await server.member();
+const [member, reviewer] = await Promise.all([server.member(), server.member('reviewer')]);
 const page = async (id) => (await visitor.get(`/species/${id}`)).body;
 const spots = async (id, bounds = {}) =>
   (await visitor.get(`/species/${id}/map?${new URLSearchParams(bounds)}`)).body.items;
@@ -75,14 +75,21 @@ test('photos come from approved finds, and a hidden find’s names no author', a
   await member.report({ speciesId: '4', photoIds: [unreviewed] });
   expect((await page(4)).photos).toEqual([]);
 
-  const reviewer = await server.member('reviewer');
   const approved = await reviewer.put(`/review/${find.id}`, { version: 1, status: 'approved' });
   expect((await page(4)).photos).toMatchObject([{ id: photoId, author: 'Observer', license: 'CC BY 4.0' }]);
   const { scientificName } = await page(4);
   await eventually(async () => (await search(scientificName))[0].thumbnailId).toBe(photoId);
 
-  await member.patch(`/observations/${find.id}`, { version: approved.body.version, hidePlace: true });
+  const hidden = await member.patch(`/observations/${find.id}`, { version: approved.body.version, hidePlace: true });
   expect((await page(4)).photos).toMatchObject([{ id: photoId, author: null }]);
+
+  await reviewer.put(`/review/${find.id}`, {
+    version: hidden.body.version,
+    status: 'rejected',
+    rejectReason: 'A moth',
+  });
+  expect((await search(scientificName))[0].thumbnailId).toBeUndefined();
+  expect((await page(4)).photos).toEqual([]);
 });
 
 test('search puts an exact name first, then the most reported', async () => {
@@ -98,27 +105,54 @@ test('search puts an exact name first, then the most reported', async () => {
   expect((await visitor.get('/species/most-reported?groupId=plants')).body.items).toMatchObject([{ id: plant.id }]);
 });
 
-test('a common species gets a small map that grows finer, and a hiding shows in it at once', async () => {
-  const centre = { lat: 56, lon: 10 };
-  const finds = Array.from({ length: COMMON_SPECIES_FINDS }, (_, index) => ({
+describe('a common species', () => {
+  const finds = Array.from({ length: MANY_FINDS }, (_, index) => ({
     speciesId: 5,
-    ...pointAt(centre, index * 20, index * 137.5),
+    ...pointAt({ lat: 56, lon: 10 }, index * 20, index * 137.5),
   }));
-  await storeFinds(context, finds);
-  const lone = await member.report({ speciesId: '5', lat: 55.1, lon: 14.9 });
-  await eventually(async () => (await visitor.get('/species/most-reported')).body.items[0]?.id).toBe('5');
+  beforeAll(() => storeFinds(context, finds));
+  afterAll(() => vi.useRealTimers());
 
-  const wide = await spots(5);
-  expect(total(wide)).toBe(finds.length + 1);
-  expect(wide.length).toBeLessThan(600);
-  const view = { south: 55.99, north: 56.01, west: 9.98, east: 10.02 };
-  const inView = finds.filter(({ lat, lon }) => lat > 55.99 && lat < 56.01 && lon > 9.98 && lon < 10.02);
-  const close = await spots(5, view);
-  expect(total(close)).toBe(inView.length);
-  expect(close.length).toBeGreaterThan(inView.length * 0.9);
-  const { count, ...box } = close[0];
-  expect((await visitor.get(`/species/5/finds?${new URLSearchParams(box)}`)).body.items).toHaveLength(count);
+  const BORNHOLM = { south: 54.4, north: 56, west: 14, east: 15.3 };
+  const reportOnBornholm = (more = {}) => member.report({ speciesId: '5', lat: 55.1, lon: 14.9, ...more });
+  const onBornholm = async () => total(await spots(5, BORNHOLM));
 
-  await member.patch(`/observations/${lone.id}`, { version: 1, hidePlace: true });
-  expect(total(await spots(5))).toBe(finds.length);
+  test('gets a small map that grows finer', async () => {
+    const wide = await spots(5);
+    expect(total(wide)).toBe(finds.length);
+    expect(wide.length).toBeLessThan(600);
+    const region = await spots(5, { south: 55.84, north: 56.16, west: 9.68, east: 10.32 });
+    expect(region.length).toBeGreaterThan(500);
+    expect(total(region)).toBeLessThan(finds.length / 3);
+
+    const view = { south: 55.99, north: 56.01, west: 9.98, east: 10.02 };
+    const inView = finds.filter(({ lat, lon }) => lat > 55.99 && lat < 56.01 && lon > 9.98 && lon < 10.02);
+    const close = await spots(5, view);
+    expect(total(close)).toBe(inView.length);
+    expect(close.length).toBeGreaterThan(inView.length * 0.9);
+    const { count, ...box } = close[0];
+    expect((await visitor.get(`/species/5/finds?${new URLSearchParams(box)}`)).body.items).toHaveLength(count);
+  });
+
+  const withdrawals = {
+    deleted: (id) => member.delete(`/observations/${id}`),
+    moved: (id) => member.patch(`/observations/${id}`, { version: 1, lat: 56, lon: 10, accuracyM: 8 }),
+    'given another species': (id) => member.patch(`/observations/${id}`, { version: 1, speciesId: '6' }),
+    rejected: (id) => reviewer.put(`/review/${id}`, { version: 1, status: 'rejected', rejectReason: 'A moth' }),
+    hidden: (id) => member.patch(`/observations/${id}`, { version: 1, hidePlace: true }),
+  };
+
+  test.each(Object.entries(withdrawals))('shows a new find later, and one that is %s no more', async (_, withdraw) => {
+    const hiddenFind = await reportOnBornholm({ hidePlace: true });
+    expect(await onBornholm()).toBe(0);
+    const find = await reportOnBornholm();
+    expect(await onBornholm()).toBe(0);
+    vi.setSystemTime(Date.now() + 60_000);
+    await eventually(onBornholm).toBe(1);
+
+    expect((await withdraw(find.id)).status).toBeLessThan(300);
+    expect(await onBornholm()).toBe(0);
+    await member.delete(`/observations/${hiddenFind.id}`);
+    expect(await onBornholm()).toBe(0);
+  });
 });

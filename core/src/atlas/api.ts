@@ -1,7 +1,7 @@
 import * as v from 'valibot';
 import { route } from '../api/route.ts';
 import { IdParams, listOf, pageQuery } from '../api/schemas.ts';
-import { isCalendarDate } from '../calendar/danish-time.ts';
+import { nearbyFilters } from '../nearby/api.ts';
 import { ListedSpecies } from '../species/api.ts';
 import { GroupId } from '../species/groups.ts';
 import { AtlasProject, ProjectFields } from './project.ts';
@@ -26,7 +26,7 @@ export const atlasApi = {
     query: v.object({
       list: v.optional(v.picklist(SQUARE_LISTS), 'seen'),
       groupId: v.optional(GroupId),
-      date: v.optional(v.pipe(v.string(), v.check(isCalendarDate, 'date_invalid'), v.description('By default today'))),
+      date: nearbyFilters.date,
       ...pageQuery,
     }),
     response: v.object({

@@ -20,7 +20,7 @@ export const nearbyFilters = {
       v.string(),
       v.isoDate('not_a_calendar_date'),
       v.check(isCalendarDate, 'not_a_calendar_date'),
-      v.description('The middle of the day window. By default today in Denmark'),
+      v.description('The time of year to look at. By default today in Denmark'),
     ),
   ),
 };

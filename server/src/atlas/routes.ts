@@ -22,7 +22,7 @@ export function atlasRoutes(context: Context) {
         start + limit,
         species.id,
       ]);
-      const { listed } = await rankedSpecies();
+      const listed = await (await rankedSpecies()).listing(items.map(({ species }) => species));
       return {
         items: items.map((entry) => ({ ...entry, species: listed(entry.species) })),
         nextCursor,

@@ -3,15 +3,15 @@ import type { SquareList, SquareSpecies } from '@feltbog/core/atlas/api';
 import { squaresAround } from '@feltbog/core/atlas/grid';
 import { DAY_MS } from '@feltbog/core/calendar/danish-time';
 import { sql } from 'kysely';
+import { LRUCache } from 'lru-cache';
 import type { Context } from '../context.ts';
 import type { Db } from '../database/database.ts';
-import { cacheUntilFindsChange } from '../observations/changes.ts';
+import { cacheLaggingFigures } from '../observations/lagging-figures.ts';
 import { countsPublicly } from '../observations/visibility.ts';
 import type { Catalog, CatalogSpecies } from '../species/catalog.ts';
 
 const SEASON_DAYS = 10;
-const MAX_CACHED_SQUARES = 300;
-const MAX_CACHED_LISTS = 40;
+const MAX_KEPT_LISTS = 10;
 
 /** The month or two that the days around a date fall in. */
 const seasonOf = (date: string) =>
@@ -64,19 +64,20 @@ function toLists(catalog: Catalog, here: Counts, around: Counts[]): Lists {
 
 /** Each square's counts are kept apart, so that a new find has only its own square counted again. */
 export function watchSquareSpecies({ db, reader, catalog }: Pick<Context, 'db' | 'reader' | 'catalog'>) {
-  const cachedCounts = cacheUntilFindsChange<Counts>(db, MAX_CACHED_SQUARES);
-  const cachedLists = cacheUntilFindsChange<Lists>(db, MAX_CACHED_LISTS);
+  const keptCounts = cacheLaggingFigures<Counts>(db, (counts) => counts);
+  const keptLists = new LRUCache<string, { basis: object[]; lists: Lists }>({ max: MAX_KEPT_LISTS });
 
   return async (code: string, date: string): Promise<Lists> => {
     const months = seasonOf(date);
     const species = await catalog();
-    const neighbours = squaresAround(code);
     const count = (atlasSquare: string) =>
-      cachedCounts(`${atlasSquare} ${months}`, [{ atlasSquare }], () => countSquare(reader, atlasSquare, months));
-    const scopes = [code, ...neighbours].map((atlasSquare) => ({ atlasSquare }));
-    return cachedLists(`${code} ${months} ${species.version}`, scopes, async () => {
-      const [here, ...around] = await Promise.all([count(code), ...neighbours.map(count)]);
-      return toLists(species, here, around);
-    });
+      keptCounts(`${atlasSquare} ${months}`, [{ atlasSquare }], () => countSquare(reader, atlasSquare, months));
+    const [here, ...around] = await Promise.all([count(code), ...squaresAround(code).map(count)]);
+    const basis = [species, here, ...around];
+    const kept = keptLists.get(code);
+    if (kept?.basis.every((part, index) => part === basis[index])) return kept.lists;
+    const lists = toLists(species, here, around);
+    keptLists.set(code, { basis, lists });
+    return lists;
   };
 }

@@ -42,7 +42,7 @@ async function reportedBy(db: Db, ownerId: string, speciesIds: number[]): Promis
 
 export async function pageOfNearbySpecies(
   { db, reader }: Pick<Context, 'db' | 'reader'>,
-  { catalog, successors, listed }: RankedSpecies,
+  { catalog, successors, listing }: RankedSpecies,
   query: NearbyQuery & { cursor?: string; limit: number },
   viewer: Viewer,
 ) {
@@ -55,8 +55,9 @@ export async function pageOfNearbySpecies(
     const species = catalog.byId(speciesId);
     return species ? { species, count, latest } : [];
   });
-  const shownIds = items.flatMap(({ species }) => storedIds(species));
-  const reported = viewer && (await reportedBy(db, viewer.id, shownIds));
+  const shown = items.map(({ species }) => species);
+  const listed = await listing(shown);
+  const reported = viewer && (await reportedBy(db, viewer.id, shown.flatMap(storedIds)));
   return {
     items: items.map(({ species, count, latest }) => ({
       species: listed(species),

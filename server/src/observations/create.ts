@@ -8,7 +8,7 @@ import { isSensitive } from '../hiding/sensitive-list.ts';
 import { refuseTimedIds } from '../hiding/timed-ids.ts';
 import { keepRecognition } from '../identification/recognised.ts';
 import { attachPhotos } from '../photos/attachments.ts';
-import { noteChangedFinds } from './changes.ts';
+import { noteAddedFind } from './changes.ts';
 import { derivedColumns } from './derived-columns.ts';
 import { identityAfter, requireEvidence } from './identity.ts';
 import { withLockedObservation } from './locking.ts';
@@ -63,7 +63,7 @@ export async function createObservation(context: Context, owner: User, report: N
     await trx.insertInto('observations').values(find).execute();
     await attachPhotos(trx, find, report.photoIds);
     await keepRecognition(trx, find, report);
-    await noteChangedFinds(trx, find);
+    await noteAddedFind(trx, find);
     return { created: true, find };
   });
 }

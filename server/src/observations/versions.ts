@@ -1,6 +1,6 @@
 import type { Trx } from '../database/database.ts';
 import { noticeDecision, sendNotice } from '../inbox/notices.ts';
-import { noteChangedFinds } from './changes.ts';
+import { noteAddedFind, noteChangedFinds } from './changes.ts';
 import { derivedColumns } from './derived-columns.ts';
 import type { ObservationEventRow, ObservationRow } from './tables.ts';
 
@@ -37,7 +37,8 @@ export async function saveVersion(
   if (cause.kind === 'reviewed') await noticeDecision(trx, before, saved);
   if (before.hidden && !saved.hidden && cause.actorId !== saved.ownerId)
     await sendNotice(trx, saved.ownerId, { kind: 'unhidden', observationId: id });
-  await noteChangedFinds(trx, before, saved);
+  const isOnlyApproved = saved.status === 'approved' && fields.every((field) => field === 'status');
+  await (isOnlyApproved ? noteAddedFind(trx, saved) : noteChangedFinds(trx, before, saved));
   return saved;
 }
 

@@ -1,8 +1,10 @@
 import { cellOf } from '@feltbog/core/nearby/cells';
-import { type Bounds, meshSize } from '@feltbog/core/nearby/spots';
+import { type Bounds, meshSize, overlap, type Spot } from '@feltbog/core/nearby/spots';
+import { DENMARK } from '@feltbog/core/observations/position';
 import { type RawBuilder, sql } from 'kysely';
-import type { Db } from '../database/database.ts';
+import type { Context } from '../context.ts';
 import { isInBounds, mergeSpots, pointsAsSpots } from '../nearby/spots.ts';
+import { cacheLaggingFigures } from '../observations/lagging-figures.ts';
 import { isPublicPoint } from '../observations/visibility.ts';
 
 /** Cells are numbered row by row, so the range of cells narrows the scan to the view's latitudes. */
@@ -11,10 +13,25 @@ export const selectPointsOf = (speciesIds: number[], view: Bounds, columns: RawB
   where "speciesId" in (${sql.join(speciesIds)}) and ${isPublicPoint} and ${isInBounds(view)}
     and cell between ${cellOf({ lat: view.south, lon: view.west })} and ${cellOf({ lat: view.north, lon: view.east })}`;
 
-export function countDistribution(reader: Db, speciesIds: number[], view: Bounds) {
-  const size = meshSize(view);
-  if (size < 1) return mergeSpots(reader, pointsAsSpots(selectPointsOf(speciesIds, view, sql`lat, lon`)), size);
-  // The index is in the order of cells, so they are summed up without sorting the finds.
+/** The index is in the order of cells, so they are summed up without sorting the finds. */
+function selectCellsOf(speciesIds: number[]) {
   const summary = sql`min(lat) as south, max(lat) as north, min(lon) as west, max(lon) as east, count(*) as count`;
-  return mergeSpots(reader, sql`${selectPointsOf(speciesIds, view, summary)} group by "speciesId", hidden, cell`, size);
+  return sql`${selectPointsOf(speciesIds, DENMARK, summary)} group by "speciesId", hidden, cell`;
+}
+
+const touches = (a: Bounds, b: Bounds) =>
+  a.south <= b.north && b.south <= a.north && a.west <= b.east && b.west <= a.east;
+
+/** A grid of whole cells is counted once for all the country, so that moving the map costs nothing more. */
+export function watchDistributions({ db, reader }: Pick<Context, 'db' | 'reader'>) {
+  const kept = cacheLaggingFigures<Spot[]>(db, (spots) => spots);
+  return async (speciesIds: number[], bounds: Bounds): Promise<Spot[]> => {
+    const view = overlap(bounds, DENMARK);
+    const size = meshSize(view);
+    const scopes = speciesIds.map((speciesId) => ({ speciesId }));
+    const count = (subject: string, spots: RawBuilder<unknown>) =>
+      kept(`${speciesIds} ${subject}`, scopes, () => mergeSpots(reader, spots, size));
+    if (size < 1) return count(JSON.stringify(view), pointsAsSpots(selectPointsOf(speciesIds, view, sql`lat, lon`)));
+    return (await count(String(size), selectCellsOf(speciesIds))).filter((spot) => touches(spot, view));
+  };
 }

@@ -23,16 +23,19 @@ export async function chooseMembersPhotos(reader: Db, speciesIds: number[]): Pro
   return photos.map(({ id }) => id);
 }
 
+export const selectApprovedPhotos = (db: Db, photoIds: string[]) =>
+  db
+    .selectFrom('photos')
+    .crossJoin('observations')
+    .whereRef('observations.id', '=', 'photos.observationId')
+    .where('photos.id', 'in', photoIds)
+    .where(isApprovedReport);
+
 /** Read at every call, so that a credit goes the moment its find is hidden or its author leaves. */
 export async function creditMembersPhotos(db: Db, photoIds: string[]): Promise<CreditedPhoto[]> {
   if (photoIds.length === 0) return [];
-  const photos = await db
-    .selectFrom('photos')
-    .crossJoin('observations')
+  const photos = await selectApprovedPhotos(db, photoIds)
     .leftJoin('users', 'users.id', 'observations.ownerId')
-    .whereRef('observations.id', '=', 'photos.observationId')
-    .where('photos.id', 'in', photoIds)
-    .where(isApprovedReport)
     .select(['photos.id', 'width', 'height', 'photos.license', 'observationId', 'hidden', 'displayName'])
     .orderBy('observationId')
     .execute();

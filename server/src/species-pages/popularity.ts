@@ -6,7 +6,8 @@ import { isApprovedReport } from './photos.ts';
 /** By the species id that the finds are stored with. */
 export interface Popularity {
   findCounts: Map<number, number>;
-  thumbnails: Map<number, string>;
+  referencePhotos: Map<number, string>;
+  membersPhotos: Map<number, string>;
 }
 
 const UUID_LENGTH = 36;
@@ -35,6 +36,7 @@ export async function readPopularity(reader: Db): Promise<Popularity> {
   const referencePhotos = await reader.selectFrom('referencePhotos').select(['speciesId', 'id']).execute();
   return {
     findCounts: new Map(counts.map(({ speciesId, finds }) => [speciesId, finds])),
-    thumbnails: new Map([...membersPhotos, ...referencePhotos].map(({ speciesId, id }) => [speciesId, id])),
+    referencePhotos: new Map(referencePhotos.map(({ speciesId, id }) => [speciesId, id])),
+    membersPhotos: new Map(membersPhotos.map(({ speciesId, id }) => [speciesId, id])),
   };
 }

@@ -1,11 +1,11 @@
 import type { ListedSpecies } from '@feltbog/core/species/api';
 import { createNameSearch, type NameSearch } from '@feltbog/core/species/name-search';
 import { rankSpecies } from '@feltbog/core/species/ranking';
-import { summarize } from '@feltbog/core/species/species';
 import type { Context } from '../context.ts';
+import type { Db } from '../database/database.ts';
 import type { Catalog, CatalogSpecies } from '../species/catalog.ts';
 import { type Popularity, readPopularity } from './popularity.ts';
-import { storedIds } from './stored-ids.ts';
+import { thumbnailsFor } from './thumbnails.ts';
 
 export interface RankedSpecies {
   catalog: Catalog;
@@ -16,8 +16,8 @@ export interface RankedSpecies {
   successors: Map<number, number>;
   /** As last counted. */
   findCount(speciesId: string): number;
-  /** A species as lists show it. */
-  listed(species: CatalogSpecies): ListedSpecies;
+  /** Gives a function that shows any of these species as lists do, with a thumbnail. */
+  listing(species: CatalogSpecies[]): Promise<(one: CatalogSpecies) => ListedSpecies>;
 }
 
 /** The pause grows with the work, so that counting and ranking take about a hundredth of the time. */
@@ -26,12 +26,12 @@ function pauseMs({ findCounts }: Popularity, speciesCount: number) {
   return Math.max(500, finds / 20 + speciesCount / 2);
 }
 
-function rank(catalog: Catalog, { findCounts, thumbnails }: Popularity, previous?: RankedSpecies): RankedSpecies {
+function rank(db: Db, catalog: Catalog, popularity: Popularity, previous?: RankedSpecies): RankedSpecies {
   const successors = new Map(
     catalog.species.flatMap(({ id, formerIds }) => formerIds.map((former) => [former, Number(id)])),
   );
   const totals = new Map<number, number>();
-  for (const [storedId, count] of findCounts) {
+  for (const [storedId, count] of popularity.findCounts) {
     const id = successors.get(storedId) ?? storedId;
     totals.set(id, (totals.get(id) ?? 0) + count);
   }
@@ -39,19 +39,18 @@ function rank(catalog: Catalog, { findCounts, thumbnails }: Popularity, previous
   const order = rankSpecies(catalog.species, findCount);
   const isUnchanged = previous?.catalog === catalog && order.every((one, index) => one === previous.species[index]);
   const { species, search } = isUnchanged ? previous : { species: order, search: createNameSearch(order) };
-  const thumbnailOf = (one: CatalogSpecies) => storedIds(one).flatMap((id) => thumbnails.get(id) ?? [])[0];
   return {
     catalog,
     species,
     search,
     successors,
     findCount,
-    listed: (one) => ({ ...summarize(one), thumbnailId: thumbnailOf(one) }),
+    listing: (shown) => thumbnailsFor(db, popularity, shown),
   };
 }
 
-function watchRanking({ reader, catalog }: Context) {
-  let popularity: Popularity = { findCounts: new Map(), thumbnails: new Map() };
+function watchRanking({ db, reader, catalog }: Context) {
+  let popularity: Popularity = { findCounts: new Map(), referencePhotos: new Map(), membersPhotos: new Map() };
   let ranked: { popularity: Popularity; value: RankedSpecies } | undefined;
   let recountAt = 0;
 
@@ -67,7 +66,7 @@ function watchRanking({ reader, catalog }: Context) {
     if (performance.now() >= recountAt) void recount();
     const current = await catalog();
     if (ranked?.popularity !== popularity || ranked.value.catalog !== current)
-      ranked = { popularity, value: rank(current, popularity, ranked?.value) };
+      ranked = { popularity, value: rank(db, current, popularity, ranked?.value) };
     return ranked.value;
   };
 }

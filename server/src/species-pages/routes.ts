@@ -1,47 +1,39 @@
 import { Problem } from '@feltbog/core/api/problem';
 import { wholeList } from '@feltbog/core/api/schemas';
-import { overlap, type Spot } from '@feltbog/core/nearby/spots';
+import { overlap } from '@feltbog/core/nearby/spots';
 import { DENMARK } from '@feltbog/core/observations/position';
 import { speciesPagesApi } from '@feltbog/core/species-pages/api';
 import { sql } from 'kysely';
 import type { Context } from '../context.ts';
 import { handle } from '../http/endpoint.ts';
 import { pageOfLatestFinds } from '../nearby/latest-finds.ts';
-import { countDistribution, selectPointsOf } from './distribution.ts';
-import { cacheSpeciesFigures } from './figure-cache.ts';
-import { countFigures, type Figures } from './figures.ts';
+import { selectPointsOf, watchDistributions } from './distribution.ts';
+import { watchFigures } from './figures.ts';
 import { assemblePage } from './page.ts';
-import { watchRankedSpecies } from './ranked-species.ts';
 import { storedIds } from './stored-ids.ts';
 
 export function speciesPagesRoutes(context: Context) {
-  const { db, reader } = context;
-  const rankedSpecies = watchRankedSpecies(context);
-  const keptFigures = cacheSpeciesFigures<Figures>(db, 2000);
-  const keptSpots = cacheSpeciesFigures<Spot[]>(db, 400);
+  const figuresOf = watchFigures(context);
+  const distributionOf = watchDistributions(context);
 
   async function requireSpecies(id: string) {
-    const ranked = await rankedSpecies();
-    const species = ranked.catalog.byId(id);
+    const species = (await context.catalog()).byId(id);
     if (!species) throw new Problem('not_found');
-    return { ranked, species, ids: storedIds(species) };
+    return species;
   }
 
   return [
     handle(speciesPagesApi.get, async ({ params }) => {
-      const { ranked, species, ids } = await requireSpecies(params.id);
-      return assemblePage(db, species, await keptFigures(ranked, species, 'page', () => countFigures(reader, ids)));
+      const species = await requireSpecies(params.id);
+      return assemblePage(context.db, species, await figuresOf(storedIds(species)));
     }),
 
-    handle(speciesPagesApi.map, async ({ params, query }) => {
-      const { ranked, species, ids } = await requireSpecies(params.id);
-      const view = overlap(query, DENMARK);
-      const count = () => countDistribution(reader, ids, view);
-      return wholeList(await keptSpots(ranked, species, JSON.stringify(view), count));
-    }),
+    handle(speciesPagesApi.map, async ({ params, query }) =>
+      wholeList(await distributionOf(storedIds(await requireSpecies(params.id)), query)),
+    ),
 
     handle(speciesPagesApi.finds, async ({ viewer, params, query }) => {
-      const { ids } = await requireSpecies(params.id);
+      const ids = storedIds(await requireSpecies(params.id));
       const finds = selectPointsOf(ids, overlap(query, DENMARK), sql`id, "observedAt"`);
       return pageOfLatestFinds(context, finds, query, viewer);
     }),

@@ -11,15 +11,16 @@ export function speciesRoutes(context: Context) {
     handle(speciesApi.groups, async () => wholeList(speciesGroups)),
 
     handle(speciesApi.search, async ({ query: { q, groupId, limit } }) => {
-      const { search, listed } = await rankedSpecies();
-      return wholeList(search({ text: q, groupId, limit }).map(listed));
+      const { search, listing } = await rankedSpecies();
+      const found = search({ text: q, groupId, limit });
+      return wholeList(found.map(await listing(found)));
     }),
 
     handle(speciesApi.mostReported, async ({ query: { groupId, limit } }) => {
-      const { species, findCount, listed } = await rankedSpecies();
+      const { species, findCount, listing } = await rankedSpecies();
       const inGroup = species.values().filter((one) => !groupId || one.groupId === groupId);
-      const top = inGroup.take(limit).filter(({ id }) => findCount(id) > 0);
-      return wholeList(top.map(listed).toArray());
+      const top = [...inGroup.take(limit)].filter(({ id }) => findCount(id) > 0);
+      return wholeList(top.map(await listing(top)));
     }),
   ];
 }
