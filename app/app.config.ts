@@ -46,6 +46,7 @@ export default {
     // A route that is loaded on demand cannot be opened without signal.
     ['expo-router', { asyncRoutes: false }],
     'expo-sqlite',
+    ['expo-splash-screen', { image: './assets/icon.png', imageWidth: 160, backgroundColor: DEEP }],
     '@react-native-community/datetimepicker',
     ['expo-localization', { supportedLocales: ['da', 'en'] }],
     ['expo-secure-store', { faceIDPermission: false }],

@@ -1,4 +1,5 @@
 // Writes the files that the app needs and that are made from packages or drawings, and so are not committed.
+import { existsSync } from 'node:fs';
 import { copyFile, mkdir, writeFile } from 'node:fs/promises';
 import { createRequire } from 'node:module';
 
@@ -34,7 +35,8 @@ export async function writeAppAssets() {
   await Promise.all([
     writeOutline(),
     copyMapWorker(),
-    drawIcon(1024, 'app/assets/icon.png'),
+    // This one is committed, because EAS needs it before any script has run. Delete it to have it drawn again.
+    existsSync(fromRoot('app/assets/icon.png')) || drawIcon(1024, 'app/assets/icon.png'),
     ...[192, 512].map((size) => drawIcon(size, `app/public/icons/${size}.png`)),
   ]);
 }

@@ -12,8 +12,7 @@ const vitest = (project: string, args: string[]) => run('vitest', ['run', '--pro
 const steps: Record<string, (args: string[]) => unknown> = {
   lint: (args) => run('biome', ['check', '--error-on-warnings', ...args]),
   types() {
-    run('tsc', ['-p', '.']);
-    run('tsc', ['-p', 'app']);
+    for (const project of ['.', 'app', 'app/service-worker']) run('tsc', ['-p', project]);
   },
   model: fetchModelIfMissing,
   unit: (args) => vitest('unit', args),

@@ -4,19 +4,15 @@ import { atlasErrors } from '../atlas/errors.ts';
 import { exportsErrors } from '../exports/errors.ts';
 import { hidingErrors } from '../hiding/errors.ts';
 import { identificationErrors } from '../identification/errors.ts';
-import { inboxErrors } from '../inbox/errors.ts';
 import type { Localized } from '../language.ts';
 import { moderationErrors } from '../moderation/errors.ts';
-import { nameListErrors } from '../name-list/errors.ts';
 import { nearbyErrors } from '../nearby/errors.ts';
 import { observationErrors } from '../observations/errors.ts';
 import { operationsErrors } from '../operations/errors.ts';
 import { photoErrors } from '../photos/errors.ts';
-import { plausibilityErrors } from '../plausibility/errors.ts';
 import { profileErrors } from '../profile/errors.ts';
 import { recognitionErrors } from '../recognition/errors.ts';
 import { reviewErrors } from '../review/errors.ts';
-import { speciesPagesErrors } from '../species-pages/errors.ts';
 import { requestErrors } from './request-errors.ts';
 
 /** Every error code, with its HTTP status and its text in each language. Codes never change. */
@@ -28,13 +24,9 @@ export const errorCatalogue = {
   ...areasErrors,
   ...atlasErrors,
   ...nearbyErrors,
-  ...speciesPagesErrors,
-  ...nameListErrors,
   ...identificationErrors,
-  ...inboxErrors,
   ...moderationErrors,
   ...reviewErrors,
-  ...plausibilityErrors,
   ...hidingErrors,
   ...recognitionErrors,
   ...exportsErrors,

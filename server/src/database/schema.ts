@@ -1,21 +1,17 @@
 import type { AccountTables } from '../accounts/tables.ts';
 import type { AreasTables } from '../areas/tables.ts';
 import type { AtlasTables } from '../atlas/tables.ts';
-import type { ExportsTables } from '../exports/tables.ts';
 import type { HidingTables } from '../hiding/tables.ts';
 import type { IdentificationTables } from '../identification/tables.ts';
 import type { ImportedFindsTables } from '../imported-finds/tables.ts';
 import type { InboxTables } from '../inbox/tables.ts';
 import type { InstallationTables } from '../installation/tables.ts';
 import type { ModerationTables } from '../moderation/tables.ts';
-import type { NearbyTables } from '../nearby/tables.ts';
 import type { ObservationTables } from '../observations/tables.ts';
 import type { OperationsTables } from '../operations/tables.ts';
 import type { PhotoTables } from '../photos/tables.ts';
-import type { PlausibilityTables } from '../plausibility/tables.ts';
 import type { ProfileTables } from '../profile/tables.ts';
 import type { RecognitionTables } from '../recognition/tables.ts';
-import type { ReviewTables } from '../review/tables.ts';
 import type { SpeciesTables } from '../species/tables.ts';
 import type { SpeciesPagesTables } from '../species-pages/tables.ts';
 
@@ -28,15 +24,11 @@ export interface Schema
     HidingTables,
     AreasTables,
     AtlasTables,
-    NearbyTables,
     SpeciesPagesTables,
     IdentificationTables,
     InboxTables,
     ModerationTables,
-    ReviewTables,
-    PlausibilityTables,
     RecognitionTables,
-    ExportsTables,
     ProfileTables,
     OperationsTables,
     ImportedFindsTables {}

@@ -1,1 +1,0 @@
-export type ExportsTables = Record<never, never>;

@@ -1,1 +1,0 @@
-export type NearbyTables = Record<never, never>;

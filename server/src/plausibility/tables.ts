@@ -1,1 +1,0 @@
-export type PlausibilityTables = Record<never, never>;

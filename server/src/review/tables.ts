@@ -1,1 +1,0 @@
-export type ReviewTables = Record<never, never>;
