@@ -3,8 +3,8 @@ import { Argument } from 'commander';
 import { type CommandGroups, withContext } from '../cli/command.ts';
 import { clearProgress, consoleProgress } from '../importing/progress.ts';
 import { OperatorError } from '../operator-error.ts';
+import { isMissing } from './missing.ts';
 import { runFetch } from './run.ts';
-import { readFetchStatus } from './status.ts';
 
 export const SOURCE_NAMES = ['species', 'areas', 'model', 'species-info'];
 
@@ -17,10 +17,10 @@ export function addFetchCommand({ program }: CommandGroups) {
     .action(
       withContext(async (context, name: string | undefined, { missing }: { missing?: boolean }) => {
         const { sources } = await import('./sources.ts');
-        let stopping = false;
+        const stop = new AbortController();
         const interrupted = Promise.race(['SIGINT', 'SIGTERM', 'disconnect'].map((event) => once(process, event))).then(
           () => {
-            stopping = true;
+            stop.abort();
             throw new OperatorError('Interrupted.');
           },
         );
@@ -28,14 +28,15 @@ export function addFetchCommand({ program }: CommandGroups) {
         process.channel?.unref();
 
         for (const source of sources.filter((source) => !name || source.name === name)) {
-          if (missing && (await readFetchStatus(context.db, source.name))?.succeededAt) continue;
+          if (missing && !(await isMissing(context.db, source, stop.signal))) continue;
+          if (stop.signal.aborted) process.exit(1);
           console.log(`Fetching ${source.name}.`);
           const { state, message } = await runFetch(context, source, consoleProgress(), interrupted);
           clearProgress();
           if (state === 'done') console.log(`Fetched ${source.name}. ${message}`);
           else console.error(`Could not fetch ${source.name}. ${message}`);
           if (state !== 'done') process.exitCode = 1;
-          if (stopping) process.exit(1);
+          if (stop.signal.aborted) process.exit(1);
         }
       }),
     );
