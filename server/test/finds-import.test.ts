@@ -7,6 +7,8 @@ import { hasReferenceData, referenceFile } from '../../core/test/reference-data.
 import { hideSpecies } from '../src/hiding/hide-species.ts';
 import { importFinds } from '../src/imported-finds/import.ts';
 import { noProgress } from '../src/importing/progress.ts';
+import { importSpeciesList } from '../src/species/import.ts';
+import { readSpeciesList } from '../src/species/list-file.ts';
 import { startServer } from './support/server.ts';
 import { archiveOf, csvOf, workbookOf } from './support/tables.ts';
 
@@ -204,6 +206,67 @@ test('finds of a sensitive species are stored hidden, as is one that its source 
   expect(await views()).toEqual(['generalised', 'exact']);
   await importRows([{ ...toad, informationWithheld: 'Coordinates obscured' }]);
   expect(await views()).toEqual(['generalised', 'generalised']);
+});
+
+test('a find that is obscured under another of its identifiers becomes hidden', async () => {
+  const { finds } = await importRows([row({ gbifID: '4712' })]);
+  await importRows([row({ occurrenceID: '', gbifID: '4712', informationWithheld: 'Coordinates obscured' })]);
+  expect((await server.visitor.get(`/observations/${finds[0].id}`)).body.view).toBe('generalised');
+});
+
+test('of two rows for one find the obscured one is kept, with the identifiers of both', async () => {
+  const exact = row({ gbifID: '4713' });
+  const obscured = row({ occurrenceID: exact.occurrenceID, decimalLatitude: '57', informationWithheld: 'Obscured' });
+  expect((await importRows([exact, obscured])).finds).toMatchObject([{ lat: 57, hidden: 1 }]);
+  expect(await importRows([row({ gbifID: '4713' })])).toMatchObject({ added: 0, known: 1 });
+});
+
+test("an id tells no more than a find's year and square, and a corrected row does not double it", async () => {
+  const rows = [row(), row({ eventDate: '2020-11-03', decimalLatitude: '56.16', decimalLongitude: '10.22' })];
+  const [first, second] = (await importRows(rows)).finds.map(({ id }) => id.split('-'));
+  expect([first[0] === second[0], first.at(-1) === second.at(-1)]).toEqual([true, false]);
+  expect(await importRows([{ ...rows[0], eventDate: '2019-05-17', decimalLatitude: '55' }])).toMatchObject({
+    added: 0,
+    known: 1,
+  });
+});
+
+test('an import that is cut off is finished by the next', async () => {
+  const rows = [row({ gbifID: '4714' })];
+  const cutOff = (step) => {
+    if (step === 'Storing identifiers') throw new Error('Cut off');
+  };
+  await expect(importFinds(server.context, await server.file('cut.csv', tableOf(rows)), {}, cutOff)).rejects.toThrow();
+  expect(await importRows([row({ occurrenceID: '', gbifID: '4714', eventDate: '2019' })])).toMatchObject({ added: 1 });
+  expect(await importRows(rows)).toMatchObject({ added: 0, known: 1 });
+});
+
+test('classified species are added to the starter list, and to no other', async () => {
+  const { context, file, visitor } = await startServer();
+  const crab = (scientificName, changes?) => row({ scientificName, class: 'Malacostraca', ...changes });
+  const rows = [
+    crab('Eriocheir sinensis H.Milne Edwards, 1853', { 'Taxon dansk navn': 'Uldhåndskrabbe' }),
+    row({ scientificName: 'Bufo buffo' }),
+  ];
+  const path = await file('crabs.csv', tableOf(rows));
+  const found = async () => (await visitor.get('/species/search?q=Eriocheir')).body.items;
+  const outcome = { added: 1, newSpecies: 1, unknownSpecies: new Set(['Bufo buffo']) };
+
+  expect(await importFinds(context, path, { dryRun: true }, noProgress)).toMatchObject(outcome);
+  expect(await found()).toEqual([]);
+  expect(await importFinds(context, path, {}, noProgress)).toMatchObject(outcome);
+  const [species] = await found();
+  expect(species).toMatchObject({ scientificName: 'Eriocheir sinensis', danishName: 'Uldhåndskrabbe' });
+  expect(await context.db.selectFrom('observations').select(['speciesId', 'groupId']).execute()).toEqual([
+    { speciesId: Number(species.id), groupId: 'animals' },
+  ]);
+  expect((await context.catalog()).starterOnly).toBe(true);
+
+  const list = await readSpeciesList(await file('list.csv', 'scientificName\nEriocheir sinensis\n'), noProgress);
+  await importSpeciesList(context, list, noProgress);
+  expect(await found()).toMatchObject([{ id: species.id }]);
+  const other = await file('other.csv', tableOf([crab('Hemigrapsus takanoi')]));
+  expect(await importFinds(context, other, {}, noProgress)).toMatchObject({ added: 0, newSpecies: 0 });
 });
 
 test('rows without ids are known by their contents, and row numbers of other data sets are not mistaken', async () => {

@@ -3,9 +3,14 @@
 const HOUR_MS = 3_600_000;
 export const DAY_MS = 24 * HOUR_MS;
 
+// 1 January 1970 was a Thursday.
+const daysSinceMonday = (instant: number) => (((Math.floor(instant / DAY_MS) + 3) % 7) + 7) % 7;
+
+const pad = (number: number, length: number) => String(number).padStart(length, '0');
+
 function lastSundayAtOneUtc(year: number, month: number): number {
-  const lastDay = new Date(Date.UTC(year, month, 0, 1));
-  return lastDay.getTime() - lastDay.getUTCDay() * DAY_MS;
+  const lastDay = Date.UTC(year, month, 0, 1);
+  return lastDay - ((daysSinceMonday(lastDay) + 1) % 7) * DAY_MS;
 }
 
 /** Summer time as kept since 1980. That of 1916 and the 1940s is not modelled. */
@@ -21,7 +26,10 @@ function offsetMs(instant: number): number {
 export const danishClock = (instant: number) => new Date(instant + offsetMs(instant)).toISOString().slice(0, 19);
 
 /** `YYYY-MM-DD` in Denmark. */
-export const danishDate = (instant: number) => danishClock(instant).slice(0, 10);
+export function danishDate(instant: number): string {
+  const clock = new Date(instant + offsetMs(instant));
+  return `${pad(clock.getUTCFullYear(), 4)}-${pad(clock.getUTCMonth() + 1, 2)}-${pad(clock.getUTCDate(), 2)}`;
+}
 
 /**
  * The instant at which a clock in Denmark shows `YYYY-MM-DDTHH:mm[:ss]`, or NaN if there is no such date.
@@ -40,8 +48,8 @@ export function isCalendarDate(date: string): boolean {
 }
 
 export function isoWeek(date: string): number {
-  const day = new Date(`${date}T00:00:00Z`);
-  const thursday = new Date(day.getTime() + (4 - (day.getUTCDay() || 7)) * DAY_MS);
+  const day = Date.UTC(Number(date.slice(0, 4)), Number(date.slice(5, 7)) - 1, Number(date.slice(8, 10)));
+  const thursday = new Date(day + (3 - daysSinceMonday(day)) * DAY_MS);
   return Math.floor((thursday.getTime() - Date.UTC(thursday.getUTCFullYear(), 0, 1)) / (7 * DAY_MS)) + 1;
 }
 

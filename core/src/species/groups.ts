@@ -80,7 +80,9 @@ const table = {
     da: 'Andre dyr',
     en: 'Other animals',
     taxa: `Animalia Metazoa Annelida Arthropoda Bryozoa Chordata Cnidaria Crustacea Echinodermata Nematoda
-      Platyhelminthes Porifera Rotifera`,
+      Platyhelminthes Porifera Rotifera Anthozoa Ascidiacea Asteroidea Branchiopoda Chilopoda Clitellata Copepoda
+      Demospongiae Diplopoda Echinoidea Gymnolaemata Hexanauplia Holothuroidea Hydrozoa Malacostraca Maxillopoda
+      Ophiuroidea Ostracoda Polychaeta Scyphozoa Tentaculata Thecostraca`,
   },
   plants: {
     da: 'Planter',

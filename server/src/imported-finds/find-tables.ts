@@ -7,6 +7,10 @@ import type { Staging } from './staging.ts';
 const EVENT_KEYS = { id: ['id', 'eventID'], eventId: ['eventID'], parentId: ['parentEventID'] };
 const MAX_EVENT_DEPTH = 10;
 
+/** A row of data may have the rank "species" in it, but a header has no coordinates. */
+const isFindHeader = (headings: string[]) =>
+  hasColumn(headings, COLUMNS.name) && !headings.some((cell) => /^\d+[.,]\d+$/.test(cell));
+
 const isEventHeader = (headings: string[]) => hasColumn(headings, EVENT_KEYS.id) && !hasColumn(headings, COLUMNS.name);
 
 /** An event's cells, and for those that are empty, the cells of the events that it is part of. */
@@ -58,7 +62,7 @@ function lacking({ headings }: Table): string[] {
 /** The tables of finds in a file, each with a species, a position and a date. */
 export async function findTablesOfFinds(file: DataFile, fileName: string, staging: Staging): Promise<Table[]> {
   const refuse = (reason: string) => new OperatorError(`${fileName} ${reason}`);
-  let tables = await findTables(file.parts, 'Occurrence', (headings) => hasColumn(headings, COLUMNS.name));
+  let tables = await findTables(file.parts, 'Occurrence', isFindHeader);
   if (tables.length === 0) {
     if (file.parts[0]?.rowType === 'Taxon') throw refuse('is a species list. Use "import species".');
     throw refuse('has no column of scientific names. It must be headed scientificName or "Taxon latinsk navn".');

@@ -1,4 +1,5 @@
 import { hash, randomBytes } from 'node:crypto';
+import { squareIndices } from '@feltbog/core/atlas/grid';
 import { danishDate } from '@feltbog/core/calendar/danish-time';
 import type { Db } from '../database/database.ts';
 import { withoutDecimalZero } from '../importing/values.ts';
@@ -8,14 +9,13 @@ import type { Fields } from './columns.ts';
 const UUID = /^(?:urn:uuid:)?([0-9a-f]{8}-[0-9a-f]{4}-[0-9a-f]{4}-[0-9a-f]{4}-[0-9a-f]{12})$/i;
 const IMPORTED_FIND_ID = /^(urn:uuid:)?.{14}8.{4}8.{16}$/;
 const MAX_ID_LENGTH = 500;
+const KEY_LENGTH = 22;
 
 export interface Identifiers {
   /** What the find's source calls it. */
   sourceId: string;
-  /** Follows from `sourceId`, so the same find cannot be stored twice. */
-  id: string;
-  /** The ids that it would have got from its other identifiers. */
-  aliases: string[];
+  /** One for each of its identifiers, that of `sourceId` first. */
+  keys: string[];
   /** The ids that it has here if it came from this server's own export. */
   ownIds: string[];
 }
@@ -60,21 +60,25 @@ function identifiersOf(row: Fields, contents: Contents): string[] {
   return [fingerprint(speciesName, observedAt, lat, lon, row.count, row.observer, row.rowId, catalogNumber)];
 }
 
-/** A find's id is a keyed hash of its source's id, so that a hidden find cannot be looked up at its source. */
+/** Keys are keyed hashes, so that a hidden find cannot be looked up at its source by way of its id. */
 export async function identifierReader(db: Db): Promise<(row: Fields, contents: Contents) => Identifiers> {
-  const key = await valueSetOnce(db, 'importedFindKey', randomBytes(16).toString('hex'));
-  const idOf = (identifier: string) => {
-    const hex = hash('sha256', key + identifier, 'hex');
-    return `${hex.slice(0, 8)}-${hex.slice(8, 12)}-8${hex.slice(12, 15)}-8${hex.slice(15, 18)}-${hex.slice(18, 30)}`;
-  };
+  const secret = await valueSetOnce(db, 'importedFindKey', randomBytes(16).toString('hex'));
   return (row, contents) => {
     const identifiers = identifiersOf(row, contents);
-    const sourceId = identifiers[0] as string;
     return {
-      sourceId,
-      id: idOf(sourceId),
-      aliases: identifiers.slice(1).map(idOf),
+      sourceId: identifiers[0] as string,
+      keys: identifiers.map((identifier) => hash('sha256', secret + identifier, 'hex').slice(0, KEY_LENGTH)),
       ownIds: identifiers.filter((identifier) => UUID.test(identifier)),
     };
   };
+}
+
+/**
+ * A UUID of version 8. It starts with the year and the 10 km square, which everyone may know of a hidden find too, so
+ * that finds that are stored together lie together in the indexes.
+ */
+export function newFindId(key: string, { observedOn, atlasSquare }: { observedOn: string; atlasSquare: string }) {
+  const { column, row } = squareIndices(atlasSquare);
+  const start = ((Number(observedOn.slice(0, 4)) * 1000 + row) * 100 + column).toString(16).padStart(8, '0');
+  return `${start}-${key.slice(0, 4)}-8${key.slice(4, 7)}-8${key.slice(7, 10)}-${key.slice(10)}`;
 }

@@ -4,13 +4,15 @@ import { type DataFile, openDataFile } from '../importing/data-file.ts';
 import type { Progress } from '../importing/progress.ts';
 import { fieldReader, isShifted, type Table } from '../importing/table.ts';
 import { OperatorError } from '../operator-error.ts';
+import { importSpeciesList } from '../species/import.ts';
+import { FINDS_SOURCE } from '../species/list.ts';
 import { COLUMNS } from './columns.ts';
 import { watchDateOrder } from './date-order.ts';
 import type { DateOrder, OrderOf } from './dates.ts';
 import { findTablesOfFinds } from './find-tables.ts';
 import { openRejects, type Reject } from './rejects.ts';
 import { findReader, type Origin } from './rows.ts';
-import { UNKNOWN_SPECIES } from './species-names.ts';
+import { type NewSpecies, UNKNOWN_SPECIES } from './species-names.ts';
 import { openStaging, type Staging } from './staging.ts';
 import { type Stored, storeFinds } from './storing.ts';
 
@@ -32,6 +34,7 @@ interface Reading {
 }
 
 export interface FindImport extends Stored, Reading {
+  newSpecies: number;
   rejectsPath: string;
 }
 
@@ -48,8 +51,9 @@ interface Job {
 async function stageFinds(
   { context, file, tables, origin, staging, rejectsPath, progress }: Job,
   orderOf: OrderOf,
+  newSpecies?: NewSpecies,
 ): Promise<Reading> {
-  const toFind = await findReader(context, origin, orderOf);
+  const toFind = await findReader(context, origin, orderOf, newSpecies);
   await using rejects = openRejects(rejectsPath);
   const reading: Reading = { usable: 0, rejected: rejects.counts, unknownSpecies: new Set() };
   staging.clearFinds();
@@ -59,11 +63,11 @@ async function stageFinds(
       const unusable: Reject[] = [];
       for (const row of rows) {
         const fields = readFields(row.cells);
-        const find = isShifted(row, table) ? 'more cells than the header' : toFind(fields);
-        if (find === UNKNOWN_SPECIES && reading.unknownSpecies.size < MAX_NAMED_SPECIES)
+        const outcome = isShifted(row, table) ? 'more cells than the header' : toFind(fields);
+        if (outcome === UNKNOWN_SPECIES && reading.unknownSpecies.size < MAX_NAMED_SPECIES)
           reading.unknownSpecies.add(fields.name);
-        if (typeof find === 'string') unusable.push({ ...row, reason: find });
-        else staging.addFind(find);
+        if (typeof outcome === 'string') unusable.push({ ...row, reason: outcome });
+        else staging.addFind(outcome.find, outcome.identifiers);
       }
       reading.usable += rows.length - unusable.length;
       await rejects.add(table, unusable);
@@ -73,11 +77,31 @@ async function stageFinds(
   return reading;
 }
 
-async function stageInRightDateOrder(job: Job, given: DateOrder | undefined): Promise<Reading> {
-  if (given) return stageFinds(job, () => given);
-  const { orderOf, conclude } = watchDateOrder();
-  const dayFirst = await stageFinds(job, orderOf);
-  return conclude() === 'dmy' ? dayFirst : stageFinds(job, () => 'mdy');
+/** The file is read again if its dates prove to have the month first, or once its species have been added. */
+async function stageAndAddSpecies(job: Job, options: FindImportOptions) {
+  const { context, progress } = job;
+  const { starterOnly } = await context.catalog();
+  let newSpecies: NewSpecies = new Map();
+  const stage = (orderOf: OrderOf) => {
+    newSpecies = new Map();
+    return stageFinds(job, orderOf, starterOnly ? newSpecies : undefined);
+  };
+
+  const watched = watchDateOrder();
+  let reading = await stage(options.dateOrder ? () => options.dateOrder as DateOrder : watched.orderOf);
+  const order = options.dateOrder ?? watched.conclude();
+  if (order === 'mdy' && !options.dateOrder) reading = await stage(() => order);
+
+  if (newSpecies.size > 0 && !options.dryRun) {
+    const species = [...newSpecies.values()].map(({ listed }) => listed);
+    await importSpeciesList(
+      context,
+      { source: FINDS_SOURCE, isNational: false, species, skipped: new Map() },
+      progress,
+    );
+    reading = await stageFinds(job, () => order);
+  }
+  return { reading, newSpecies };
 }
 
 export async function importFinds(
@@ -96,12 +120,14 @@ export async function importFinds(
   // Never the file's name: everyone sees the source of a hidden find, and a file may be named for a place.
   const origin = { sourceName: options.source ?? file.title ?? 'Import', license: file.license };
 
-  const reading = await stageInRightDateOrder(
-    { context, file, tables, origin, staging, rejectsPath, progress },
-    options.dateOrder,
-  );
-  const stored = await storeFinds(context, staging, options.dryRun ?? false, ({ added, known }) =>
-    progress('Storing finds', added + known, reading.usable),
-  );
-  return { ...reading, ...stored, rejectsPath };
+  const job = { context, file, tables, origin, staging, rejectsPath, progress };
+  const { reading, newSpecies } = await stageAndAddSpecies(job, options);
+  const stored = await storeFinds(context, {
+    staging,
+    total: reading.usable,
+    dryRun: options.dryRun ?? false,
+    standIns: new Map(newSpecies.values().map(({ standIn }) => [Number(standIn.id), standIn])),
+    progress,
+  });
+  return { ...reading, ...stored, newSpecies: newSpecies.size, rejectsPath };
 }

@@ -4,16 +4,19 @@ import type { Context } from '../context.ts';
 import { flag } from '../database/columns.ts';
 import { licenseName } from '../importing/license.ts';
 import { readYesNo } from '../importing/values.ts';
+import { derivedColumns } from '../observations/derived-columns.ts';
 import type { ObservationRow } from '../observations/tables.ts';
 import type { Fields } from './columns.ts';
 import { type OrderOf, readTime } from './dates.ts';
-import { type Identifiers, identifierReader, isReexported } from './identifiers.ts';
+import { type Identifiers, identifierReader, isReexported, newFindId } from './identifiers.ts';
 import { readAmount, readPlace } from './places.ts';
-import { speciesReader } from './species-names.ts';
+import { type NewSpecies, speciesReader } from './species-names.ts';
 
-export type ImportedFind = Identifiers &
+export type ImportedFind = ReturnType<typeof derivedColumns> &
   Pick<
     ObservationRow,
+    | 'id'
+    | 'sourceId'
     | 'speciesId'
     | 'status'
     | 'observedAt'
@@ -80,12 +83,17 @@ const freeText = (text: string, maxLength: number) =>
     .normalize('NFC');
 
 /** Gives a function that makes a find of a row, or gives the reason why it cannot be used. */
-export async function findReader({ db, catalog }: Pick<Context, 'db' | 'catalog'>, origin: Origin, orderOf: OrderOf) {
-  const speciesOf = speciesReader(await catalog());
+export async function findReader(
+  { db, catalog }: Pick<Context, 'db' | 'catalog'>,
+  origin: Origin,
+  orderOf: OrderOf,
+  newSpecies?: NewSpecies,
+) {
+  const speciesOf = speciesReader(await catalog(), newSpecies);
   const identify = await identifierReader(db);
   const latest = Date.now() + CLOCK_TOLERANCE_MS;
 
-  return (row: Fields): ImportedFind | string => {
+  return (row: Fields): { find: ImportedFind; identifiers: Identifiers } | string => {
     const time = readTime(row, orderOf);
     const place = readPlace(row);
     if (typeof place === 'string') return place;
@@ -98,13 +106,12 @@ export async function findReader({ db, catalog }: Pick<Context, 'db' | 'catalog'
 
     const { observedAt, timePrecision } = time;
     const { lat, lon, accuracyM } = place;
-    const { id, sourceId, aliases, ownIds } = identify(row, { speciesName: row.name, observedAt, lat, lon });
+    const sourceName = freeText(row.sourceName || origin.sourceName, MAX_SOURCE_NAME_LENGTH);
+    const derived = derivedColumns({ lat, lon, accuracyM, observedAt, timePrecision, sourceName });
+    const identifiers = identify(row, { speciesName: row.name, observedAt, lat, lon });
     const license = row.license || origin.license;
-    return {
-      id,
-      sourceId,
-      aliases,
-      ownIds,
+    const find: ImportedFind = {
+      id: newFindId(identifiers.keys[0] as string, derived),
       speciesId: Number(species.id),
       status: VALIDATED.test(row.verification) ? 'approved' : 'identified',
       observedAt,
@@ -116,9 +123,16 @@ export async function findReader({ db, catalog }: Pick<Context, 'db' | 'catalog'
       lifeStage: (row.lifeStage && LIFE_STAGES.find(([, words]) => words.test(row.lifeStage))?.[0]) || null,
       note: row.note ? freeText(row.note, MAX_NOTE_LENGTH) : null,
       hidePlace: flag(isObscured(row)),
-      sourceName: freeText(row.sourceName || origin.sourceName, MAX_SOURCE_NAME_LENGTH),
+      sourceName,
+      sourceId: identifiers.sourceId,
       sourceLink: linkOf(row),
       license: license ? licenseName(license) : null,
+      atlasSquare: derived.atlasSquare,
+      observedOn: derived.observedOn,
+      calendarDay: derived.calendarDay,
+      week: derived.week,
+      cell: derived.cell,
     };
+    return { find, identifiers };
   };
 }

@@ -1,4 +1,4 @@
 export interface ImportedFindsTables {
-  /** The ids that imported finds would have got from their other identifiers, such as a GBIF id. */
-  importedFindAliases: { id: string };
+  /** The find that each identifier at a source stands for. The find may have been deleted, or not be stored yet. */
+  importedFindKeys: { key: string; findId: string };
 }

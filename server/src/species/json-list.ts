@@ -59,7 +59,7 @@ export async function readJsonList(file: ByteSource) {
   const list = v.safeParse(ListFile, text, { abortEarly: true });
   if (!list.success) {
     const [issue] = list.issues;
-    const problem = issue.message.slice(0, 300);
+    const problem = issue.received === 'undefined' ? 'it is missing' : issue.message.slice(0, 300);
     throw new OperatorError(`${file.name}, at ${v.getDotPath(issue) ?? 'the top'}: ${problem}. Nothing was changed.`);
   }
   const { source, species } = list.output;

@@ -31,6 +31,8 @@ export interface SpeciesList {
 }
 
 export const NATIONAL_SOURCE = 'national';
+/** Species that came with imported finds. They do not count as a loaded list. */
+export const FINDS_SOURCE = 'imported finds';
 
 /** No other list changes what the national checklist has said of a species. */
 export const isSettled = ({ sourceIds }: SpeciesRecord, source: string) =>

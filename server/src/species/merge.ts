@@ -1,7 +1,7 @@
 import { groupOf } from '@feltbog/core/species/groups';
 import { FIRST_IMPORTED_SPECIES_ID } from '@feltbog/core/species/starter';
 import { combineClassifications, placeWithRelatives } from './classification.ts';
-import { isSettled, type ListedSpecies, NATIONAL_SOURCE, type SpeciesList } from './list.ts';
+import { FINDS_SOURCE, isSettled, type ListedSpecies, NATIONAL_SOURCE, type SpeciesList } from './list.ts';
 import { matchSpecies } from './matching.ts';
 import { danishKey, nameKey } from './names.ts';
 import { blankRecord, type SpeciesRecord } from './record.ts';
@@ -77,7 +77,7 @@ function updated(record: SpeciesRecord, listed: ListedSpecies, source: string, a
     redList: latest(listed.redList, record.redList),
     isProtected: latest(listed.isProtected, record.isProtected),
     isInvasive: latest(listed.isInvasive, record.isInvasive),
-    taxonKey: latest(listed.sourceId, record.taxonKey) ?? scientificName,
+    taxonKey: latest(listed.sourceId, record.taxonKey) ?? (source === `list:${FINDS_SOURCE}` ? null : scientificName),
     sourceIds: {
       ...record.sourceIds,
       [source]: { id: listed.sourceId, scientificName: listed.scientificName, danishName: listed.danishNames[0] },
