@@ -1,5 +1,5 @@
 import { once } from 'node:events';
-import { rm } from 'node:fs/promises';
+import { mkdir, readdir, rm, writeFile } from 'node:fs/promises';
 import { request } from 'node:http';
 import { join } from 'node:path';
 import { sql } from 'kysely';
@@ -33,6 +33,52 @@ test('an upload that no find names is cleared after a week, and can be sent agai
   expect((await member.post('/observations', find)).body.code).toBe('photo_missing');
   await member.upload(undefined, loose);
   expect((await member.post('/observations', find)).status).toBe(201);
+});
+
+test('the files of a deleted find go, even if the photo store was lost at that moment', async () => {
+  const server = await quietServer();
+  const member = await server.member();
+  await member.report({ photoIds: [await member.photoId()] });
+  const kept = await filesOf(server);
+  const find = await member.report({ photoIds: [await member.photoId()] });
+  const remove = vi.spyOn(server.context.photoStore, 'remove').mockRejectedValue(new Error('lost'));
+  await member.delete(`/observations/${find.id}`);
+  remove.mockRestore();
+  expect(await filesOf(server)).toHaveLength(6);
+
+  await doChores(server.context);
+  expect(await filesOf(server)).toEqual(kept);
+});
+
+test('what an upload that was cut short leaves is cleared after a day, and a file that it never knew is not', async () => {
+  const server = await quietServer();
+  const member = await server.member();
+  const { photoStore } = server.context;
+  const folder = join(server.env.FELTBOG_DATA, 'photos');
+  await photoStore.put('00/of-another-database.jpg', Buffer.from('x'));
+  const remove = vi.spyOn(photoStore, 'remove').mockResolvedValue();
+  const put = vi.spyOn(photoStore, 'put').mockImplementation(async (key) => {
+    await mkdir(join(folder, key.slice(0, 2)), { recursive: true });
+    await writeFile(join(folder, key.replace('/', '/.')), 'half');
+    throw new Error('killed');
+  });
+  await member.upload();
+  for (const spy of [remove, put]) spy.mockRestore();
+  const filesAfter = async (hours) => {
+    vi.setSystemTime(Date.now() + hours * 3_600_000);
+    await doChores(server.context);
+    return (await readdir(folder, { recursive: true })).filter((name) => name.endsWith('.jpg')).length;
+  };
+  expect([await filesAfter(1), await filesAfter(24)]).toEqual([4, 1]);
+});
+
+test('a hiding of a species that was cut short is finished', async () => {
+  const server = await startServer();
+  const find = await (await server.member()).report();
+  const { scientificName } = find.species;
+  await server.context.db.insertInto('sensitiveSpecies').values({ scientificName, addedAt: 0 }).execute();
+  await doChores(server.context);
+  expect((await server.visitor.get(`/observations/${find.id}`)).body.view).toBe('generalised');
 });
 
 test('admins see what is loaded and how the last fetches went', async () => {

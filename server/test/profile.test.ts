@@ -1,8 +1,10 @@
 import { Readable } from 'node:stream';
 import { buffer } from 'node:stream/consumers';
-import { expect, test } from 'vitest';
+import { expect, test, vi } from 'vitest';
 import { fromBufferPromise } from 'yauzl';
 import { listTables } from '../src/database/dump.ts';
+import { fileKey } from '../src/photos/files.ts';
+import { deleteAccount } from '../src/profile/deletion.ts';
 import { apiClient, PASSWORD, plainPhoto } from './support/client.ts';
 import { startServer } from './support/server.ts';
 
@@ -81,6 +83,14 @@ test("a member sees and ends their own sign-ins, and nobody else's", async () =>
   expect(await Promise.all([phone, member, stranger].map(isSignedIn))).toEqual([false, true, true]);
 });
 
+async function downloadOf(member) {
+  const zip = await fromBufferPromise((await member.get('/account/data')).body);
+  const files = {};
+  for await (const entry of zip.eachEntry())
+    files[entry.fileName] = await buffer(await zip.openReadStreamPromise(entry));
+  return files;
+}
+
 test("the download holds a member's finds, photos, suggestions and comments, and nothing of others'", async () => {
   const [member, other] = [await server.member(), await server.member()];
   const photoId = await member.photoId();
@@ -90,10 +100,7 @@ test("the download holds a member's finds, photos, suggestions and comments, and
   await comment(member, secret, 'Well found');
   await comment(other, secret, 'By the old mill');
 
-  const zip = await fromBufferPromise((await member.get('/account/data')).body);
-  const files = {};
-  for await (const entry of zip.eachEntry())
-    files[entry.fileName] = await buffer(await zip.openReadStreamPromise(entry));
+  const files = await downloadOf(member);
   const read = (name) => JSON.parse(files[`${name}.json`]);
   expect(read('account')).toMatchObject({ email: member.email, signIns: [{ current: true }] });
   expect(read('finds')).toMatchObject([{ lat: 56.1572, note: 'Ved åen', photoIds: [photoId] }]);
@@ -102,6 +109,13 @@ test("the download holds a member's finds, photos, suggestions and comments, and
   expect(read('photos')).toHaveLength(1);
   expect(files[read('photos')[0].file]).toEqual((await member.get(`/photos/${photoId}`)).body);
   expect(Object.values(files).join()).not.toMatch(new RegExp(`55\\.98765|old mill|argon2|${other.user.id}`));
+});
+
+test('the download names a photo whose file the server has lost', async () => {
+  const member = await server.member();
+  const { id, storageHandle } = (await member.upload()).body;
+  await photoStore.remove(fileKey(storageHandle, 'full'));
+  expect(JSON.parse((await downloadOf(member))['missing-photos.json'])).toEqual([`photos/${id}.jpg`]);
 });
 
 test('leaving with erase removes every find and photo file', async () => {
@@ -117,6 +131,22 @@ test('leaving with erase removes every find and photo file', async () => {
   for (const { id } of finds) expect((await visitor.get(`/observations/${id}`)).status).toBe(404);
   const keys = (await Array.fromAsync(photoStore.keys())).join();
   for (const { storageHandle } of [attached, loose]) expect(keys).not.toContain(storageHandle);
+});
+
+test('a find that arrives while its owner is being deleted is erased too', async () => {
+  const member = await server.member();
+  const transaction = db.transaction.bind(db);
+  let late = {};
+  const lastStep = vi.spyOn(db, 'transaction').mockImplementationOnce(() => ({
+    async execute(work) {
+      late = await member.report();
+      return transaction().execute(work);
+    },
+  }));
+  await deleteAccount(server.context, member.user.id, 'erase');
+  lastStep.mockRestore();
+  expect(late.ownerId).toBe(member.user.id);
+  expect((await visitor.get(`/observations/${late.id}`)).status).toBe(404);
 });
 
 test('finds that are left without a name keep their photos, and a hidden one looks just as before', async () => {

@@ -1,6 +1,8 @@
 import type { FastifyInstance } from 'fastify';
 import { forgetLapsedSignIns } from '../accounts/sign-ins.ts';
 import type { Context } from '../context.ts';
+import { hideFindsOfSensitiveSpecies } from '../hiding/hide-species.ts';
+import { removeSpareFiles } from '../photos/spare-files.ts';
 import { clearUnattachedPhotos } from '../photos/unattached.ts';
 import { forgetExpiredResetLinks } from '../profile/reset-links.ts';
 import { forgetOldAllowances } from './allowances.ts';
@@ -9,10 +11,13 @@ const INTERVAL_MS = 3_600_000;
 
 /** Several servers may do these at the same time. */
 export async function doChores(context: Context) {
+  // Finishes a hiding that was cut short.
+  await hideFindsOfSensitiveSpecies(context);
   await forgetLapsedSignIns(context.db);
   await forgetExpiredResetLinks(context.db);
   await forgetOldAllowances(context.db);
-  await clearUnattachedPhotos(context);
+  await clearUnattachedPhotos(context.db);
+  await removeSpareFiles(context);
 }
 
 export function scheduleChores(app: FastifyInstance, context: Context) {

@@ -1,5 +1,6 @@
 import { Problem } from '@feltbog/core/api/problem';
 import type { Db, Trx } from '../database/database.ts';
+import { deletePhotos } from './deletion.ts';
 
 /** The photos of some finds, each find's in its own order. */
 export async function photosOf(db: Db, observationIds: string[]) {
@@ -26,12 +27,7 @@ export async function attachPhotos(trx: Trx, find: { id: string; ownerId: string
 }
 
 /** Deletes a find's photos, but for those to keep, and gives the handles of the files that are now unused. */
-export async function deletePhotosOf(trx: Trx, observationId: string, keep: string[] = []): Promise<string[]> {
-  const deleted = await trx
-    .deleteFrom('photos')
-    .where('observationId', '=', observationId)
-    .$if(keep.length > 0, (query) => query.where('id', 'not in', keep))
-    .returning('storageHandle')
-    .execute();
-  return deleted.map(({ storageHandle }) => storageHandle);
-}
+export const deletePhotosOf = (trx: Trx, observationId: string, keep: string[] = []) =>
+  deletePhotos(trx, (photo) =>
+    photo.and([photo('observationId', '=', observationId), ...keep.map((id) => photo('id', '<>', id))]),
+  );

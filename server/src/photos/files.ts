@@ -7,9 +7,8 @@ export const fileKey = (storageHandle: string, size: PhotoSize) =>
   `${storageHandle.slice(0, 2)}/${storageHandle}-${size}.jpg`;
 
 /** Stores an image in every size, under a new handle. */
-export async function storePhotoFiles(store: PhotoStore, image: Buffer) {
+export async function storePhotoFiles(store: PhotoStore, image: Buffer, storageHandle = randomUUID()) {
   const { width, height, files } = await encodePhoto(image);
-  const storageHandle = randomUUID();
   const results = await Promise.allSettled(
     files.map(({ size, jpeg }) => store.put(fileKey(storageHandle, size), jpeg)),
   );

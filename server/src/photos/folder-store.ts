@@ -1,6 +1,5 @@
-import { randomUUID } from 'node:crypto';
 import { mkdir, open, readdir, readFile, rename, rm, stat, writeFile } from 'node:fs/promises';
-import { dirname, join, posix } from 'node:path';
+import { basename, dirname, join, posix } from 'node:path';
 import type { PhotoStore } from './store.ts';
 
 function ignoreMissing(error: NodeJS.ErrnoException) {
@@ -14,6 +13,8 @@ export async function flushFolder(path: string) {
   await using folder = await open(path);
   await folder.sync();
 }
+
+const unfinishedName = (path: string) => join(dirname(path), `.${basename(path)}`);
 
 export function folderStore(root: string): PhotoStore {
   async function* keysIn(folder: string): AsyncIterable<string> {
@@ -31,7 +32,7 @@ export function folderStore(root: string): PhotoStore {
       const folder = dirname(path);
       const firstMade = await mkdir(folder, { recursive: true });
       if (firstMade) await flushFolder(dirname(firstMade));
-      const unfinished = join(folder, `.${randomUUID()}`);
+      const unfinished = unfinishedName(path);
       try {
         await writeFile(unfinished, bytes, { flush: true });
         await rename(unfinished, path);
@@ -43,7 +44,10 @@ export function folderStore(root: string): PhotoStore {
     },
     get: (key) => readFile(join(root, key)).catch(ignoreMissing),
     has: async (key) => (await stat(join(root, key)).catch(ignoreMissing)) !== undefined,
-    remove: (key) => rm(join(root, key), { force: true }),
+    async remove(key) {
+      const path = join(root, key);
+      await Promise.all([path, unfinishedName(path)].map((file) => rm(file, { force: true })));
+    },
     keys: () => keysIn(''),
   };
 }

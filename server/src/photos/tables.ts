@@ -17,4 +17,6 @@ export interface PhotoRow {
 
 export interface PhotoTables {
   photos: PhotoRow;
+  /** Files of a photo that has been deleted, or whose upload has not finished. */
+  spareFiles: { storageHandle: string; removeAt: Instant };
 }

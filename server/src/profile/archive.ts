@@ -20,10 +20,13 @@ async function* entriesOf(context: Context, member: Member): AsyncIterable<ZipEn
   const { account, lists, photos } = await personalRecords(context, member);
   yield { name: 'account.json', content: [JSON.stringify(account, null, 2)] };
   for (const [name, items] of Object.entries(lists)) yield { name: `${name}.json`, content: jsonArray(items) };
+  const missing = [];
   for (const { id, storageHandle } of photos) {
     const jpeg = await context.photoStore.get(fileKey(storageHandle, 'full'));
     if (jpeg) yield { name: `photos/${id}.jpg`, content: [jpeg] };
+    else missing.push(`photos/${id}.jpg`);
   }
+  if (missing.length > 0) yield { name: 'missing-photos.json', content: jsonArray(missing) };
 }
 
 /** A zip of everything that a member has put in, read as it is sent. */

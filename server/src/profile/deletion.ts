@@ -5,6 +5,7 @@ import { writeUntilDone } from '../database/batches.ts';
 import type { Db, Trx } from '../database/database.ts';
 import { noteChangedFinds } from '../observations/changes.ts';
 import { eraseObservation } from '../observations/delete.ts';
+import { deletePhotos } from '../photos/deletion.ts';
 import { removePhotoFiles } from '../photos/files.ts';
 
 const FINDS_PER_WRITE = 50;
@@ -43,17 +44,25 @@ async function releaseSomeFinds({ db, lock, photoStore }: Context, userId: strin
 }
 
 /** Whatever else refers to the user is deleted or loses the reference, as its table declares. */
-export async function deleteAccount(context: Context, userId: string, fate: FindFate) {
-  await writeUntilDone(() => releaseSomeFinds(context, userId, fate));
-  const unattached = await context.db.transaction().execute(async (trx) => {
-    const photos = await trx
-      .deleteFrom('photos')
-      .where('uploaderId', '=', userId)
-      .where('observationId', 'is', null)
-      .returning('storageHandle')
-      .execute();
+async function deleteUserWithoutFinds({ db, engine, photoStore }: Context, userId: string): Promise<boolean> {
+  const unusedFiles = await db.transaction().execute(async (trx) => {
+    // Waits for the member's reports that are being written, and holds off new ones.
+    if (engine === 'postgres')
+      await trx.selectFrom('users').select('id').where('id', '=', userId).forUpdate().execute();
+    if (await someFindsOf(trx, userId).executeTakeFirst()) return undefined;
+    const handles = await deletePhotos(trx, (photo) =>
+      photo('uploaderId', '=', userId).and('observationId', 'is', null),
+    );
     await trx.deleteFrom('users').where('id', '=', userId).execute();
-    return photos.map(({ storageHandle }) => storageHandle);
+    return handles;
   });
-  await removePhotoFiles(context.photoStore, unattached);
+  if (!unusedFiles) return false;
+  await removePhotoFiles(photoStore, unusedFiles);
+  return true;
+}
+
+/** Another of the member's devices may be sending finds meanwhile, and they share the fate of the rest. */
+export async function deleteAccount(context: Context, userId: string, fate: FindFate) {
+  do await writeUntilDone(() => releaseSomeFinds(context, userId, fate));
+  while (!(await deleteUserWithoutFinds(context, userId)));
 }

@@ -6,6 +6,7 @@ import { insertRows, loadDatabase } from '../../database/load.ts';
 import { applyMigrations, MIGRATIONS_LOCK, migrate, refuseNewer } from '../../database/migrate.ts';
 import type { Progress } from '../../importing/progress.ts';
 import { OperatorError } from '../../operator-error.ts';
+import { deletePhotos } from '../../photos/deletion.ts';
 import { type Entry, readArchive } from './archive.ts';
 import { FILES_AT_ONCE, type Storage } from './backup.ts';
 import { decodePiece, HEADING, PHOTOS, type Summary, TABLES, verifyBackup } from './format.ts';
@@ -70,7 +71,9 @@ export async function restore(storage: Storage, path: string, progress: Progress
     (trx) => restoreTables(trx, storage, path, contents.rows, progress),
   );
   await migrate(storage);
-  for (const id of contents.deletedMeanwhile) await db.deleteFrom('photos').where('id', '=', id).execute();
+  await db.transaction().execute(async (trx) => {
+    for (const id of contents.deletedMeanwhile) await deletePhotos(trx, (photo) => photo('id', '=', id));
+  });
   // The recognition model is not in a backup, so it counts as never fetched.
   await db.deleteFrom('installation').where('name', '=', 'fetch:model').execute();
   return contents;
