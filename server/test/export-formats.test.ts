@@ -174,6 +174,11 @@ test('an imported find gives no more of its date than is known, and names its so
   ]);
 });
 
+test('a hidden imported find does not name its source, which may be named after the place', async () => {
+  await replaceFinds(server, [{ hidden: 1, sourceName: 'Mygblomst i Vandplasken' }]);
+  expect(readCsv(await download('csv'))).toMatchObject([{ datasetName: 'Imported' }]);
+});
+
 test('control characters break neither a workbook nor a CSV row', async () => {
   const note = 'bell\u0007 _x000A_ lone\rreturn 🦋 ';
   await replaceFinds(server, [{ note }]);

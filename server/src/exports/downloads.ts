@@ -3,12 +3,14 @@ import { danishDate } from '@feltbog/core/calendar/danish-time';
 import { exportFileName, MEDIA_TYPES } from '@feltbog/core/exports/formats';
 import type { FastifyReply } from 'fastify';
 import type { Context } from '../context.ts';
+import { clientAddress } from '../http/request-limit.ts';
 import { LimitReached } from '../operations/allowances.ts';
 import { type ExportJob, exportFinds, STALL_LIMIT_MS } from './export-finds.ts';
 import type { Piece } from './export-worker.ts';
 
 export const MAX_DOWNLOADS_PER_ADDRESS = 4;
 const MAX_DOWNLOADS = 12;
+const BUFFERED_BYTES = 1_000_000;
 const RETRY_AFTER_MS = 30_000;
 
 async function* unlessStalled(pieces: AsyncIterable<Piece> | Piece[], onStall: () => void) {
@@ -27,7 +29,7 @@ export function createDownloads(context: Context) {
   const running = new Set<{ address: string }>();
 
   function takePlace(reply: FastifyReply): AbortSignal {
-    const place = { address: reply.request.ip };
+    const place = { address: clientAddress(reply.request) };
     const fromSameAddress = [...running].filter(({ address }) => address === place.address);
     if (running.size >= MAX_DOWNLOADS || fromSameAddress.length >= MAX_DOWNLOADS_PER_ADDRESS) {
       throw new LimitReached('rate_limited', RETRY_AFTER_MS);
@@ -48,7 +50,7 @@ export function createDownloads(context: Context) {
     reply.type(MEDIA_TYPES[job.format]).header('content-disposition', `attachment; filename="${fileName}"`);
     return Readable.from(
       unlessStalled(pieces, () => reply.raw.destroy()),
-      { objectMode: false },
+      { objectMode: false, highWaterMark: BUFFERED_BYTES },
     );
   };
 }

@@ -1,4 +1,4 @@
-// The thread that reads and writes exports, one chunk for each time it is asked.
+// The thread that reads and writes exports, and gives one piece for each time it is asked.
 import type { ExportFormat } from '@feltbog/core/exports/formats';
 import { sql } from 'kysely';
 import { openDatabase } from '../database/database.ts';
@@ -50,18 +50,33 @@ async function* piecesOf({ storage, selection, format, facts }: Order, signal: A
   }
 }
 
-const running = new Map<string, { pieces: AsyncGenerator<Piece>; stopped: AbortController }>();
+/** The thread works on these while the server compresses and sends, instead of waiting to be asked. */
+const PIECES_AHEAD = 4;
+
+interface Job {
+  pieces: AsyncGenerator<Piece>;
+  ahead: Promise<IteratorResult<Piece>>[];
+  stopped: AbortController;
+}
+
+const running = new Map<string, Job>();
 
 export function start({ id, order }: { id: string; order: Order }) {
   const stopped = new AbortController();
-  running.set(id, { pieces: piecesOf(order, stopped.signal), stopped });
+  running.set(id, { pieces: piecesOf(order, stopped.signal), ahead: [], stopped });
 }
 
 /** Gives undefined when the file is whole. */
 export async function next(id: string): Promise<Piece | undefined> {
   const job = running.get(id);
   if (!job) throw new Error('The export has been stopped');
-  return (await job.pieces.next()).value;
+  while (job.ahead.length <= PIECES_AHEAD) {
+    const piece = job.pieces.next();
+    // A failure is thrown when its piece is wanted.
+    piece.catch(() => {});
+    job.ahead.push(piece);
+  }
+  return (await job.ahead.shift())?.value;
 }
 
 export async function stop(id: string) {

@@ -88,7 +88,8 @@ export function toRecord(find: ExportedFind, view: Observation['view'], related:
     occurrenceRemarks: open?.note ?? null,
     informationWithheld: isExact ? (find.hidden ? CONFIDENTIAL : null) : WITHHELD[view],
     dataGeneralizations: isExact ? null : `Position moved to the centre of the 10 km square ${find.atlasSquare}`,
-    datasetName: find.sourceName ?? 'Feltbog',
+    // A source may be named after a place or a person.
+    datasetName: isOwn ? 'Feltbog' : (open?.sourceName ?? 'Imported'),
     catalogNumber: open?.sourceId ?? null,
     references: isOwn && siteUrl ? `${siteUrl}/observations/${find.id}` : (open?.sourceLink ?? null),
     license: licenseAddress(find.license),
