@@ -269,6 +269,11 @@ test('classified species are added to the starter list, and to no other', async 
   expect(await importFinds(context, other, {}, noProgress)).toMatchObject({ added: 0, newSpecies: 0 });
 });
 
+test('a long licence that is cut in the middle of a letter is stored', async () => {
+  const { finds } = await importRows([row({ license: `${'x'.repeat(299)}🐸` })]);
+  expect(finds).toMatchObject([{ license: `${'x'.repeat(299)}\ufffd` }]);
+});
+
 test('rows without ids are known by their contents, and row numbers of other data sets are not mistaken', async () => {
   const rows = [row({ occurrenceID: '', eventDate: '2001-01-02' }), row({ occurrenceID: '1' })];
   expect(await importRows(rows)).toMatchObject({ added: 2 });

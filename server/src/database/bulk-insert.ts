@@ -34,11 +34,29 @@ export function bulkInserter<Name extends keyof Schema>(table: Name) {
 }
 
 /**
+ * As `bulkInserter`, for rows of numbers and well-formed text. PostgreSQL spends more on parsing a long list of values
+ * than on storing them, so it gets them as one JSON text.
+ */
+export function plainRowInserter<Name extends keyof Schema>(table: Name, engine: Database['engine']) {
+  if (engine === 'sqlite') return bulkInserter(table);
+  return async (db: Db, rows: Insertable<Schema[Name]>[]): Promise<number> => {
+    if (!rows[0]) return 0;
+    const columns = sql.join(Object.keys(rows[0]).map((column) => sql.id(column)));
+    const { numAffectedRows } = await sql`
+      insert into ${sql.table(table)} (${columns})
+      select ${columns} from json_populate_recordset(null::${sql.table(table)}, ${JSON.stringify(rows)})
+      on conflict do nothing
+    `.execute(db);
+    return Number(numAffectedRows);
+  };
+}
+
+/**
  * SQLite then keeps the busy index pages in memory, and copies them from its log less often. It stops mapping the
  * file, which would count as the command's memory.
  */
 export async function prepareForBulkWrites({ db, engine }: Pick<Database, 'db' | 'engine'>) {
   if (engine !== 'sqlite') return;
-  const settings = ['cache_size = -65536', 'temp_store = memory', 'mmap_size = 0', 'wal_autocheckpoint = 20000'];
+  const settings = ['cache_size = -32768', 'temp_store = memory', 'mmap_size = 0', 'wal_autocheckpoint = 20000'];
   for (const setting of settings) await sql.raw(`pragma ${setting}`).execute(db);
 }

@@ -1,6 +1,6 @@
 import { letOthersWrite } from '../database/batches.ts';
-import { bulkInserter } from '../database/bulk-insert.ts';
-import type { Db } from '../database/database.ts';
+import { plainRowInserter } from '../database/bulk-insert.ts';
+import type { Database, Db } from '../database/database.ts';
 import type { Progress } from '../importing/progress.ts';
 import type { Staging } from './staging.ts';
 
@@ -44,8 +44,8 @@ export async function recogniseFinds(db: Db, staging: Staging, progress: Progres
 }
 
 /** Keys are stored before their finds, so that whichever import comes after an interruption uses the same ids. */
-export async function storeKeys(db: Db, staging: Staging, progress: Progress) {
-  const insertKeys = bulkInserter('importedFindKeys');
+export async function storeKeys({ db, engine }: Database, staging: Staging, progress: Progress) {
+  const insertKeys = plainRowInserter('importedFindKeys', engine);
   let stored = 0;
   for (const keys of staging.keysWithIds(KEYS_PER_WRITE)) {
     stored += await db.transaction().execute((trx) => insertKeys(trx, keys));

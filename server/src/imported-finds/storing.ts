@@ -1,6 +1,6 @@
 import type { Context } from '../context.ts';
 import { letOthersWrite } from '../database/batches.ts';
-import { bulkInserter, prepareForBulkWrites } from '../database/bulk-insert.ts';
+import { plainRowInserter, prepareForBulkWrites } from '../database/bulk-insert.ts';
 import type { Db } from '../database/database.ts';
 import { hideFindsOfSensitiveSpecies } from '../hiding/hide-species.ts';
 import { SENSITIVE_LIST_LOCK, sensitivityTest } from '../hiding/sensitive-list.ts';
@@ -65,20 +65,21 @@ const toRow = ({ find, earlierIds }: StagedFind, species: CatalogSpecies, now: n
 async function hideObscured(db: Db, known: StagedFind[]) {
   const ids = known.filter(({ find }) => find.hidePlace).flatMap(({ earlierIds }) => earlierIds);
   if (ids.length === 0) return;
-  await db
+  const { numUpdatedRows } = await db
     .updateTable('observations')
     .set({ hidePlace: 1, hidden: 1 })
     .where('id', 'in', ids)
     .where('sourceName', 'is not', null)
     .where('hidePlace', '=', 0)
-    .execute();
+    .executeTakeFirst();
+  if (numUpdatedRows > 0) await noteBulkChange(db);
 }
 
 /** Stores the staged finds that are new, in short transactions. If it is cut off, the same import finishes the job. */
 export async function storeFinds(context: Context, { staging, total, dryRun, standIns, progress }: Storing) {
   const { db, lock } = context;
   const stored: Stored = { added: 0, hidden: 0, known: 0 };
-  const insertFinds = bulkInserter('observations');
+  const insertFinds = plainRowInserter('observations', context.engine);
 
   async function storeBatch(finds: StagedFind[]) {
     const earlierIds = finds.flatMap(({ earlierIds }) => earlierIds);
@@ -115,7 +116,7 @@ export async function storeFinds(context: Context, { staging, total, dryRun, sta
   await prepareForBulkWrites(context);
   staging.dropRepeats();
   const newKeys = await recogniseFinds(db, staging, progress);
-  if (newKeys > 0 && !dryRun) await storeKeys(db, staging, progress);
+  if (newKeys > 0 && !dryRun) await storeKeys(context, staging, progress);
 
   // PostgreSQL can write several batches while the next is being prepared.
   const batches = staging.finds(FINDS_PER_WRITE);

@@ -8,5 +8,5 @@ export function licenseName(text: string): string {
   const [, terms, version = ''] = CREATIVE_COMMONS.exec(text) ?? [];
   return terms
     ? `CC ${terms.toUpperCase().replace(/[_ ]/g, '-')} ${version.replace('_', '.')}`.trim()
-    : text.slice(0, 300);
+    : text.slice(0, 300).toWellFormed();
 }
