@@ -225,6 +225,45 @@ test('S10: a full device clears only the photos of acknowledged finds, and refus
   expect([photoFiles().length, await states(app)]).toEqual([1, ['local', 'local']]);
 });
 
+test('S10: a full device keeps the photo of an open form whose draft was never stored', async () => {
+  const { member, app } = await newPhone();
+  await report(app, 1);
+  await app.send();
+  const photoIds = [randomUUID()];
+  await app.addPhoto(photoIds[0], jpeg);
+  vi.useFakeTimers({ toFake: ['Date'], now: Date.now() + 3_600_000 });
+  device.isFull = () => photoFiles().length > 1;
+  await report(app, 0, { photoIds });
+  await app.send();
+  expect((await stored(member))[0].photoIds).toEqual(photoIds);
+});
+
+test.each([
+  ['send', (app) => app.send(), { queued: [] }],
+  ['keep a draft', (app) => app.drafts.keep({ findId: 'a', draft: { photoIds: [] } }), { drafts: [{ findId: 'a' }] }],
+])('S10: a full device makes room to %s', async (_, act, held) => {
+  const { app } = await newPhone();
+  await report(app, 1);
+  await app.send();
+  await report(app, 1);
+  device.isFull = () => photoFiles().length > 1;
+  await act(app);
+  expect({ queued: await app.read.queued(), drafts: await app.read.drafts() }).toMatchObject(held);
+});
+
+test('a draft that is saved from two tabs gives one find, with what both added', async () => {
+  const { member, app } = await newPhone();
+  const { id, photoIds } = await report(app, 1, { note: 'In the hedge', hidePlace: true });
+  await app.send();
+  const second = randomUUID();
+  await app.addPhoto(second, jpeg);
+  await app.create(id, newFields({ photoIds: [second], count: 2 }));
+  await app.send();
+  expect(await stored(member)).toMatchObject([
+    { photoIds: [...photoIds, second], note: 'In the hedge', hidden: true, count: 2 },
+  ]);
+});
+
 test('no link, 429 and 503 cost no tries; other failures wait longer each time, and stop at five', async () => {
   const { member, app } = await newPhone();
   await report(app);

@@ -4,10 +4,11 @@ import type { StoredDraft } from './drafts.ts';
 import type { QueuedFind } from './queued-find.ts';
 import type { SentFind } from './sent-finds.ts';
 
-/** Long enough to send them again if the server is restored from a backup. */
-const KEEP_SENT_MS = 7 * DAY_MS;
-/** A photo is stored a moment before its form names it. */
-const KEEP_UNNAMED_MS = 10 * 60_000;
+/**
+ * A sent photo may be needed again if the server is restored from a backup. One that nothing names may be in an open
+ * form, whose draft a full device could not store, or another tab has discarded.
+ */
+const KEEP_MS = 7 * DAY_MS;
 
 export const thumbnailId = (photoId: string) => `${photoId}-thumb`;
 
@@ -61,12 +62,12 @@ export function openDevicePhotos(storage: DeviceStorage, scope: string) {
       );
       const sentAt = new Map(sent.flatMap(({ find }) => find.photoIds.map((id) => [id, Date.parse(find.updatedAt)])));
       const thumbnails = new Set([...sentAt.keys()].map(thumbnailId));
-      const isReleased = new Set(withThumbnails(released));
+      const isReleased = new Set(released);
       for (const { id, storedAt } of await list()) {
         const sentTime = sentAt.get(id);
         const isDue = sentTime
-          ? urgent || Date.now() - sentTime > KEEP_SENT_MS
-          : isReleased.has(id) || Date.now() - storedAt > KEEP_UNNAMED_MS;
+          ? urgent || Date.now() - sentTime > KEEP_MS
+          : isReleased.has(id) || Date.now() - storedAt > KEEP_MS;
         if (isDue && !needed.has(id) && !thumbnails.has(id)) await remove(id);
       }
     },

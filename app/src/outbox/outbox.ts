@@ -27,9 +27,11 @@ export type Outbox = ReturnType<typeof createOutbox>;
 /** Holds one account's writes on the device until the server has them. Each save is on disk when it resolves. */
 export function createOutbox(dependencies: OutboxDependencies) {
   const { api, storage, scope, newId, exclusively, wake, maySend, onChange, onSent } = dependencies;
-  const queue = openQueue(storage, scope, () => onChange('queued'));
-  const sentFinds = openSentFinds(storage, scope, () => onChange('sent'));
-  const drafts = openDrafts(storage, scope, () => onChange('drafts'));
+  // Sending writes too, so a device that made room only for saving could never empty its queue.
+  const entries: DeviceStorage = { ...storage, update: (key, change) => withRoom(() => storage.update(key, change)) };
+  const queue = openQueue(entries, scope, () => onChange('queued'));
+  const sentFinds = openSentFinds(entries, scope, () => onChange('sent'));
+  const drafts = openDrafts(entries, scope, () => onChange('drafts'));
   const photos = openDevicePhotos(storage, scope);
   const read = { drafts: drafts.list, queued: queue.list, sent: sentFinds.list };
 
@@ -45,7 +47,7 @@ export function createOutbox(dependencies: OutboxDependencies) {
   const withRoom = <Result>(write: () => Promise<Result>) => write().catch(() => tidy(true).then(write));
 
   async function onAnswer(id: string, find: ExactObservation | null) {
-    await withRoom(() => sentFinds.keep(id, find));
+    await sentFinds.keep(id, find);
     onSent(id, find);
   }
 
@@ -68,7 +70,7 @@ export function createOutbox(dependencies: OutboxDependencies) {
   }
 
   async function save(id: string, change: (find: QueuedFind | undefined) => QueuedFind | undefined) {
-    await withRoom(() => queue.put(id, change));
+    await queue.put(id, change);
     rounds.hurry(id);
     wake(0);
   }
@@ -98,12 +100,19 @@ export function createOutbox(dependencies: OutboxDependencies) {
 
     addPhoto: (id: string, jpeg: Uint8Array<ArrayBuffer>) => withRoom(() => photos.put(id, jpeg)),
 
-    /** The same id again, as from a draft that was open in two tabs, is an edit of the same find. */
+    /** The same id again, as from a draft that was open in two tabs, adds to the same find. */
     async create(id: string, fields: FindFields) {
       const sent = await sentFinds.get(id);
       await save(id, (queued) => {
         const find = sent ? queuedOrNew(queued, sent) : queued;
-        return find ? edited(find, find.wanted, fields) : enqueued(id, null, fields);
+        if (!find) return enqueued(id, null, fields);
+        const { photoIds, note, hidePlace } = find.wanted;
+        return edited(find, find.wanted, {
+          ...fields,
+          photoIds: [...new Set([...photoIds, ...fields.photoIds])],
+          note: fields.note ?? note,
+          hidePlace: fields.hidePlace || hidePlace,
+        });
       });
     },
 
@@ -162,9 +171,8 @@ export function createOutbox(dependencies: OutboxDependencies) {
 
     /** Leaves only what is unsent on the device. */
     async clearCopies() {
-      const photoIds = (await read.sent()).flatMap(({ find }) => find.photoIds);
       await sentFinds.clear();
-      await tidy(true, photoIds);
+      await tidy(true, [...(await photos.storedIds())]);
     },
 
     /** For an account that no longer exists. */
