@@ -134,6 +134,18 @@ test('signing out makes the browser a visitor', async ({ page, member: _ }) => {
   expect((await page.request.get('/api/v1/account')).status()).toBe(401);
 });
 
+test('signing out without signal ends the sign-in before the next call', async ({ page, context, member: _ }) => {
+  await link(page, 'Account').click();
+  await context.setOffline(true);
+  await button(page, 'Sign out').click();
+  await button(page.getByRole('dialog'), 'Sign out').click();
+  await expect(link(page, 'Sign in')).toBeVisible();
+  const call = page.waitForResponse('**/api/v1/**');
+  await context.setOffline(false);
+  expect((await call).url()).toMatch(/sign-out$/);
+  expect((await page.request.get('/api/v1/account')).status()).toBe(401);
+});
+
 test('the language switch is remembered, and errors follow it', async ({ page, member: _ }) => {
   await link(page, 'Settings').click();
   await page.getByRole('radio', { name: 'Dansk' }).click();

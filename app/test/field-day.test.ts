@@ -1,10 +1,15 @@
 import { writeFileSync } from 'node:fs';
 import { join } from 'node:path';
-import { plainPhoto } from '../../server/test/support/client.ts';
+import { waitFor } from '@testing-library/react-native';
+import { apiClient, PASSWORD, plainPhoto } from '../../server/test/support/client.ts';
+import { feltbog, serveInProcess } from '../../server/test/support/command-line.ts';
+import { authHeaders } from '../src/api/client.ts';
+import { usePreferences } from '../src/settings/preferences.ts';
 import {
   act,
   addPhoto,
   device,
+  fireEvent,
   openApp,
   press,
   screen,
@@ -13,8 +18,6 @@ import {
   type,
   withServer,
 } from './support/phone.ts';
-
-const { DatabaseSync } = process.getBuiltinModule('node:sqlite');
 
 const server = withServer();
 const stored = async (member) => (await member.get('/observations/mine')).body.items;
@@ -61,6 +64,7 @@ test('P1, P2: an old fix is not used, better ones are, and the find stays where 
 
   await moveTo({ latitude: 56.1644, accuracy: 900 });
   await see(/worse than 100 m/);
+  await see(/^Position accurate to 900\sm/);
   await moveTo({ latitude: 56.1644, accuracy: 60 });
   expect(screen.queryByText(/worse than 100 m/)).toBeNull();
   await moveTo({ latitude: 56.1645, accuracy: 6 });
@@ -141,19 +145,59 @@ test('S5: an edit of a find that was deleted elsewhere shows why, and is saved a
   expect(await stored(member)).toMatchObject([{ count: 4, version: 1 }]);
 });
 
-test('a find that the server has lost is offered for resending', async () => {
+test('a photo that was taken while Android ended the app joins its draft', async () => {
   const member = await startReport();
   await addPhoto('Camera');
-  const { id, photoIds } = await saved(member);
-  // What restoring an older backup does to it.
-  const database = new DatabaseSync(join(server.env.FELTBOG_DATA, 'feltbog.sqlite'), { timeout: 8000 });
-  database.prepare('delete from photos where "observationId" = ?').run(id);
-  database.prepare('delete from observations where id = ?').run(id);
-  database.close();
+  await screen.unmount();
+  device.pendingAssets = [...device.pickedAssets];
+  await openApp();
+  await press('Continue');
+  expect(await saved(member)).toMatchObject({ species: { danishName: 'Solsort' }, photos: [{}, {}] });
+});
+
+test('signing out without signal ends the sign-in when the signal is back', async () => {
+  await signedInMember(server);
+  const phone = apiClient(server.address, device.secrets.get('token'));
+  device.online = false;
+  await openApp('/account');
+  await press('Sign out');
+  await see(/^You have no signal/);
+  await fireEvent.press(screen.getAllByRole('button', { name: 'Sign out' }).at(-1));
+  await see('Sign in');
 
   await screen.unmount();
   await openApp();
-  await press('Send again');
-  await see('All is sent.');
-  expect(await stored(member)).toMatchObject([{ id, photoIds }]);
+  await see('Sign in');
+  expect(authHeaders()).toEqual({});
+  await act(() => device.setOnline(true));
+  await waitFor(() => expect(device.secrets.has('token')).toBe(false));
+  expect((await phone.get('/account')).status).toBe(401);
+});
+
+test('after `feltbog restore`, a find that is newer than the backup is sent again', async () => {
+  const member = await startReport();
+  const backup = join(device.folder, 'backup.tar');
+  const env = { FELTBOG_DATA: join(device.folder, 'restored') };
+  await server.cli('backup', backup);
+  await addPhoto('Camera');
+  const { id, photoIds } = await saved(member);
+  await screen.unmount();
+
+  expect(await feltbog(env, 'restore', backup)).toMatchObject({ code: 0 });
+  const restored = await serveInProcess({ env });
+  try {
+    await usePreferences.save({ serverUrl: restored.address });
+    await openApp();
+    await press('Sign in');
+    await type('E-mail', member.email);
+    await type('Password', PASSWORD);
+    await press('Sign in', 'button');
+    await press('Send again');
+    await see('All is sent.');
+    const finds = await stored(apiClient(restored.address, device.secrets.get('token')));
+    expect(finds).toMatchObject([{ id, photoIds, photos: [{ width: 2048 }] }]);
+  } finally {
+    await usePreferences.save({ serverUrl: server.address });
+    await restored.stop();
+  }
 });

@@ -1,21 +1,24 @@
 import { accountsApi, type SignedIn } from '@feltbog/core/accounts/api';
-import { Problem } from '@feltbog/core/api/problem';
 import { api, apiAs } from '../api/client.ts';
+import { hasCode } from '../api/has-code.ts';
 import { queryClient } from '../api/queries.ts';
 import { listenToOtherTabs, tellOtherTabs } from '../device/tabs';
 import { keepToken, readToken } from '../device/token';
 import { refreshInstallation } from '../installation/installation.ts';
 import { clearOutboxCopies } from '../outbox/current-outbox.ts';
+import { useOwedSignOut } from './owed-sign-out.ts';
 import { useSession } from './session.ts';
 
 export async function loadSession() {
+  await useOwedSignOut.load();
   await useSession.load();
-  useSession.setState({ token: readToken() });
+  if (useSession.getState().user) useSession.setState({ token: readToken() });
 }
 
-async function changeSession(installationId: string | null, signedIn: SignedIn | null) {
-  await keepToken(signedIn?.token ?? null);
-  useSession.setState({ token: readToken() });
+async function changeSession(installationId: string | null, signedIn: SignedIn | null, isOwed = false) {
+  await useOwedSignOut.save({ isOwed });
+  if (!isOwed) await keepToken(signedIn?.token ?? null);
+  useSession.setState({ token: signedIn && readToken() });
   await useSession.save({
     user: signedIn?.user ?? null,
     installationId,
@@ -38,19 +41,17 @@ export async function beginSession(call: () => Promise<SignedIn>) {
 }
 
 /** Unsent finds stay. So do the copies of sent ones if the sign-in had ended, since a restore may have lost them. */
-export async function forgetSession() {
+export async function forgetSession({ isSignOutOwed = false } = {}) {
   if (!useSession.getState().ended) await clearOutboxCopies();
-  await changeSession(null, null);
+  await changeSession(null, null, isSignOutOwed);
 }
 
-/** Fails without the server: a sign-in that has not been ended there would still work. */
 export async function signOut() {
-  try {
-    await api(accountsApi.signOut, {});
-  } catch (error) {
-    if (!(error instanceof Problem && error.code === 'sign_in_required')) throw error;
-  }
-  await forgetSession();
+  const isSignOutOwed = await api(accountsApi.signOut, {}).then(
+    () => false,
+    (error) => !hasCode(error, 'sign_in_required'),
+  );
+  await forgetSession({ isSignOutOwed });
 }
 
 /** Picks up new roles and names, and notices a sign-in that has ended. */
@@ -58,5 +59,5 @@ export async function refreshAccount() {
   const { user, ended } = useSession.getState();
   if (!user || ended) return;
   const current = await apiAs(user.id)(accountsApi.me, {});
-  if (useSession.getState().user?.id === current.id) await useSession.save({ user: current });
+  await useSession.save({ user: current }, (session) => session.user?.id === current.id);
 }

@@ -1,24 +1,22 @@
 import { type ApiClient, createApiClient } from '@feltbog/core/api/client';
-import { Problem } from '@feltbog/core/api/problem';
 import { ACCOUNT_HEADER } from '@feltbog/core/api/route';
+import { finishOwedSignOut } from '../accounts/owed-sign-out.ts';
 import { useSession } from '../accounts/session.ts';
+import { hasCode } from './has-code.ts';
 import { serverAddress } from './server-address.ts';
-import { httpTransport, outboxTransport } from './transport.ts';
+import { bearer, httpTransport, outboxTransport } from './transport.ts';
 
-export function authHeaders(): Record<string, string> {
-  const { token } = useSession.getState();
-  return token ? { authorization: `Bearer ${token}` } : {};
-}
+export const authHeaders = () => bearer(useSession.getState().token);
 
 function clientWith(transport: typeof httpTransport, headers: Record<string, string>): ApiClient {
   return async (route, input) => {
+    await finishOwedSignOut();
     const session = useSession.getState();
     try {
       return await createApiClient(transport(serverAddress(), { ...authHeaders(), ...headers }))(route, input);
     } catch (error) {
-      const signInEnded = error instanceof Problem && error.code === 'sign_in_required';
-      if (signInEnded && session.user && session.signedInAt === useSession.getState().signedInAt)
-        await useSession.save({ ended: true });
+      if (session.user && hasCode(error, 'sign_in_required'))
+        await useSession.save({ ended: true }, ({ signedInAt }) => signedInAt === session.signedInAt);
       throw error;
     }
   };

@@ -4,6 +4,9 @@ import { sendPhoto } from '../device/upload';
 import { toFormData } from '../device/upload-types.ts';
 import { unlessStalled } from './stall.ts';
 
+export const bearer = (token: string | null): Record<string, string> =>
+  token ? { authorization: `Bearer ${token}` } : {};
+
 export function httpTransport(address: string, headers: Record<string, string>): Transport {
   return ({ method, url, json, upload, ...limits }) =>
     unlessStalled(limits, async (signal) => {

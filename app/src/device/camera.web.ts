@@ -1,5 +1,5 @@
 import { Problem } from '@feltbog/core/api/problem';
-import { JPEG_QUALITY, type PickPhotos, uploadSize } from './camera-types.ts';
+import { JPEG_QUALITY, type PickedPhoto, type PickPhotos, uploadSize } from './camera-types.ts';
 
 async function readTags(file: File) {
   const { parse } = await import('exifr/dist/lite.esm.js');
@@ -21,6 +21,8 @@ async function toJpeg(file: File) {
   const jpeg = await canvas.convertToBlob({ type: 'image/jpeg', quality: JPEG_QUALITY });
   return new Uint8Array(await jpeg.arrayBuffer());
 }
+
+export const takePendingPhotos = async (): Promise<PickedPhoto[]> => [];
 
 // expo-image-picker rejects a whole selection for one unreadable file, without saying which kind it was.
 export const pickPhotos: PickPhotos = (source) =>

@@ -8,9 +8,10 @@ export function storedState<State extends object>(key: string, initial: State) {
     async load() {
       useState.setState({ ...initial, ...(await storage.get<State>(key)) });
     },
-    async save(change: Partial<State>) {
-      useState.setState(change);
-      await storage.update<Partial<State>>(key, (stored) => ({ ...stored, ...change }));
-    },
+    /** Shows the change once it is stored, so that a reload never takes back what was seen. A full device shows it too. */
+    save: (change: Partial<State>, onlyIf: (current: Partial<State>) => boolean = () => true) =>
+      storage
+        .update<Partial<State>>(key, (stored = {}) => (onlyIf(stored) ? { ...stored, ...change } : stored))
+        .finally(() => onlyIf(useState.getState()) && useState.setState(change)),
   });
 }

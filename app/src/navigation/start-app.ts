@@ -6,9 +6,11 @@ import { keepAppOnDevice, lookForNewVersion } from '../device/installed-app';
 import { watchConnection, watchForeground } from '../device/network.ts';
 import { refreshInstallation, useInstallation } from '../installation/installation.ts';
 import { announceNewVersion } from '../installation/NewVersionNotice.tsx';
+import { toastError } from '../language/errors.ts';
 import { followNameList } from '../name-list/device-names.ts';
 import { catchUpOutbox, startOutbox } from '../outbox/current-outbox.ts';
 import { useOuting } from '../report/outing.ts';
+import { recoverPendingPhotos } from '../report/pending-photos.ts';
 import { usePreferences } from '../settings/preferences.ts';
 
 function catchUp() {
@@ -45,6 +47,7 @@ export async function startApp(): Promise<() => void> {
       if (active) catchUp();
     }),
   ];
+  await recoverPendingPhotos().catch(toastError);
   return () => {
     for (const stop of stops) stop();
   };

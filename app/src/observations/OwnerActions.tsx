@@ -28,6 +28,7 @@ export function OwnerActions({ find }: { find: ExactObservation }) {
       {room > 0 && (
         <Section title={t.addPhotos}>
           <AddPhotos
+            findId={find.id}
             room={room}
             onAdd={(ids) =>
               outbox()

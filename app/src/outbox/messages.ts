@@ -43,6 +43,7 @@ export const outboxMessages = defineMessages({
     forget: 'Forget them',
     forgetTitle: 'Forget these finds?',
     forgetText: 'This device may hold the only copy.',
+    signOutOffline: 'You have no signal, and will need one to sign in and report again.',
     signOutTitle: 'Sign out with unsent finds?',
     signOutText: (count: number) =>
       `${finds(count)} will stay on this device, and will be sent the next time you sign in here.`,
@@ -87,6 +88,7 @@ export const outboxMessages = defineMessages({
     forget: 'Glem dem',
     forgetTitle: 'Glem disse fund?',
     forgetText: 'Denne enhed har måske den eneste kopi.',
+    signOutOffline: 'Du har ingen forbindelse, og den skal du bruge for at logge ind og indberette igen.',
     signOutTitle: 'Log ud med usendte fund?',
     signOutText: (count) => `${count} fund bliver på enheden og sendes, næste gang du logger ind her.`,
   },

@@ -1,9 +1,9 @@
 import type { ApiClient } from '@feltbog/core/api/client';
-import type { ErrorCode } from '@feltbog/core/api/errors';
 import { Problem } from '@feltbog/core/api/problem';
 import { observationsApi } from '@feltbog/core/observations/api';
 import type { ExactObservation } from '@feltbog/core/observations/observation';
 import { photosApi } from '@feltbog/core/photos/api';
+import { hasCode } from '../api/has-code.ts';
 import type { DevicePhotos } from './device-photos.ts';
 import { toChanges } from './find-fields.ts';
 import type { Queue } from './queue.ts';
@@ -28,8 +28,6 @@ export interface SenderDependencies {
   /** Told of the find as the server now holds it, or null once it is deleted, before it leaves the queue. */
   onAnswer(id: string, find: ExactObservation | null): Promise<void>;
 }
-
-const hasCode = (error: unknown, code: ErrorCode) => error instanceof Problem && error.code === code;
 
 async function sendPhoto({ api, queue, photos }: SenderDependencies, findId: string, id: string) {
   const file = await photos.bestCopy(id);

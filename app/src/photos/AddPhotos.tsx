@@ -11,10 +11,12 @@ import { newId } from '../device/ids.ts';
 import { codeText } from '../language/errors.ts';
 import { useLanguage, useMessages } from '../language/messages.ts';
 import { outbox } from '../outbox/current-outbox.ts';
+import { noteCameraFind } from '../report/pending-photos.ts';
 import { photoMessages } from './messages.ts';
 import { bestOrigin, type PhotoOrigin, photoOrigin } from './photo-origin.ts';
 
 interface Props {
+  findId: string;
   /** How many more photos the find can take. */
   room: number;
   /** The photos are in the device's own storage by now. Only those from the library have an origin. */
@@ -22,13 +24,15 @@ interface Props {
   onBusyChange?(busy: boolean): void;
 }
 
-export function AddPhotos({ room, onAdd, onBusyChange }: Props) {
+export function AddPhotos({ findId, room, onAdd, onBusyChange }: Props) {
   const t = useMessages(photoMessages);
   const language = useLanguage();
   const [working, setWorking] = useState<PhotoSource>();
   const [trouble, setTrouble] = useState<string>();
 
   async function add(source: PhotoSource) {
+    // Not awaited, since a browser opens its picker only straight after the tap.
+    void noteCameraFind(source === 'camera' ? findId : undefined);
     const picked = await pickPhotos(source, room).catch(() => 'denied' as const);
     if (picked === 'denied') return setTrouble(t.cameraDenied);
     setTrouble(picked.length > room ? codeText('too_many_photos', language) : undefined);

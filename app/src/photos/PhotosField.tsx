@@ -11,6 +11,8 @@ import { PhotoImage } from './PhotoImage.tsx';
 import type { PhotoOrigin } from './photo-origin.ts';
 
 interface Props {
+  findId: string;
+  isRequired: boolean;
   value: string[];
   onChange(photoIds: string[]): void;
   onAdd(photoIds: string[], origin?: PhotoOrigin): void;
@@ -18,10 +20,14 @@ interface Props {
   error?: string;
 }
 
-export function PhotosField({ value, onChange, onAdd, onBusyChange, error }: Props) {
+export function PhotosField({ findId, isRequired, value, onChange, onAdd, onBusyChange, error }: Props) {
   const t = useMessages(photoMessages);
   return (
-    <Field label={`${t.photos} (${value.length}/${MAX_PHOTOS})`} error={error}>
+    <Field
+      label={`${t.photos} (${value.length}/${MAX_PHOTOS})`}
+      hint={isRequired && value.length === 0 ? t.required : undefined}
+      error={error}
+    >
       {value.length > 0 && (
         <Row wrap>
           {value.map((id, index) => (
@@ -45,7 +51,7 @@ export function PhotosField({ value, onChange, onAdd, onBusyChange, error }: Pro
           ))}
         </Row>
       )}
-      <AddPhotos room={MAX_PHOTOS - value.length} onAdd={onAdd} onBusyChange={onBusyChange} />
+      <AddPhotos findId={findId} room={MAX_PHOTOS - value.length} onAdd={onAdd} onBusyChange={onBusyChange} />
     </Field>
   );
 }

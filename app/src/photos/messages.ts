@@ -2,6 +2,7 @@ import { defineMessages } from '../language/messages.ts';
 
 export const photoMessages = defineMessages({
   en: {
+    required: 'Others need at least one photo to help.',
     photos: 'Photos',
     photo: (number: number, total: number) => `Photo ${number} of ${total}`,
     remove: (number: number) => `Remove photo ${number}`,
@@ -14,6 +15,7 @@ export const photoMessages = defineMessages({
     next: 'Next',
   },
   da: {
+    required: 'Andre skal bruge mindst ét foto for at kunne hjælpe.',
     photos: 'Fotos',
     photo: (number, total) => `Foto ${number} af ${total}`,
     remove: (number) => `Fjern foto ${number}`,

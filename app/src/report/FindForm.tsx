@@ -22,6 +22,7 @@ import type { PhotoOrigin } from '../photos/photo-origin.ts';
 import { DraftDoubts } from '../plausibility/DraftDoubts.tsx';
 import { CountField } from './CountField.tsx';
 import { type Draft, isBegun, resolveDraft } from './draft.ts';
+import { GpsAccuracy } from './GpsAccuracy.tsx';
 import { IdentityFields } from './IdentityFields.tsx';
 import { reportMessages } from './messages.ts';
 import { PhotoOriginNotice } from './PhotoOriginNotice.tsx';
@@ -100,6 +101,7 @@ export function FindForm(props: Props) {
   const footer = (
     <Column gap="s" grow>
       {trouble ? <Notice tone="danger" text={trouble} /> : null}
+      {!shown && <GpsAccuracy position={draft.position} />}
       <Row wrap>
         <Button grow kind="main" label={t.save} icon={Check} busy={busy} onPress={() => save()} />
         {onNext && <Button grow label={t.saveAndNext} disabled={busy} onPress={() => saveAnd(onNext)()} />}
@@ -114,7 +116,13 @@ export function FindForm(props: Props) {
         first={
           <>
             <IdentityFields form={form} asksForHelp={asksForHelp} onAskMembers={() => save()}>
-              <PhotosField {...photos} onAdd={addPhotos} onBusyChange={setPreparingPhotos} />
+              <PhotosField
+                {...photos}
+                findId={findId}
+                isRequired={asksForHelp && !draft.species}
+                onAdd={addPhotos}
+                onBusyChange={setPreparingPhotos}
+              />
               <PhotoOriginNotice {...photoOrigin} />
             </IdentityFields>
             <DraftDoubts findId={findId} draft={draft} />

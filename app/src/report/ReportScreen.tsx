@@ -45,7 +45,7 @@ function Report({ title, asksForHelp }: { title: string; asksForHelp: boolean })
   async function store(fields: FindFields) {
     await outbox().create(findId, fields);
     // The find is safe by now, whatever becomes of these.
-    noteReport().catch(() => {});
+    await noteReport().catch(() => {});
     protectStorage();
   }
 

@@ -35,6 +35,8 @@ export const reportMessages = defineMessages({
     hidePlace: 'Hide place',
     hidePlaceHint: 'Others see only the month and the 10 km square.',
     map: 'Map for placing the find',
+    placedWithin: (distance: string) => `Position accurate to ${distance}`,
+    noPosition: 'No position yet',
     locating: 'Finding your position…',
     denied: 'Feltbog may not use your location. Tap the map to place the find, or type its coordinates.',
     unavailable: 'The device cannot find its position. Tap the map to place the find, or type its coordinates.',
@@ -81,6 +83,8 @@ export const reportMessages = defineMessages({
     hidePlace: 'Skjul sted',
     hidePlaceHint: 'Andre ser kun måneden og 10 km-kvadratet.',
     map: 'Kort til at placere fundet',
+    placedWithin: (distance) => `Positionens nøjagtighed er ${distance}`,
+    noPosition: 'Ingen position endnu',
     locating: 'Finder din position…',
     denied:
       'Feltbog har ikke adgang til din position. Tryk på kortet for at placere fundet, eller skriv koordinaterne.',

@@ -10,6 +10,8 @@ export const device = {
   cameraAllowed: true,
   /** What the camera and the library give next. */
   pickedAssets: [],
+  /** What the camera took while the app was ended. */
+  pendingAssets: [],
   locationListeners: new Set(),
   /** How old the first fix of each watch is. */
   firstFixAgeMs: 0,

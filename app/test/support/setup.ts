@@ -45,6 +45,7 @@ jest.mock('expo-location', () => ({
 
 jest.mock('expo-image-picker', () => ({
   requestCameraPermissionsAsync: async () => ({ granted: mockDevice.cameraAllowed }),
+  getPendingResultAsync: async () => ({ assets: mockDevice.pendingAssets.splice(0) }),
   launchCameraAsync: async () => ({ assets: mockDevice.pickedAssets }),
   launchImageLibraryAsync: async () => ({ assets: mockDevice.pickedAssets }),
 }));
