@@ -11,7 +11,7 @@ const GRAM_COUNT = 1 << (GRAM_LENGTH * LETTER_BITS);
 const SPACE = 32;
 
 /** Returns false to stop. */
-export type Visitor = (position: number, line: number) => boolean;
+export type Visitor = (position: number) => boolean;
 
 export interface NameIndex {
   text: string;
@@ -19,6 +19,7 @@ export interface NameIndex {
   afterSpace: Uint8Array;
   /** Visits the places where `needle` occurs, in order. */
   scan(needle: string, visit: Visitor): void;
+  lineAt(position: number): number;
 }
 
 function lineOf({ danishName, scientificName, synonyms }: NamedSpecies): string {
@@ -61,21 +62,26 @@ export function indexNames(species: NamedSpecies[]): NameIndex {
   }
 
   function scan(needle: string, visit: Visitor) {
-    let line = 0;
-    const goesOn = (position: number) => {
-      while ((lineStarts[line + 1] as number) <= position) line++;
-      return visit(position, line);
-    };
     if (needle.length < GRAM_LENGTH) {
       let at = text.indexOf(needle);
-      while (at !== -1 && goesOn(at)) at = text.indexOf(needle, at + 1);
+      while (at !== -1 && visit(at)) at = text.indexOf(needle, at + 1);
       return;
     }
     const { gram, offset } = rarestGram(needle);
     for (let at = first[gram] as number; at !== -1; at = next[at] as number) {
-      if (at >= offset && text.startsWith(needle, at - offset) && !goesOn(at - offset)) return;
+      if (at >= offset && text.startsWith(needle, at - offset) && !visit(at - offset)) return;
     }
   }
 
-  return { text, afterSpace, scan };
+  function lineAt(position: number) {
+    let low = 0;
+    for (let high = species.length; high - low > 1; ) {
+      const middle = (low + high) >> 1;
+      if ((lineStarts[middle] as number) <= position) low = middle;
+      else high = middle;
+    }
+    return low;
+  }
+
+  return { text, afterSpace, scan, lineAt };
 }

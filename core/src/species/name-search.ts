@@ -18,18 +18,18 @@ export interface NameQuery {
 export type NameSearch<Species> = (query: NameQuery) => Species[];
 
 function bestLines(index: NameIndex, query: string, limit: number): number[] {
-  const { text, afterSpace, scan } = index;
+  const { text, afterSpace, scan, lineAt } = index;
   const exact = new Set<number>();
-  for (const name of [`|${query}#`, `|${query}$`, `;${query}$`]) scan(name, (_, line) => exact.add(line).size < limit);
+  for (const name of [`|${query}#`, `|${query}$`, `;${query}$`]) scan(name, (at) => exact.add(lineAt(at)).size < limit);
 
   const atWordEdge = new Set<number>();
   const inside = new Set<number>();
-  scan(query, (position, line) => {
+  scan(query, (position) => {
     const before = text[position - 1];
     const startsWord = before === '|' || before === ';' || afterSpace[position] === 1;
     const endsDanishName = query.length >= MIN_LENGTH_FOR_ENDING && text[position + query.length] === '#';
-    if (startsWord || endsDanishName) atWordEdge.add(line);
-    else if (inside.size < limit) inside.add(line);
+    if (startsWord || endsDanishName) atWordEdge.add(lineAt(position));
+    else if (inside.size < limit) inside.add(lineAt(position));
     return atWordEdge.size < limit;
   });
 

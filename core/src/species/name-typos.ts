@@ -20,7 +20,7 @@ function endOfNearMatch(text: string, start: number, query: string): number | un
  * The lines with something one typo away from `query`: whole names first, then beginnings, endings and the rest.
  * A typo leaves one half of the query intact, unless it swaps the middle letters, so only those places are examined.
  */
-export function linesWithTypo({ text, scan }: NameIndex, query: string): number[] {
+export function linesWithTypo({ text, scan, lineAt }: NameIndex, query: string): number[] {
   const middle = Math.floor(query.length / 2);
   const swapped = query.slice(0, middle - 1) + query[middle] + query[middle - 1] + query.slice(middle + 1);
   const anchors = [
@@ -31,12 +31,13 @@ export function linesWithTypo({ text, scan }: NameIndex, query: string): number[
   const scores = new Map<number, number>();
   for (const { needle, offsets } of anchors) {
     const most = scores.size + MAX_CANDIDATES;
-    scan(needle, (position, line) => {
+    scan(needle, (position) => {
       for (const offset of offsets) {
         const start = position - offset;
         const end = start < 1 ? undefined : endOfNearMatch(text, start, query);
         if (end === undefined) continue;
         const score = 2 * Number('|;'.includes(text.charAt(start - 1))) + Number('#$'.includes(text.charAt(end)));
+        const line = lineAt(position);
         scores.set(line, Math.max(scores.get(line) ?? 0, score));
       }
       return scores.size < most;
