@@ -1,5 +1,7 @@
+import { sql } from 'kysely';
 import { afterAll, beforeAll, describe, expect, test, vi } from 'vitest';
 import { MANY_FINDS } from '../src/observations/lagging-figures.ts';
+import { MAX_LISTED_FINDS } from '../src/species-pages/distribution.ts';
 import { pointAt } from './support/places.ts';
 import { startServer } from './support/server.ts';
 import { storeFinds } from './support/stored-finds.ts';
@@ -155,4 +157,16 @@ describe('a common species', () => {
     await member.delete(`/observations/${hiddenFind.id}`);
     expect(await onBornholm()).toBe(0);
   });
+});
+
+test('too many finds to list are refused', async () => {
+  const [{ id, ...find }] = await storeFinds(context, [{ speciesId: 7 }]);
+  const columns = sql.join(Object.keys(find).map((name) => sql.ref(name)));
+  await sql`
+    with recursive copies (n) as (select 1 union all select n + 1 from copies where n < ${MAX_LISTED_FINDS})
+    insert into observations (id, ${columns}) select id || n, ${columns} from observations, copies where id = ${id}
+  `.execute(context.db);
+  expect((await visitor.get('/species/7/finds')).body).toMatchObject({ status: 400, code: 'too_many_to_list' });
+  await context.db.deleteFrom('observations').where('id', '=', id).execute();
+  expect((await visitor.get('/species/7/finds?limit=1')).body.items).toHaveLength(1);
 });

@@ -14,4 +14,9 @@ export const nearbyErrors = {
     en: 'Give a date that exists, as YYYY-MM-DD.',
     da: 'Angiv en dato, der findes, som ÅÅÅÅ-MM-DD.',
   },
+  too_many_to_list: {
+    status: 400,
+    en: 'There are too many finds here to list. Zoom in on a smaller part of the map.',
+    da: 'Her er for mange fund til en liste. Zoom ind på en mindre del af kortet.',
+  },
 };

@@ -1,17 +1,29 @@
+import { Problem } from '@feltbog/core/api/problem';
 import { cellOf } from '@feltbog/core/nearby/cells';
 import { type Bounds, meshSize, overlap, type Spot } from '@feltbog/core/nearby/spots';
 import { DENMARK } from '@feltbog/core/observations/position';
 import { type RawBuilder, sql } from 'kysely';
 import type { Context } from '../context.ts';
+import type { Db } from '../database/database.ts';
 import { isInBounds, mergeSpots, pointsAsSpots } from '../nearby/spots.ts';
 import { cacheLaggingFigures } from '../observations/lagging-figures.ts';
 import { isPublicPoint } from '../observations/visibility.ts';
 
+export const MAX_LISTED_FINDS = 20_000;
+
 /** Cells are numbered row by row, so the range of cells narrows the scan to the view's latitudes. */
-export const selectPointsOf = (speciesIds: number[], view: Bounds, columns: RawBuilder<unknown>) => sql`
+const selectPointsOf = (speciesIds: number[], view: Bounds, columns: RawBuilder<unknown>) => sql`
   select ${columns} from observations
   where "speciesId" in (${sql.join(speciesIds)}) and ${isPublicPoint} and ${isInBounds(view)}
     and cell between ${cellOf({ lat: view.south, lon: view.west })} and ${cellOf({ lat: view.north, lon: view.east })}`;
+
+/** Ordering finds by date reads each from the table, which for a common species takes seconds. So that is refused. */
+export async function selectListableFinds(reader: Db, speciesIds: number[], bounds: Bounds) {
+  const view = overlap(bounds, DENMARK);
+  const surplus = sql`${selectPointsOf(speciesIds, view, sql`1`)} limit 1 offset ${MAX_LISTED_FINDS}`;
+  if ((await surplus.execute(reader)).rows.length > 0) throw new Problem('too_many_to_list');
+  return selectPointsOf(speciesIds, view, sql`id, "observedAt"`);
+}
 
 /** The index is in the order of cells, so they are summed up without sorting the finds. */
 function selectCellsOf(speciesIds: number[]) {

@@ -1,13 +1,10 @@
 import { Problem } from '@feltbog/core/api/problem';
 import { wholeList } from '@feltbog/core/api/schemas';
-import { overlap } from '@feltbog/core/nearby/spots';
-import { DENMARK } from '@feltbog/core/observations/position';
 import { speciesPagesApi } from '@feltbog/core/species-pages/api';
-import { sql } from 'kysely';
 import type { Context } from '../context.ts';
 import { handle } from '../http/endpoint.ts';
 import { pageOfLatestFinds } from '../nearby/latest-finds.ts';
-import { selectPointsOf, watchDistributions } from './distribution.ts';
+import { selectListableFinds, watchDistributions } from './distribution.ts';
 import { watchFigures } from './figures.ts';
 import { assemblePage } from './page.ts';
 import { storedIds } from './stored-ids.ts';
@@ -34,7 +31,7 @@ export function speciesPagesRoutes(context: Context) {
 
     handle(speciesPagesApi.finds, async ({ viewer, params, query }) => {
       const ids = storedIds(await requireSpecies(params.id));
-      const finds = selectPointsOf(ids, overlap(query, DENMARK), sql`id, "observedAt"`);
+      const finds = await selectListableFinds(context.reader, ids, query);
       return pageOfLatestFinds(context, finds, query, viewer);
     }),
   ];
