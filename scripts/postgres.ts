@@ -1,6 +1,7 @@
 import { execFileSync } from 'node:child_process';
 import { once } from 'node:events';
-import { chownSync, existsSync, globSync, mkdirSync, mkdtempSync, rmSync } from 'node:fs';
+import { chownSync, existsSync, globSync, mkdirSync, mkdtempSync } from 'node:fs';
+import { rm } from 'node:fs/promises';
 import { type AddressInfo, createServer } from 'node:net';
 import { tmpdir } from 'node:os';
 import { delimiter, join } from 'node:path';
@@ -54,9 +55,9 @@ export async function startPostgres(
   ]);
   return {
     url: `postgres://feltbog@127.0.0.1:${port}/postgres`,
-    stop() {
+    async stop() {
       call('pg_ctl', ['stop', `--mode=${keptIn ? 'fast' : 'immediate'}`]);
-      if (!keptIn) rmSync(folder, { recursive: true });
+      if (!keptIn) await rm(folder, { recursive: true });
     },
   };
 }
