@@ -53,3 +53,9 @@ test('a database from a newer version is refused', async () => {
     stderr: expect.stringContaining('newer Feltbog'),
   });
 });
+
+test('an export from a mistyped data folder is refused', async () => {
+  const folder = `${server.env.FELTBOG_DATA}/mistyped`;
+  const refused = await feltbog({ FELTBOG_DATA: folder }, 'export', `${folder}.csv`);
+  expect(refused).toMatchObject({ code: 1, stderr: expect.stringContaining('holds no Feltbog data') });
+});

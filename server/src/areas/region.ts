@@ -6,6 +6,8 @@ const EDGES_PER_STRETCH = 64;
 /** A piece of a border with its bounds, so that most of a long border is passed over unread. */
 interface Stretch extends Bounds {
   line: Ring;
+  startLon: number;
+  startLat: number;
 }
 
 interface IndexedPolygon extends Bounds {
@@ -24,7 +26,9 @@ function stretchesOf(ring: Ring): Stretch[] {
   for (let start = 0; start < ring.length - 2; start += EDGES_PER_STRETCH * 2) {
     const line = ring.subarray(start, start + EDGES_PER_STRETCH * 2 + 2);
     const { west, south, east, north } = boundsOfRings([line]);
-    stretches.push({ west, south, east, north, line });
+    const startLon = (line[0] as number) / UNITS_PER_DEGREE;
+    const startLat = (line[1] as number) / UNITS_PER_DEGREE;
+    stretches.push({ west, south, east, north, line, startLon, startLat });
   }
   return stretches;
 }
@@ -52,6 +56,12 @@ function polygonContains({ west, south, east, north, stretches }: IndexedPolygon
 function nearestOnBorder(stretches: Stretch[], { lat, lon }: Point): Point {
   const narrowing = Math.cos((lat * Math.PI) / 180);
   let nearest = { x: Infinity, y: Infinity, squared: Infinity };
+  // The nearest start of a stretch is a good first guess, and rules most of the stretches out.
+  for (const { startLon, startLat } of stretches) {
+    const x = (startLon - lon) * narrowing;
+    const y = startLat - lat;
+    if (x * x + y * y < nearest.squared) nearest = { x, y, squared: x * x + y * y };
+  }
   for (const { west, south, east, north, line } of stretches) {
     const gapX = Math.max(west - lon, 0, lon - east) * narrowing;
     const gapY = Math.max(south - lat, 0, lat - north);

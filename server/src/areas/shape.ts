@@ -39,15 +39,20 @@ export function boundsOfRings(rings: Ring[]): Bounds {
   let [west, south, east, north] = [Infinity, Infinity, -Infinity, -Infinity];
   for (const ring of rings) {
     for (let index = 0; index < ring.length; index += 2) {
-      const lon = (ring[index] as number) / UNITS_PER_DEGREE;
-      const lat = (ring[index + 1] as number) / UNITS_PER_DEGREE;
-      west = Math.min(west, lon);
-      east = Math.max(east, lon);
-      south = Math.min(south, lat);
-      north = Math.max(north, lat);
+      const lon = ring[index] as number;
+      const lat = ring[index + 1] as number;
+      if (lon < west) west = lon;
+      if (lon > east) east = lon;
+      if (lat < south) south = lat;
+      if (lat > north) north = lat;
     }
   }
-  return { west, south, east, north };
+  return {
+    west: west / UNITS_PER_DEGREE,
+    south: south / UNITS_PER_DEGREE,
+    east: east / UNITS_PER_DEGREE,
+    north: north / UNITS_PER_DEGREE,
+  };
 }
 
 export const enclosingBounds = (all: Bounds[]): Bounds =>

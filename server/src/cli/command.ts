@@ -1,6 +1,9 @@
+import { existsSync } from 'node:fs';
 import type { Command } from 'commander';
 import { type Context, openContext } from '../context.ts';
+import { sqliteFile } from '../database/database.ts';
 import { clearProgress } from '../importing/progress.ts';
+import { OperatorError } from '../operator-error.ts';
 import { readSettings } from '../settings.ts';
 
 /** The places where a feature can add its commands. */
@@ -19,4 +22,10 @@ export function withContext<Args extends unknown[]>(action: (context: Context, .
       await context.close();
     }
   };
+}
+
+/** A `preAction` hook for a command whose result on a new, empty installation would pass for a real one. */
+export function requireInstallation(command: Command) {
+  const { databaseUrl, dataDir } = settingsOf(command);
+  if (!databaseUrl && !existsSync(sqliteFile(dataDir))) throw new OperatorError(`${dataDir} holds no Feltbog data.`);
 }

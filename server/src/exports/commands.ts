@@ -1,7 +1,7 @@
 import { RED_LIST_FILTERS, STATUS_FILTERS } from '@feltbog/core/exports/filter';
 import { SPECIES_GROUP_IDS } from '@feltbog/core/species/groups';
 import { Option } from 'commander';
-import { type CommandGroups, withContext } from '../cli/command.ts';
+import { type CommandGroups, requireInstallation, withContext } from '../cli/command.ts';
 import type { ExportOptions } from './command-options.ts';
 
 export function addExportsCommands({ program }: CommandGroups) {
@@ -20,6 +20,7 @@ export function addExportsCommands({ program }: CommandGroups) {
     .addOption(new Option('--red-list <category>', 'red-list status').choices(RED_LIST_FILTERS))
     .addOption(new Option('--origin <origin>', 'reported here, or imported').choices(['own', 'imported']))
     .option('--exact-places', 'give the exact places of hidden finds; this is logged')
+    .hook('preAction', requireInstallation)
     .action(
       withContext(async (context, file: string, options: ExportOptions) => {
         const { exportToFile } = await import('./export-to-file.ts');
