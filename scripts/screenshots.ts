@@ -68,7 +68,9 @@ async function* visit(look: BrowserContextOptions, account: string, paths: strin
   page.on('pageerror', (error) => faults.push(`${page.url()}: ${error.message}`));
   const findId = account === 'visitor' ? '' : await signIn(page, account);
   for (const path of paths.split(' ')) {
+    await context.setGeolocation(geolocation);
     await page.goto(path.replace('FIND', findId), { waitUntil: 'networkidle' });
+    await page.getByRole('heading').first().waitFor();
     if ((await page.locator('canvas').count()) > 0) await page.waitForTimeout(1000);
     yield { page, path, picture: await page.screenshot() };
   }

@@ -75,6 +75,13 @@ test('P1, P2: an old fix is not used, better ones are, and the find stays where 
   expect(await saved(member)).toMatchObject({ lat: 56.1645, accuracyM: 6, positionSource: 'gps' });
 });
 
+test('a device with only an old fix offers it', async () => {
+  device.firstFixAgeMs = 600_000;
+  const member = await startReport();
+  await press('Use the last known position');
+  expect(await saved(member)).toMatchObject({ lat: 56.1572, positionSource: 'gps' });
+});
+
 test('P3: a pin placed by hand stays when a better fix arrives', async () => {
   const member = await startReport();
   await press('Type coordinates');

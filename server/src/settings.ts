@@ -1,7 +1,13 @@
 import { join, resolve } from 'node:path';
 
 const OPEN_FREE_MAP = 'https://tiles.openfreemap.org/styles/liberty';
-const HARMLESS_IN_DEMO = ['FELTBOG_LOG_LEVEL', 'FELTBOG_MAP_STYLE', 'FELTBOG_MODEL_HUB', 'FELTBOG_RATE_LIMITS'];
+const HARMLESS_IN_DEMO = [
+  'FELTBOG_LOG_LEVEL',
+  'FELTBOG_MAP_ORIGINS',
+  'FELTBOG_MAP_STYLE',
+  'FELTBOG_MODEL_HUB',
+  'FELTBOG_RATE_LIMITS',
+];
 
 export interface Settings {
   dataDir: string;

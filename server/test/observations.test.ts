@@ -76,7 +76,8 @@ test('poor accuracy and a clock two minutes fast are accepted', async () => {
   expect((await owner.report({ accuracyM: 900, observedAt: inMinutes(2) })).accuracyM).toBe(900);
 });
 
-test('a species is found by its name when its id is unknown', async () => {
+test('a species is found by its name when its id is unknown, or names another', async () => {
+  expect((await owner.report({ speciesId: '2', scientificName: 'Aglais io' })).speciesId).toBe('1');
   expect((await owner.report({ speciesId: '987654', scientificName: 'Inachis io' })).speciesId).toBe('1');
 });
 

@@ -16,7 +16,7 @@ const total = (items) => items.reduce((sum, { count }) => sum + count, 0);
 const search = async (q) => (await visitor.get(`/species/search?q=${q}`)).body.items;
 const eventually = (read) => expect.poll(read, { timeout: 20_000 });
 
-test('a page has the specification’s fields, and owns up to a model’s description', async () => {
+test('a page has all its fields, and owns up to a model’s description', async () => {
   expect(await page(1)).toMatchObject({
     id: '1',
     scientificName: 'Aglais io',

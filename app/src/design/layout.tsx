@@ -68,7 +68,7 @@ export function Fact({ label, children }: { label: string; children: ReactNode }
       gap="m"
       style={{ alignItems: 'baseline', paddingVertical: space.s, borderBottomWidth: 1, borderColor: useColors().rule }}
     >
-      <Text variant="label" color="muted" style={{ width: '32%' }}>
+      <Text variant="label" color="muted" style={{ minWidth: '32%', maxWidth: '70%' }}>
         {label}
       </Text>
       <Text selectable style={{ flex: 1 }}>

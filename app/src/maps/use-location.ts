@@ -5,10 +5,13 @@ import type { Fix, LocationFailure } from '../device/location-types.ts';
 import { watchForeground } from '../device/network.ts';
 
 /** A device often starts by offering where it last was. */
-const MAX_FIX_AGE_MS = 30_000;
+const MAX_FIX_AGE_MS = 60_000;
+const MAX_SILENCE_MS = 30_000;
 
 interface Location {
   fix?: Fix;
+  /** Where the device last was, while it has nothing newer. Some devices at rest never have. */
+  oldFix?: Fix;
   failure?: LocationFailure;
 }
 
@@ -19,14 +22,14 @@ function followLocation(update: (change: (current: Location) => Location) => voi
   let stop = watch();
 
   function onFix(fix: Fix) {
-    if (Date.now() - fix.measuredAt > MAX_FIX_AGE_MS) return;
+    if (Date.now() - fix.measuredAt > MAX_FIX_AGE_MS) return update((current) => ({ ...current, oldFix: fix }));
     update(() => ({ fix }));
     clearTimeout(timer);
     timer = setTimeout(() => {
       stop();
       stop = watch();
-      timer = setTimeout(() => update(() => ({ failure: 'unavailable' })), MAX_FIX_AGE_MS);
-    }, MAX_FIX_AGE_MS);
+      timer = setTimeout(() => update(() => ({ oldFix: fix, failure: 'unavailable' })), MAX_SILENCE_MS);
+    }, MAX_SILENCE_MS);
   }
 
   function onFailure(failure: LocationFailure) {

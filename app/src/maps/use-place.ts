@@ -22,7 +22,10 @@ export function usePlace(): Place {
   const params = useLocalSearchParams<{ lat?: string; lon?: string }>();
   const given = { lat: Number(params.lat), lon: Number(params.lon) };
   const isChosen = isInDenmark(given);
-  const { fix, failure } = useLocation(!isChosen);
+  const location = useLocation(!isChosen);
+  // Nothing is recorded here, so the last known position will do until there is a newer.
+  const fix = location.fix ?? location.oldFix;
+  const failure = fix ? undefined : location.failure;
   const [settled, setSettled] = useState<Point>();
   if (fix && (!settled || distanceM(fix, settled) > MIN_MOVE_M)) setSettled({ lat: fix.lat, lon: fix.lon });
 

@@ -12,6 +12,7 @@ import { Notice } from '../design/Notice.tsx';
 import { Screen } from '../design/Screen.tsx';
 import { QueryView } from '../design/states.tsx';
 import { IdentificationSection } from '../identification/IdentificationSection.tsx';
+import { toastError } from '../language/errors.ts';
 import { useMessages } from '../language/messages.ts';
 import { FindModeration } from '../moderation/FindModeration.tsx';
 import { outbox } from '../outbox/current-outbox.ts';
@@ -58,7 +59,9 @@ function Detail({ find, own, queued }: { find: Observation; own?: ExactObservati
               groupId={own.categoryGroupId}
               photoId={own.photoIds[0]}
               onChoose={(species, recognitionConfidence) =>
-                outbox().edit(own, { identity: { species, categoryGroupId: species.groupId, recognitionConfidence } })
+                outbox()
+                  .edit(own, { identity: { species, categoryGroupId: species.groupId, recognitionConfidence } })
+                  .catch(toastError)
               }
             />
           )}

@@ -10,8 +10,6 @@ export interface SentFind {
   lost: boolean;
 }
 
-export type SentFinds = ReturnType<typeof openSentFinds>;
-
 const latestFirst = (a: SentFind, b: SentFind) => Date.parse(b.find.createdAt) - Date.parse(a.find.createdAt);
 
 /** Copies of the member's latest finds, for reading without signal and for sending again after a restore. */

@@ -9,6 +9,7 @@ import { Field } from '../design/Field.tsx';
 import { Row } from '../design/layout.tsx';
 import { Notice } from '../design/Notice.tsx';
 import { Text } from '../design/Text.tsx';
+import type { Fix } from '../device/location-types.ts';
 import { formatDistance } from '../language/format.ts';
 import { useLanguage, useMessages } from '../language/messages.ts';
 import { CoordinateFields } from '../maps/CoordinateFields.tsx';
@@ -55,6 +56,12 @@ export function PositionField({ value, onChange, error, gps }: Props) {
     if (point && isInDenmark(point)) setCentre(point);
   }
 
+  const { oldFix } = gps;
+  function takeOldFix({ lat, lon, accuracyM }: Fix) {
+    gps.stop();
+    onChange({ lat, lon, accuracyM, positionSource: 'gps' });
+  }
+
   const summary = value && [
     `± ${formatDistance(value.accuracyM, language)}`,
     labels.sources[value.positionSource],
@@ -74,7 +81,11 @@ export function PositionField({ value, onChange, error, gps }: Props) {
         shapes={value ? [circleShape(value, value.accuracyM)] : []}
       />
       {summary && <Text variant="strong">{summary.filter(Boolean).join(' · ')}</Text>}
-      {gps.status && <Notice tone={gps.status === 'locating' ? 'neutral' : 'warning'} text={t[gps.status]} />}
+      {gps.status && (
+        <Notice tone={gps.status === 'locating' ? 'neutral' : 'warning'} text={t[gps.status]}>
+          {oldFix && <Button label={t.useOldFix} onPress={() => takeOldFix(oldFix)} />}
+        </Notice>
+      )}
       {value?.positionSource === 'gps' && value.accuracyM > GOOD_ACCURACY_M && (
         <Notice tone="warning" text={t.poorAccuracy} />
       )}

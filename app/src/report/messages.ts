@@ -38,6 +38,7 @@ export const reportMessages = defineMessages({
     placedWithin: (distance: string) => `Position accurate to ${distance}`,
     noPosition: 'No position yet',
     locating: 'Finding your position…',
+    useOldFix: 'Use the last known position',
     denied: 'Feltbog may not use your location. Tap the map to place the find, or type its coordinates.',
     unavailable: 'The device cannot find its position. Tap the map to place the find, or type its coordinates.',
     poorAccuracy:
@@ -86,6 +87,7 @@ export const reportMessages = defineMessages({
     placedWithin: (distance) => `Positionens nøjagtighed er ${distance}`,
     noPosition: 'Ingen position endnu',
     locating: 'Finder din position…',
+    useOldFix: 'Brug den senest kendte position',
     denied:
       'Feltbog har ikke adgang til din position. Tryk på kortet for at placere fundet, eller skriv koordinaterne.',
     unavailable:

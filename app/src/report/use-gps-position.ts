@@ -15,7 +15,7 @@ export function useGpsPosition({ getValues, setValue, formState }: DraftForm, at
   const [settled, setSettled] = useState(false);
   const [settlesAt, setSettlesAt] = useState<number>();
   if (isBegun && settlesAt === undefined) setSettlesAt(Date.now() + SETTLE_MS);
-  const { fix, failure } = useLocation(following);
+  const { fix, oldFix, failure } = useLocation(following);
 
   const take = useEffectEvent((fix?: Fix) => {
     const position = getValues('position');
@@ -35,6 +35,8 @@ export function useGpsPosition({ getValues, setValue, formState }: DraftForm, at
   return {
     isLive: following && !settled,
     status: following && !settled && !fix ? (failure ?? ('locating' as const)) : undefined,
+    /** Offered, and never used unasked. */
+    oldFix: fix ? undefined : oldFix,
     stop: () => setFollowing(false),
     follow() {
       setSettlesAt(undefined);

@@ -39,7 +39,7 @@ const editable = v.object({
   scientificName: v.pipe(
     Text,
     v.maxLength(200),
-    v.description('Finds the species when the server does not know speciesId.'),
+    v.description('Finds the species when speciesId is unknown here, or has another name.'),
   ),
   categoryGroupId: v.pipe(v.nullable(CategoryId), v.description('Used only when there is no species.')),
   recognitionConfidence: v.pipe(

@@ -4,7 +4,7 @@ import { type Context, openContext } from '../context.ts';
 import { sqliteFile } from '../database/database.ts';
 import { clearProgress } from '../importing/progress.ts';
 import { OperatorError } from '../operator-error.ts';
-import { readSettings } from '../settings.ts';
+import { readSettings, type Settings } from '../settings.ts';
 
 /** The places where a feature can add its commands. */
 export type CommandGroups = Record<'program' | 'imports' | 'user' | 'species', Command>;
@@ -14,7 +14,9 @@ export const settingsOf = (command: Command) => readSettings(command.optsWithGlo
 /** A command's action that gets the opened installation before its arguments and options. */
 export function withContext<Args extends unknown[]>(action: (context: Context, ...args: Args) => Promise<void>) {
   return async function (this: Command, ...args: Args) {
-    const context = await openContext(settingsOf(this));
+    const settings = settingsOf(this);
+    if (isNew(settings)) console.error(`Setting up a new installation in ${settings.dataDir}.`);
+    const context = await openContext(settings);
     try {
       await action(context, ...args);
     } finally {
@@ -24,8 +26,10 @@ export function withContext<Args extends unknown[]>(action: (context: Context, .
   };
 }
 
+const isNew = ({ databaseUrl, dataDir }: Settings) => !databaseUrl && !existsSync(sqliteFile(dataDir));
+
 /** A `preAction` hook for a command whose result on a new, empty installation would pass for a real one. */
 export function requireInstallation(command: Command) {
-  const { databaseUrl, dataDir } = settingsOf(command);
-  if (!databaseUrl && !existsSync(sqliteFile(dataDir))) throw new OperatorError(`${dataDir} holds no Feltbog data.`);
+  const settings = settingsOf(command);
+  if (isNew(settings)) throw new OperatorError(`${settings.dataDir} holds no Feltbog data.`);
 }

@@ -11,7 +11,7 @@ import { openSqlite } from './sqlite.ts';
 export type Db = Kysely<Schema>;
 export type Trx = Transaction<Schema>;
 
-/** Everything that differs between SQLite and PostgreSQL is behind this. */
+/** Both databases behind one interface. Only bulk reading and writing needs to ask for the `engine`. */
 export interface Database {
   engine: 'sqlite' | 'postgres';
   /** On SQLite this is one connection: inside a transaction, use only its `trx`. */

@@ -1,9 +1,17 @@
 import { Problem } from '@feltbog/core/api/problem';
 import type { ObservationChanges } from '@feltbog/core/observations/fields';
+import { FIRST_IMPORTED_SPECIES_ID } from '@feltbog/core/species/starter';
 import type { Catalog } from '../species/catalog.ts';
 import type { ObservationRow } from './tables.ts';
 
 type Identity = Pick<ObservationRow, 'speciesId' | 'groupId'>;
+
+/** After a restore, an imported id that a device still holds may have gone to another species. So the name decides. */
+function resolveSpecies(catalog: Catalog, id: string, scientificName?: string) {
+  const species = catalog.byId(id);
+  if (!scientificName || (species && catalog.allByName(scientificName).includes(species))) return species;
+  return catalog.byName(scientificName) ?? (Number(id) < FIRST_IMPORTED_SPECIES_ID ? species : undefined);
+}
 
 /** What a find is said to be, after a report or an edit. A species decides the group. */
 export function identityAfter(
@@ -12,7 +20,7 @@ export function identityAfter(
   before?: Identity,
 ): Identity {
   if (speciesId) {
-    const species = catalog.byId(speciesId) ?? (scientificName ? catalog.byName(scientificName) : undefined);
+    const species = resolveSpecies(catalog, speciesId, scientificName);
     if (!species) throw new Problem('species_unknown', 'speciesId');
     return { speciesId: Number(species.id), groupId: species.groupId };
   }
