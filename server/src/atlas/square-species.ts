@@ -13,17 +13,20 @@ import type { Catalog, CatalogSpecies } from '../species/catalog.ts';
 const SEASON_DAYS = 10;
 const MAX_KEPT_LISTS = 10;
 
-/** The month or two that the days around a date fall in. */
+/** The month or two that the days around a date fall in, with a bit for each month. */
 const seasonOf = (date: string) =>
-  [-SEASON_DAYS, SEASON_DAYS].map((days) => new Date(Date.parse(date) + days * DAY_MS).getUTCMonth() + 1);
+  [-SEASON_DAYS, SEASON_DAYS].reduce(
+    (months, days) => months | (2 << new Date(Date.parse(date) + days * DAY_MS).getUTCMonth()),
+    0,
+  );
 
-function countSquare(reader: Db, code: string, months: number[]) {
+function countSquare(reader: Db, code: string) {
   return reader
     .selectFrom('observations')
     .select([
       'speciesId',
       sql<number>`count(*)`.as('count'),
-      sql<number>`count(*) filter (where "calendarDay" / 100 in (${sql.join(months)}))`.as('countInSeason'),
+      sql<number>`coalesce(sum(distinct 1 << ("calendarDay" / 100)), 0)`.as('months'),
     ])
     .where('atlasSquare', '=', code)
     .where(countsPublicly)
@@ -35,14 +38,14 @@ type Counts = Awaited<ReturnType<typeof countSquare>>;
 
 export type CountedSpecies = SquareSpecies & { species: CatalogSpecies };
 
-function bySpecies({ byId }: Catalog, squares: Counts[]): Map<string, CountedSpecies> {
+function bySpecies({ byId }: Catalog, squares: Counts[], season: number): Map<string, CountedSpecies> {
   const entries = new Map<string, CountedSpecies>();
-  for (const { speciesId, count, countInSeason } of squares.flat()) {
+  for (const { speciesId, count, months } of squares.flat()) {
     const species = byId(speciesId);
     if (!species) continue;
     const entry = entries.get(species.id) ?? { species, count: 0, inSeason: false };
     entry.count += count;
-    entry.inSeason ||= countInSeason > 0;
+    entry.inSeason ||= (months & season) !== 0;
     entries.set(species.id, entry);
   }
   return entries;
@@ -53,9 +56,9 @@ const mostFindsFirst = (a: CountedSpecies, b: CountedSpecies) =>
 
 type Lists = Record<SquareList, CountedSpecies[]>;
 
-function toLists(catalog: Catalog, here: Counts, around: Counts[]): Lists {
-  const seen = bySpecies(catalog, [here]);
-  const missing = [...bySpecies(catalog, around).values()].filter(({ species }) => !seen.has(species.id));
+function toLists(catalog: Catalog, here: Counts, around: Counts[], season: number): Lists {
+  const seen = bySpecies(catalog, [here], season);
+  const missing = [...bySpecies(catalog, around, season).values()].filter(({ species }) => !seen.has(species.id));
   return {
     seen: [...seen.values()].sort(mostFindsFirst),
     missing: missing.sort((a, b) => Number(b.inSeason) - Number(a.inSeason) || mostFindsFirst(a, b)),
@@ -65,18 +68,18 @@ function toLists(catalog: Catalog, here: Counts, around: Counts[]): Lists {
 /** Each square's counts are kept apart, so that a new find has only its own square counted again. */
 export function watchSquareSpecies({ db, reader, catalog }: Pick<Context, 'db' | 'reader' | 'catalog'>) {
   const keptCounts = cacheLaggingFigures<Counts>(db, (counts) => counts);
-  const keptLists = new LRUCache<string, { basis: object[]; lists: Lists }>({ max: MAX_KEPT_LISTS });
+  const keptLists = new LRUCache<string, { basis: unknown[]; lists: Lists }>({ max: MAX_KEPT_LISTS });
 
   return async (code: string, date: string): Promise<Lists> => {
-    const months = seasonOf(date);
+    const season = seasonOf(date);
     const species = await catalog();
     const count = (atlasSquare: string) =>
-      keptCounts(`${atlasSquare} ${months}`, [{ atlasSquare }], () => countSquare(reader, atlasSquare, months));
+      keptCounts(atlasSquare, [{ atlasSquare }], () => countSquare(reader, atlasSquare));
     const [here, ...around] = await Promise.all([count(code), ...squaresAround(code).map(count)]);
-    const basis = [species, here, ...around];
+    const basis = [species, season, here, ...around];
     const kept = keptLists.get(code);
     if (kept?.basis.every((part, index) => part === basis[index])) return kept.lists;
-    const lists = toLists(species, here, around);
+    const lists = toLists(species, here, around, season);
     keptLists.set(code, { basis, lists });
     return lists;
   };
