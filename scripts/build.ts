@@ -27,7 +27,7 @@ async function precompress(path: string) {
   await writeFile(`${path}.gz`, await promisify(gzip)(bytes));
   await writeFile(
     `${path}.br`,
-    await promisify(brotliCompress)(bytes, { params: { [constants.BROTLI_PARAM_QUALITY]: 9 } }),
+    await promisify(brotliCompress)(bytes, { params: { [constants.BROTLI_PARAM_QUALITY]: 10 } }),
   );
 }
 

@@ -148,6 +148,16 @@ test.skipIf(cluster)('a deleted SQLite file gives errors, and is not replaced by
     code: 'storage_unavailable',
   });
   await expect.poll(async () => (await server.visitor.get('/health')).status, { timeout: 10_000 }).toBe(503);
+  await expect
+    .poll(
+      () =>
+        sql`select 1`.execute(server.context.reader).then(
+          () => 'read',
+          () => 'refused',
+        ),
+      { timeout: 10_000 },
+    )
+    .toBe('refused');
   expect(await server.cli('user', 'reset', member.email)).toMatchObject({
     code: 1,
     stderr: expect.stringContaining('photos but no database'),

@@ -1,6 +1,10 @@
 import { workerData } from 'piscina';
 import { connectSqlite } from './sqlite-connection.ts';
 
-const connection = connectSqlite(workerData, { readonly: true });
+let connection: ReturnType<typeof connectSqlite> | undefined;
 
-export default ({ sql, parameters }: { sql: string; parameters: unknown[] }) => connection.prepare(sql).all(parameters);
+export default function read({ sql, parameters }: { sql: string; parameters: unknown[] }) {
+  // Opened here, so that a lost file fails one query. A worker that fails to start would end the process.
+  connection ??= connectSqlite(workerData, { readonly: true });
+  return connection.prepare(sql).all(parameters);
+}
