@@ -12,7 +12,7 @@ export const up: Migration = async (db, engine) => {
 
     drop index "observationsBySpecies";
     create index "observationsBySpecies"
-      on observations ("speciesId", hidden, cell, week, status, "atlasSquare", lat, lon);
+      on observations ("speciesId", hidden, cell, week, status, "atlasSquare", lat, lon, "observedOn", count, "sourceName");
 
     create index "approvedReportsBySpecies" on observations ("speciesId", id)
       where status = 'approved' and "ownerId" is not null;
