@@ -52,6 +52,8 @@ async function loadIndex({ db, reader }: AreaDatabase) {
   const firstParts = [...areas.values()].map(([first]) => first as Part);
   const byKind = Map.groupBy(firstParts, ({ kind }) => kind);
   const municipalities = parts.filter(({ kind }) => kind === 'municipality');
+  const named = parts.filter(({ kind }) => kind !== 'municipality' && kind !== 'paragraph3');
+  const { withRegions, readAhead } = cacheRegions(db);
   return {
     partsOf: (id: string) => areas.get(id) ?? [],
     counts: Object.fromEntries(AREA_KINDS.map((kind) => [kind, byKind.get(kind)?.length ?? 0])) as Record<
@@ -62,9 +64,10 @@ async function loadIndex({ db, reader }: AreaDatabase) {
     municipalities,
     municipalitiesNear: indexBounds(municipalities),
     paragraph3Near: indexBounds(parts.filter(({ kind }) => kind === 'paragraph3')),
-    namedAreasNear: indexBounds(parts.filter(({ kind }) => kind !== 'municipality' && kind !== 'paragraph3')),
+    namedAreasNear: indexBounds(named),
     search: createAreaSearch(firstParts.filter(({ kind }) => kind !== 'paragraph3').map(summarizeArea)),
-    withRegions: cacheRegions(db),
+    withRegions,
+    readAhead: (signal?: AbortSignal) => readAhead(named, signal),
   };
 }
 
@@ -85,3 +88,7 @@ export async function askAreas<Answer>(
     throw error;
   }
 }
+
+/** One question may need the borders of dozens of named areas, and would otherwise wait for them to be read. */
+export const readBordersAhead = (database: AreaDatabase, signal?: AbortSignal) =>
+  askAreas(database, ({ readAhead }) => readAhead(signal));

@@ -1,95 +1,112 @@
 import { distanceM, type Point } from '@feltbog/core/observations/position';
-import { type Bounds, boundsOfRings, enclosingBounds, type Ring, type Shape, UNITS_PER_DEGREE } from './shape.ts';
+import { boundsOfRings, extentOf, type Ring, type Shape, UNITS_PER_DEGREE } from './shape.ts';
 
-const EDGES_PER_STRETCH = 64;
+// A ring is taken in stretches, each with its bounds, so that most of a long border is passed over unread. Everything
+// is in flat arrays: as objects, the stretches would take as much memory as the borders.
 
-/** A piece of a border with its bounds, so that most of a long border is passed over unread. */
-interface Stretch extends Bounds {
-  line: Ring;
-  startLon: number;
-  startLat: number;
-}
+const NUMBERS_PER_STRETCH = 64;
+const [WEST, SOUTH, EAST, NORTH, BOX_LENGTH] = [0, 1, 2, 3, 4];
+const BYTES_BESIDE_RING = 1000;
 
-interface IndexedPolygon extends Bounds {
-  stretches: Stretch[];
+interface IndexedRing {
+  ring: Ring;
+  boxes: Int32Array;
 }
 
 /** A shape that is ready for questions about points. */
 export interface Region {
   shape: Shape;
+  bytes: number;
   contains(point: Point): boolean;
   distanceToEdgeM(point: Point): number;
 }
 
-function stretchesOf(ring: Ring): Stretch[] {
-  const stretches = [];
-  for (let start = 0; start < ring.length - 2; start += EDGES_PER_STRETCH * 2) {
-    const line = ring.subarray(start, start + EDGES_PER_STRETCH * 2 + 2);
-    const { west, south, east, north } = boundsOfRings([line]);
-    const startLon = (line[0] as number) / UNITS_PER_DEGREE;
-    const startLat = (line[1] as number) / UNITS_PER_DEGREE;
-    stretches.push({ west, south, east, north, line, startLon, startLat });
+const firstOf = (box: number) => (box / BOX_LENGTH) * NUMBERS_PER_STRETCH;
+const lastOf = (box: number, ring: Ring) => Math.min(firstOf(box) + NUMBERS_PER_STRETCH, ring.length - 2);
+
+function indexRing(ring: Ring): IndexedRing {
+  const boxes = new Int32Array(Math.ceil((ring.length - 2) / NUMBERS_PER_STRETCH) * BOX_LENGTH);
+  for (let box = 0; box < boxes.length; box += BOX_LENGTH) {
+    const { west, south, east, north } = extentOf(ring, firstOf(box), lastOf(box, ring));
+    boxes[box + WEST] = west;
+    boxes[box + SOUTH] = south;
+    boxes[box + EAST] = east;
+    boxes[box + NORTH] = north;
   }
-  return stretches;
+  return { ring, boxes };
 }
 
-/** A point is inside when a ray towards the east crosses the border an odd number of times. */
-function polygonContains({ west, south, east, north, stretches }: IndexedPolygon, { lat, lon }: Point): boolean {
-  if (lon < west || lon > east || lat < south || lat > north) return false;
+/** Whether a ray towards the east crosses the ring an odd number of times. */
+function encloses({ ring, boxes }: IndexedRing, x: number, y: number): boolean {
   let inside = false;
-  for (const stretch of stretches) {
-    if (lat < stretch.south || lat > stretch.north || lon > stretch.east) continue;
-    const { line } = stretch;
-    for (let index = 2; index < line.length; index += 2) {
-      const fromLat = (line[index - 1] as number) / UNITS_PER_DEGREE;
-      const toLat = (line[index + 1] as number) / UNITS_PER_DEGREE;
-      if (fromLat > lat === toLat > lat) continue;
-      const from = line[index - 2] as number;
-      const crossing = from + (((line[index] as number) - from) * (lat - fromLat)) / (toLat - fromLat);
-      if (crossing / UNITS_PER_DEGREE > lon) inside = !inside;
+  for (let box = 0; box < boxes.length; box += BOX_LENGTH) {
+    if (y < (boxes[box + SOUTH] as number) || y > (boxes[box + NORTH] as number)) continue;
+    if (x > (boxes[box + EAST] as number)) continue;
+    for (let index = firstOf(box), last = lastOf(box, ring); index < last; index += 2) {
+      const fromY = ring[index + 1] as number;
+      const toY = ring[index + 3] as number;
+      if (fromY > y === toY > y) continue;
+      const fromX = ring[index] as number;
+      if (fromX + (((ring[index + 2] as number) - fromX) * (y - fromY)) / (toY - fromY) > x) inside = !inside;
     }
   }
   return inside;
 }
 
-/** Searches on a plane with the point at its origin, in degrees of latitude. */
-function nearestOnBorder(stretches: Stretch[], { lat, lon }: Point): Point {
-  const narrowing = Math.cos((lat * Math.PI) / 180);
-  let nearest = { x: Infinity, y: Infinity, squared: Infinity };
-  // The nearest start of a stretch is a good first guess, and rules most of the stretches out.
-  for (const { startLon, startLat } of stretches) {
-    const x = (startLon - lon) * narrowing;
-    const y = startLat - lat;
-    if (x * x + y * y < nearest.squared) nearest = { x, y, squared: x * x + y * y };
+/** Searches on a plane with the point at its origin, in units of latitude. */
+function nearestOnBorder(border: IndexedRing[], { lat, lon }: Point): Point {
+  const [x, y, narrowing] = [lon * UNITS_PER_DEGREE, lat * UNITS_PER_DEGREE, Math.cos((lat * Math.PI) / 180)];
+  const nearest = { x: Infinity, y: Infinity, squared: Infinity };
+
+  function squaredGap(boxes: Int32Array, box: number) {
+    const gapX = Math.max((boxes[box + WEST] as number) - x, 0, x - (boxes[box + EAST] as number)) * narrowing;
+    const gapY = Math.max((boxes[box + SOUTH] as number) - y, 0, y - (boxes[box + NORTH] as number));
+    return gapX * gapX + gapY * gapY;
   }
-  for (const { west, south, east, north, line } of stretches) {
-    const gapX = Math.max(west - lon, 0, lon - east) * narrowing;
-    const gapY = Math.max(south - lat, 0, lat - north);
-    if (gapX * gapX + gapY * gapY >= nearest.squared) continue;
-    for (let index = 2; index < line.length; index += 2) {
-      const fromX = ((line[index - 2] as number) / UNITS_PER_DEGREE - lon) * narrowing;
-      const fromY = (line[index - 1] as number) / UNITS_PER_DEGREE - lat;
-      const stepX = ((line[index] as number) / UNITS_PER_DEGREE - lon) * narrowing - fromX;
-      const stepY = (line[index + 1] as number) / UNITS_PER_DEGREE - lat - fromY;
+
+  function search(ring: Ring, box: number) {
+    for (let index = firstOf(box), last = lastOf(box, ring); index < last; index += 2) {
+      const fromX = ((ring[index] as number) - x) * narrowing;
+      const fromY = (ring[index + 1] as number) - y;
+      const stepX = ((ring[index + 2] as number) - x) * narrowing - fromX;
+      const stepY = (ring[index + 3] as number) - y - fromY;
       const along = Math.min(1, Math.max(0, -(fromX * stepX + fromY * stepY) / (stepX * stepX + stepY * stepY) || 0));
-      const x = fromX + along * stepX;
-      const y = fromY + along * stepY;
-      if (x * x + y * y < nearest.squared) nearest = { x, y, squared: x * x + y * y };
+      const [atX, atY] = [fromX + along * stepX, fromY + along * stepY];
+      if (atX * atX + atY * atY >= nearest.squared) continue;
+      nearest.x = atX;
+      nearest.y = atY;
+      nearest.squared = atX * atX + atY * atY;
     }
   }
-  return { lat: lat + nearest.y, lon: lon + nearest.x / narrowing };
+
+  for (const { ring, boxes } of border) {
+    // The stretch with the nearest bounds is a good first guess, and rules most of the others out.
+    let [guess, guessGap] = [0, Infinity];
+    for (let box = 0; box < boxes.length; box += BOX_LENGTH) {
+      const gap = squaredGap(boxes, box);
+      if (gap >= guessGap) continue;
+      guess = box;
+      guessGap = gap;
+    }
+    if (guessGap >= nearest.squared) continue;
+    search(ring, guess);
+    for (let box = 0; box < boxes.length; box += BOX_LENGTH)
+      if (box !== guess && squaredGap(boxes, box) < nearest.squared) search(ring, box);
+  }
+  return { lat: lat + nearest.y / UNITS_PER_DEGREE, lon: lon + nearest.x / narrowing / UNITS_PER_DEGREE };
 }
 
 export function toRegion(shape: Shape): Region {
-  const polygons = shape.map((rings): IndexedPolygon => {
-    const stretches = rings.flatMap(stretchesOf);
-    const { west, south, east, north } = enclosingBounds(stretches);
-    return { west, south, east, north, stretches };
-  });
-  const border = polygons.flatMap(({ stretches }) => stretches);
+  const polygons = shape.map((rings) => ({ bounds: boundsOfRings(rings), rings: rings.map(indexRing) }));
+  const border = polygons.flatMap(({ rings }) => rings);
   return {
     shape,
-    contains: (point) => polygons.some((polygon) => polygonContains(polygon, point)),
+    bytes: border.reduce((sum, { ring, boxes }) => sum + ring.byteLength + boxes.byteLength + BYTES_BESIDE_RING, 0),
+    contains: ({ lat, lon }) =>
+      polygons.some(({ bounds: { west, south, east, north }, rings }) => {
+        if (lon < west || lon > east || lat < south || lat > north) return false;
+        return rings.filter((ring) => encloses(ring, lon * UNITS_PER_DEGREE, lat * UNITS_PER_DEGREE)).length % 2 === 1;
+      }),
     distanceToEdgeM: (point) => distanceM(point, nearestOnBorder(border, point)),
   };
 }

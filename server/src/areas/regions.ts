@@ -1,3 +1,4 @@
+import { setTimeout } from 'node:timers/promises';
 import { LRUCache } from 'lru-cache';
 import type { Db } from '../database/database.ts';
 import { type Region, toRegion } from './region.ts';
@@ -5,7 +6,9 @@ import { unpackShape } from './shape.ts';
 import type { AreaPartRow } from './tables.ts';
 
 const MAX_CACHED_BYTES = 200 * 1024 ** 2;
-const BYTES_BESIDE_SHAPE = 1000;
+/** Leaves room for the shapes that are read on demand. */
+const MAX_BYTES_READ_AHEAD = 0.9 * MAX_CACHED_BYTES;
+const PARTS_PER_READ_AHEAD = 20;
 const PARTS_PER_READ = 200;
 
 type PartKey = Pick<AreaPartRow, 'generation' | 'position'>;
@@ -28,12 +31,12 @@ export function cacheRegions(db: Db) {
     for (const { position, shape } of rows) {
       const part = byPosition.get(position) as PartKey;
       const region = toRegion(unpackShape(shape));
-      cache.set(part, region, { size: shape.length + BYTES_BESIDE_SHAPE });
+      cache.set(part, region, { size: region.bytes });
       into.set(part, region);
     }
   }
 
-  return async function withRegions<Part extends PartKey>(parts: Part[]): Promise<{ part: Part; region: Region }[]> {
+  async function withRegions<Part extends PartKey>(parts: Part[]): Promise<{ part: Part; region: Region }[]> {
     const regions = new Map<PartKey, Region>();
     for (const part of parts) {
       const cached = cache.get(part);
@@ -50,5 +53,18 @@ export function cacheRegions(db: Db) {
       if (!region) throw new PartReplaced();
       return { part, region };
     });
-  };
+  }
+
+  let partsReadAhead = 0;
+
+  /** Reads as many of these as there is room for, a few at a time. A later call goes on where the last one stopped. */
+  async function readAhead(parts: PartKey[], signal?: AbortSignal) {
+    while (partsReadAhead < parts.length && cache.calculatedSize < MAX_BYTES_READ_AHEAD) {
+      await withRegions(parts.slice(partsReadAhead, partsReadAhead + PARTS_PER_READ_AHEAD));
+      partsReadAhead += PARTS_PER_READ_AHEAD;
+      await setTimeout(1, undefined, { signal });
+    }
+  }
+
+  return { withRegions, readAhead };
 }

@@ -35,18 +35,27 @@ export const toShape = (geometry: Polygon | MultiPolygon): Shape =>
     .filter(([outer]) => hasThreeCorners(outer))
     .map((rings) => rings.filter(hasThreeCorners));
 
-export function boundsOfRings(rings: Ring[]): Bounds {
-  let [west, south, east, north] = [Infinity, Infinity, -Infinity, -Infinity];
-  for (const ring of rings) {
-    for (let index = 0; index < ring.length; index += 2) {
-      const lon = ring[index] as number;
-      const lat = ring[index + 1] as number;
-      if (lon < west) west = lon;
-      if (lon > east) east = lon;
-      if (lat < south) south = lat;
-      if (lat > north) north = lat;
-    }
+/** In units, of the points from one index of a ring to another. */
+export function extentOf(ring: Ring, first = 0, last = ring.length - 2): Bounds {
+  let [west, south, east, north] = [
+    ring[first] as number,
+    ring[first + 1] as number,
+    ring[first] as number,
+    ring[first + 1] as number,
+  ];
+  for (let index = first + 2; index <= last; index += 2) {
+    const lon = ring[index] as number;
+    const lat = ring[index + 1] as number;
+    if (lon < west) west = lon;
+    if (lon > east) east = lon;
+    if (lat < south) south = lat;
+    if (lat > north) north = lat;
   }
+  return { west, south, east, north };
+}
+
+export function boundsOfRings(rings: Ring[]): Bounds {
+  const { west, south, east, north } = enclosingBounds(rings.map((ring) => extentOf(ring)));
   return {
     west: west / UNITS_PER_DEGREE,
     south: south / UNITS_PER_DEGREE,
@@ -76,7 +85,8 @@ export function packShape(shape: Shape): string {
 }
 
 export function unpackShape(packed: string): Shape {
-  const numbers = new Int32Array(new Uint8Array(Buffer.from(packed, 'base64')).buffer);
+  const numbers = new Int32Array(Buffer.byteLength(packed, 'base64') / Int32Array.BYTES_PER_ELEMENT);
+  Buffer.from(numbers.buffer).write(packed, 'base64');
   const shape: Shape = [];
   for (let start = 0; start < numbers.length; ) {
     const length = numbers[start++] as number;
