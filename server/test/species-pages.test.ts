@@ -1,6 +1,6 @@
 import { sql } from 'kysely';
 import { afterAll, beforeAll, describe, expect, test, vi } from 'vitest';
-import { MANY_FINDS } from '../src/observations/lagging-figures.ts';
+import { MANY_FINDS } from '../src/figures/figure.ts';
 import { MAX_LISTED_FINDS } from '../src/species-pages/distribution.ts';
 import { pointAt } from './support/places.ts';
 import { startServer } from './support/server.ts';

@@ -6,7 +6,7 @@ import { handle } from '../http/endpoint.ts';
 import { readCursor, toPage } from '../http/paging.ts';
 import { watchRankedSpecies } from '../species-pages/ranked-species.ts';
 import { deleteProject, listProjects, saveProject } from './projects.ts';
-import { type CountedSpecies, watchSquareSpecies } from './square-species.ts';
+import { watchSquareSpecies } from './square-species.ts';
 
 export function atlasRoutes(context: Context) {
   const { db } = context;
@@ -15,16 +15,14 @@ export function atlasRoutes(context: Context) {
   return [
     handle(atlasApi.species, async ({ params, query: { list, groupId, date, cursor, limit } }) => {
       const [start] = readCursor(cursor) ?? [0];
-      const { seen, missing } = await speciesOfSquare(params.code, date ?? danishDate(Date.now()));
-      const isInGroup = ({ species }: CountedSpecies) => !groupId || species.groupId === groupId;
-      const lists = { seen: seen.filter(isInGroup), missing: missing.filter(isInGroup) };
+      const lists = await speciesOfSquare(params.code, date ?? danishDate(Date.now()), groupId);
       const { items, nextCursor } = toPage(lists[list].slice(start), limit, ({ species }) => [
         start + limit,
         species.id,
       ]);
       const listed = await (await rankedSpecies()).listing(items.map(({ species }) => species));
       return {
-        items: items.map((entry) => ({ ...entry, species: listed(entry.species) })),
+        items: items.map((entry) => ({ ...lists.describe(entry), species: listed(entry.species) })),
         nextCursor,
         totals: { seen: lists.seen.length, missing: lists.missing.length },
       };

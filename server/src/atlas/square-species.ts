@@ -2,13 +2,12 @@
 import type { SquareList, SquareSpecies } from '@feltbog/core/atlas/api';
 import { squaresAround } from '@feltbog/core/atlas/grid';
 import { DAY_MS } from '@feltbog/core/calendar/danish-time';
-import { sql } from 'kysely';
+import type { GroupId } from '@feltbog/core/species/groups';
 import { LRUCache } from 'lru-cache';
 import type { Context } from '../context.ts';
-import type { Db } from '../database/database.ts';
-import { cacheLaggingFigures } from '../observations/lagging-figures.ts';
-import { countsPublicly } from '../observations/visibility.ts';
+import { readFigures } from '../figures/cache.ts';
 import type { Catalog, CatalogSpecies } from '../species/catalog.ts';
+import { type SquareCounts, squareFigure } from './square-counts.ts';
 
 const SEASON_DAYS = 10;
 const MAX_KEPT_LISTS = 10;
@@ -20,67 +19,65 @@ const seasonOf = (date: string) =>
     0,
   );
 
-function countSquare(reader: Db, code: string) {
-  return reader
-    .selectFrom('observations')
-    .select([
-      'speciesId',
-      sql<number>`count(*)`.as('count'),
-      sql<number>`coalesce(sum(distinct 1 << ("calendarDay" / 100)), 0)`.as('months'),
-    ])
-    .where('atlasSquare', '=', code)
-    .where(countsPublicly)
-    .groupBy('speciesId')
-    .execute();
+interface Entry {
+  species: CatalogSpecies;
+  id: number;
+  count: number;
+  months: number;
 }
 
-type Counts = Awaited<ReturnType<typeof countSquare>>;
-
-export type CountedSpecies = SquareSpecies & { species: CatalogSpecies };
-
-function bySpecies({ byId }: Catalog, squares: Counts[], season: number): Map<string, CountedSpecies> {
-  const entries = new Map<string, CountedSpecies>();
-  for (const { speciesId, count, months } of squares.flat()) {
-    const species = byId(speciesId);
-    if (!species) continue;
-    const entry = entries.get(species.id) ?? { species, count: 0, inSeason: false };
-    entry.count += count;
-    entry.inSeason ||= (months & season) !== 0;
-    entries.set(species.id, entry);
+function bySpecies({ byId }: Catalog, squares: SquareCounts[]): Map<CatalogSpecies, Entry> {
+  const entries = new Map<CatalogSpecies, Entry>();
+  for (const square of squares) {
+    for (const [speciesId, count, months] of square) {
+      const species = byId(speciesId);
+      if (!species) continue;
+      const entry = entries.get(species);
+      if (!entry) entries.set(species, { species, id: Number(species.id), count, months });
+      else {
+        entry.count += count;
+        entry.months |= months;
+      }
+    }
   }
   return entries;
 }
 
-const mostFindsFirst = (a: CountedSpecies, b: CountedSpecies) =>
-  b.count - a.count || Number(a.species.id) - Number(b.species.id);
+const mostFindsFirst = (a: Entry, b: Entry) => b.count - a.count || a.id - b.id;
 
-type Lists = Record<SquareList, CountedSpecies[]>;
+type Lists = Record<SquareList, Entry[]>;
 
-function toLists(catalog: Catalog, here: Counts, around: Counts[], season: number): Lists {
-  const seen = bySpecies(catalog, [here], season);
-  const missing = [...bySpecies(catalog, around, season).values()].filter(({ species }) => !seen.has(species.id));
+function toLists(catalog: Catalog, squares: SquareCounts[]): Lists {
+  const seen = bySpecies(catalog, squares.slice(0, 1));
+  const missing = [...bySpecies(catalog, squares.slice(1)).values()].filter(({ species }) => !seen.has(species));
+  return { seen: [...seen.values()].sort(mostFindsFirst), missing: missing.sort(mostFindsFirst) };
+}
+
+/** What is missing is listed with the species that are in season first. */
+function listsFor({ seen, missing }: Lists, date: string, groupId?: GroupId) {
+  const season = seasonOf(date);
+  const isInSeason = ({ months }: Entry) => (months & season) !== 0;
+  const inGroup = (entries: Entry[]) =>
+    groupId ? entries.filter(({ species }) => species.groupId === groupId) : entries;
+  const absent = inGroup(missing);
   return {
-    seen: [...seen.values()].sort(mostFindsFirst),
-    missing: missing.sort((a, b) => Number(b.inSeason) - Number(a.inSeason) || mostFindsFirst(a, b)),
+    seen: inGroup(seen),
+    missing: absent.filter(isInSeason).concat(absent.filter((entry) => !isInSeason(entry))),
+    describe: (entry: Entry): Omit<SquareSpecies, 'species'> => ({ count: entry.count, inSeason: isInSeason(entry) }),
   };
 }
 
 /** Each square's counts are kept apart, so that a new find has only its own square counted again. */
-export function watchSquareSpecies({ db, reader, catalog }: Pick<Context, 'db' | 'reader' | 'catalog'>) {
-  const keptCounts = cacheLaggingFigures<Counts>(db, (counts) => counts);
+export function watchSquareSpecies(context: Pick<Context, 'db' | 'reader' | 'catalog'>) {
   const keptLists = new LRUCache<string, { basis: unknown[]; lists: Lists }>({ max: MAX_KEPT_LISTS });
 
-  return async (code: string, date: string): Promise<Lists> => {
-    const season = seasonOf(date);
-    const species = await catalog();
-    const count = (atlasSquare: string) =>
-      keptCounts(atlasSquare, [{ atlasSquare }], () => countSquare(reader, atlasSquare));
-    const [here, ...around] = await Promise.all([count(code), ...squaresAround(code).map(count)]);
-    const basis = [species, season, here, ...around];
+  return async (code: string, date: string, groupId?: GroupId) => {
+    const catalog = await context.catalog();
+    const squares = await readFigures(context, [code, ...squaresAround(code)].map(squareFigure));
+    const basis = [catalog, ...squares];
     const kept = keptLists.get(code);
-    if (kept?.basis.every((part, index) => part === basis[index])) return kept.lists;
-    const lists = toLists(species, here, around, season);
+    const lists = kept?.basis.every((part, index) => part === basis[index]) ? kept.lists : toLists(catalog, squares);
     keptLists.set(code, { basis, lists });
-    return lists;
+    return listsFor(lists, date, groupId);
   };
 }

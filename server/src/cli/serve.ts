@@ -3,7 +3,7 @@ import { InvalidArgumentError } from 'commander';
 import type { Context } from '../context.ts';
 import { fetchMissingInBackground } from '../fetching/first-start.ts';
 import { OperatorError } from '../operator-error.ts';
-import { keepQueueAssessed } from '../review/assessing.ts';
+import { startBackgroundWork } from './background.ts';
 import { type CommandGroups, withContext } from './command.ts';
 
 const LOOPBACK = /^(localhost|::1|127(\.\d+){3})$/;
@@ -27,15 +27,13 @@ async function serve(context: Context, { host, port }: { host: string; port: num
   const { buildServer } = await import('../http/server.ts');
   const app = await buildServer(context);
   const stopping = Promise.race([once(process, 'SIGINT'), once(process, 'SIGTERM')]);
-  const assessing = new AbortController();
-  const assessed = keepQueueAssessed(context, assessing.signal, (error) => app.log.error(error));
+  const background = startBackgroundWork(context, (error) => app.log.error(error));
   try {
     console.log(`Feltbog is running at ${await app.listen({ host, port })}`);
     using _fetching = settings.offline ? undefined : fetchMissingInBackground(settings);
     await stopping;
   } finally {
-    assessing.abort();
-    await Promise.all([app.close(), assessed]);
+    await Promise.all([app.close(), background.stop()]);
   }
 }
 

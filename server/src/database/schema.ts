@@ -1,6 +1,7 @@
 import type { AccountTables } from '../accounts/tables.ts';
 import type { AreasTables } from '../areas/tables.ts';
 import type { AtlasTables } from '../atlas/tables.ts';
+import type { FiguresTables } from '../figures/tables.ts';
 import type { HidingTables } from '../hiding/tables.ts';
 import type { IdentificationTables } from '../identification/tables.ts';
 import type { ImportedFindsTables } from '../imported-finds/tables.ts';
@@ -21,6 +22,7 @@ export interface Schema
     SpeciesTables,
     ObservationTables,
     PhotoTables,
+    FiguresTables,
     HidingTables,
     AreasTables,
     AtlasTables,

@@ -1,4 +1,3 @@
-import { LRUCache } from 'lru-cache';
 import type { Db } from '../database/database.ts';
 import { advanceRevision } from '../database/revisions.ts';
 import type { ObservationRow } from './tables.ts';
@@ -30,28 +29,24 @@ export async function noteChangedFinds(db: Db, ...finds: Scope[]) {
 /** Call after writing many finds at once. */
 export const noteBulkChange = (db: Db) => advanceRevision(db, BULK_REVISION);
 
-/** Two texts: one differs after any change to the finds in scope, the other after any but an addition. */
-export async function readFindRevisions(db: Db, scopes: Scope[]) {
-  const names = [BULK_REVISION, ...revisionNames('finds', scopes), ...revisionNames('withdrawals', scopes)];
-  const rows = await db.selectFrom('revisions').selectAll().where('name', 'in', names).orderBy('name').execute();
-  return {
-    changes: JSON.stringify(rows),
-    withdrawals: JSON.stringify(rows.filter(({ name }) => !name.startsWith('finds:'))),
-  };
+/** Each number only ever grows. */
+export interface FindRevisions {
+  bulk: number;
+  /** Grows with any change to a single find in scope. */
+  changes: number;
+  /** Grows with any of those but an addition. */
+  withdrawals: number;
 }
 
-export type FindRevisions = Awaited<ReturnType<typeof readFindRevisions>>;
-
-/** Keeps figures that are slow to count, each until a find of its species or in its squares changes. */
-export function cacheUntilFindsChange<Value extends object>(db: Db, maxEntries: number) {
-  const cache = new LRUCache<string, { revisions: string; value: Promise<Value> }>({ max: maxEntries });
-  return async (key: string, scopes: Scope[], count: () => Promise<Value>): Promise<Value> => {
-    const revisions = (await readFindRevisions(db, scopes)).changes;
-    const cached = cache.get(key);
-    if (cached?.revisions === revisions) return cached.value;
-    const value = count();
-    cache.set(key, { revisions, value });
-    value.catch(() => cache.delete(key));
-    return value;
-  };
+/** Reads the revisions of all these scopes at once, and gives those of any of them. */
+export async function lookUpFindRevisions(db: Db, all: Scope[]): Promise<(scopes: Scope[]) => FindRevisions> {
+  const names = [BULK_REVISION, ...revisionNames('finds', all), ...revisionNames('withdrawals', all)];
+  const rows = await db.selectFrom('revisions').selectAll().where('name', 'in', names).execute();
+  const revisions = new Map(rows.map(({ name, revision }) => [name, revision]));
+  const sumOf = (names: string[]) => names.reduce((sum, name) => sum + (revisions.get(name) ?? 0), 0);
+  return (scopes) => ({
+    bulk: sumOf([BULK_REVISION]),
+    changes: sumOf(revisionNames('finds', scopes)),
+    withdrawals: sumOf(revisionNames('withdrawals', scopes)),
+  });
 }

@@ -1,18 +1,27 @@
 import { statfs } from 'node:fs/promises';
+import { AREA_KINDS } from '@feltbog/core/areas/area';
 import type { LoadedData } from '@feltbog/core/operations/api';
 import manifest from '../../../package.json' with { type: 'json' };
+import { countAreas } from '../areas/lookup.ts';
 import type { Context } from '../context.ts';
 import { toIso } from '../database/columns.ts';
 import type { Db } from '../database/database.ts';
 import { sources } from '../fetching/sources.ts';
 import { readFetchStatus } from '../fetching/status.ts';
+import { readFigure } from '../figures/cache.ts';
+import type { Figure } from '../figures/figure.ts';
 import { readValue } from '../installation/values.ts';
-import { cacheUntilFindsChange } from '../observations/changes.ts';
 import { openMailer } from './mail.ts';
 
-async function countRows(db: Db, table: 'users' | 'observations') {
-  return (await db.selectFrom(table).select(db.fn.countAll<number>().as('count')).executeTakeFirstOrThrow()).count;
-}
+const countMembers = (db: Db) =>
+  db.selectFrom('users').select(db.fn.countAll<number>().as('count')).executeTakeFirstOrThrow();
+
+const countOwnFinds = (db: Db) =>
+  db
+    .selectFrom('observations')
+    .select(db.fn.countAll<number>().as('count'))
+    .where('sourceName', 'is', null)
+    .executeTakeFirstOrThrow();
 
 const countImportedFinds = (db: Db) =>
   db
@@ -24,15 +33,11 @@ const countImportedFinds = (db: Db) =>
     .$narrowType<{ source: string }>()
     .execute();
 
-const countAreas = (db: Db) =>
-  db
-    .selectFrom('areaParts')
-    .innerJoin('areaSources', 'areaSources.generation', 'areaParts.generation')
-    .select(({ fn }) => ['kind', fn.count<number>('areaId').distinct().as('count')])
-    .where('publishedAt', 'is not', null)
-    .groupBy('kind')
-    .orderBy('kind')
-    .execute();
+export const importedFindsFigure: Figure<LoadedData['importedFinds']> = {
+  name: 'imported finds',
+  scopes: [],
+  count: async (reader) => ({ finds: 0, value: await countImportedFinds(reader) }),
+};
 
 const measurePhotos = (db: Db) =>
   db
@@ -66,24 +71,25 @@ async function describeServer({ db, engine, photoStore, settings }: Context): Pr
   };
 }
 
-export function watchLoadedData(context: Context): () => Promise<LoadedData> {
+export async function loadedData(context: Context): Promise<LoadedData> {
   const { db, reader } = context;
-  const untilNextImport = cacheUntilFindsChange<LoadedData['importedFinds']>(db, 1);
-  return async () => {
-    const [{ species, starterOnly }, allFinds, importedFinds] = await Promise.all([
-      context.catalog(),
-      countRows(reader, 'observations'),
-      untilNextImport('imported', [], () => countImportedFinds(reader)),
-    ]);
-    return {
-      members: await countRows(reader, 'users'),
-      species: { count: species.length, starterOnly },
-      areas: await countAreas(reader),
-      ownFinds: importedFinds.reduce((rest, { count }) => rest - count, allFinds),
-      importedFinds,
-      photos: await measurePhotos(reader),
-      fetches: await Promise.all(sources.map(({ name }) => describeFetch(db, name))),
-      server: await describeServer(context),
-    };
+  const [{ species, starterOnly }, members, areas, ownFinds, importedFinds] = await Promise.all([
+    context.catalog(),
+    countMembers(reader),
+    countAreas(context),
+    countOwnFinds(reader),
+    readFigure(context, importedFindsFigure),
+  ]);
+  return {
+    members: members.count,
+    species: { count: species.length, starterOnly },
+    areas: AREA_KINDS.toSorted()
+      .map((kind) => ({ kind, count: areas[kind] }))
+      .filter(({ count }) => count > 0),
+    ownFinds: ownFinds.count,
+    importedFinds,
+    photos: await measurePhotos(reader),
+    fetches: await Promise.all(sources.map(({ name }) => describeFetch(db, name))),
+    server: await describeServer(context),
   };
 }

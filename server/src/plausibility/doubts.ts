@@ -1,10 +1,12 @@
 import { GOOD_ACCURACY_M } from '@feltbog/core/observations/position';
 import type { Doubt } from '@feltbog/core/plausibility/doubt';
 import type { Context } from '../context.ts';
+import { readFigure } from '../figures/cache.ts';
 import type { ObservationRow } from '../observations/tables.ts';
+import { storedIds } from '../species-pages/stored-ids.ts';
 import { isUnusualCount } from './counts.ts';
 import { earlierReportId } from './duplicates.ts';
-import { type Profile, watchProfiles } from './profiles.ts';
+import { isRare, type Profile, profileFigure } from './profiles.ts';
 import { kmOutsideRange } from './range.ts';
 
 const RED_LISTED = ['RE', 'CR', 'EN', 'VU', 'NT'];
@@ -28,12 +30,10 @@ export interface Claim
   id?: string;
 }
 
-type Doubter = (claim: Claim, hasPhoto: boolean) => Promise<Doubt[]>;
-
 function* learntDoubts({ week, atlasSquare, count, lifeStage }: Claim, profile: Profile): Generator<Doubt> {
   // The finds held are mostly of adults, and say little about when and in what numbers the other stages occur.
   const isComparable = lifeStage === null || lifeStage === 'adult';
-  if (isComparable && week !== null && profile.offWeeks.has(week)) yield { kind: 'season' };
+  if (isComparable && week !== null && profile.offWeeks.includes(week)) yield { kind: 'season' };
 
   const distanceKm = kmOutsideRange(profile.range, atlasSquare);
   if (distanceKm) yield { kind: 'range', distanceKm };
@@ -42,32 +42,21 @@ function* learntDoubts({ week, atlasSquare, count, lifeStage }: Claim, profile: 
   if (isComparable && count && usualMax && isUnusualCount(count, usualMax)) yield { kind: 'count', usualMax };
 }
 
-function createDoubter(context: Context): Doubter {
-  const profileOf = watchProfiles(context);
-  return async (claim, hasPhoto) => {
-    const species = (await context.catalog()).byId(claim.speciesId);
-    if (!species) return [];
-    const profile = await profileOf(species);
-    const doubts = [...learntDoubts(claim, profile)];
+/** The reasons to doubt a find, for the Report form and the review queue alike. */
+export async function doubtsAbout(context: Context, claim: Claim, hasPhoto: boolean): Promise<Doubt[]> {
+  const species = (await context.catalog()).byId(claim.speciesId);
+  if (!species) return [];
+  const profile = await readFigure(context, profileFigure(storedIds(species)));
+  const doubts = [...learntDoubts(claim, profile)];
 
-    const category = RED_LISTED.find((listed) => listed === species.redList);
-    if (!hasPhoto && category) doubts.push({ kind: 'redListed', category });
-    else if (!hasPhoto && profile.isRare) doubts.push({ kind: 'rare' });
+  const category = RED_LISTED.find((listed) => listed === species.redList);
+  if (!hasPhoto && category) doubts.push({ kind: 'redListed', category });
+  else if (!hasPhoto && (await isRare(context, species, profile))) doubts.push({ kind: 'rare' });
 
-    const findId = await earlierReportId(context.db, claim, [Number(species.id), ...species.formerIds]);
-    if (findId) doubts.push({ kind: 'duplicate', findId });
+  const findId = await earlierReportId(context.db, claim, storedIds(species));
+  if (findId) doubts.push({ kind: 'duplicate', findId });
 
-    const { accuracyM } = claim;
-    if (accuracyM !== null && accuracyM > GOOD_ACCURACY_M) doubts.push({ kind: 'accuracy', accuracyM });
-    return doubts;
-  };
-}
-
-const doubters = new WeakMap<Context, Doubter>();
-
-/** The reasons to doubt a find. The Report form and the review queue share what has been learnt. */
-export function doubtsAbout(context: Context, claim: Claim, hasPhoto: boolean): Promise<Doubt[]> {
-  const doubter = doubters.get(context) ?? createDoubter(context);
-  doubters.set(context, doubter);
-  return doubter(claim, hasPhoto);
+  const { accuracyM } = claim;
+  if (accuracyM !== null && accuracyM > GOOD_ACCURACY_M) doubts.push({ kind: 'accuracy', accuracyM });
+  return doubts;
 }

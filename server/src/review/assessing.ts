@@ -1,4 +1,3 @@
-import { setTimeout } from 'node:timers/promises';
 import type { Context } from '../context.ts';
 import { letOthersWrite } from '../database/batches.ts';
 import { flag } from '../database/columns.ts';
@@ -19,7 +18,6 @@ import {
 } from './queue-columns.ts';
 
 const BATCH_SIZE = 100;
-const POLL_INTERVAL_MS = 5000;
 const ASSESSED_AGAINST = 'queueAssessedAgainst';
 
 const differs = (find: AssessedRow, assessment: Assessment) =>
@@ -74,7 +72,7 @@ const unassessed = ({ db }: Context, limit: number) =>
     .limit(limit)
     .execute();
 
-/** Assesses what has come in over the last moments. A larger backlog is left to `keepQueueAssessed`. */
+/** Assesses what has come in over the last moments. A larger backlog is left to `assessQueue`. */
 export async function assessLatest(context: Context) {
   const finds = await unassessed(context, BATCH_SIZE + 1);
   if (finds.length <= BATCH_SIZE) await assess(context, finds);
@@ -106,17 +104,5 @@ export async function assessQueue(context: Context, signal?: AbortSignal) {
     await assess(context, finds);
     await letOthersWrite();
     finds = await unassessed(context, BATCH_SIZE);
-  }
-}
-
-/** Runs beside the server until the signal aborts, so that neither a save nor a page of the queue waits for learning. */
-export async function keepQueueAssessed(context: Context, signal: AbortSignal, onError: (error: unknown) => void) {
-  while (!signal.aborted) {
-    try {
-      await setTimeout(POLL_INTERVAL_MS, undefined, { signal });
-      await assessQueue(context, signal);
-    } catch (error) {
-      if (!signal.aborted) onError(error);
-    }
   }
 }

@@ -5,8 +5,9 @@ import { DENMARK } from '@feltbog/core/observations/position';
 import { type RawBuilder, sql } from 'kysely';
 import type { Context } from '../context.ts';
 import type { Db } from '../database/database.ts';
+import { readFigure } from '../figures/cache.ts';
+import type { Figure } from '../figures/figure.ts';
 import { isInBounds, mergeSpots, pointsAsSpots } from '../nearby/spots.ts';
-import { cacheLaggingFigures } from '../observations/lagging-figures.ts';
 import { isPublicPoint } from '../observations/visibility.ts';
 
 export const MAX_LISTED_FINDS = 20_000;
@@ -34,16 +35,32 @@ function selectCellsOf(speciesIds: number[]) {
 const touches = (a: Bounds, b: Bounds) =>
   a.south <= b.north && b.south <= a.north && a.west <= b.east && b.west <= a.east;
 
+const spotsFigure = (
+  ids: number[],
+  subject: string,
+  size: number,
+  spots: () => RawBuilder<unknown>,
+): Figure<Spot[]> => ({
+  name: `map ${ids} ${subject}`,
+  scopes: ids.map((speciesId) => ({ speciesId })),
+  async count(reader) {
+    const value = await mergeSpots(reader, spots(), size);
+    return { finds: value.reduce((sum, { count }) => sum + count, 0), value };
+  },
+});
+
 /** A grid of whole cells is counted once for all the country, so that moving the map costs nothing more. */
-export function watchDistributions({ db, reader }: Pick<Context, 'db' | 'reader'>) {
-  const kept = cacheLaggingFigures<Spot[]>(db, (spots) => spots);
-  return async (speciesIds: number[], bounds: Bounds): Promise<Spot[]> => {
-    const view = overlap(bounds, DENMARK);
-    const size = meshSize(view);
-    const scopes = speciesIds.map((speciesId) => ({ speciesId }));
-    const count = (subject: string, spots: RawBuilder<unknown>) =>
-      kept(`${speciesIds} ${subject}`, scopes, () => mergeSpots(reader, spots, size));
-    if (size < 1) return count(JSON.stringify(view), pointsAsSpots(selectPointsOf(speciesIds, view, sql`lat, lon`)));
-    return (await count(String(size), selectCellsOf(speciesIds))).filter((spot) => touches(spot, view));
-  };
+const gridFigure = (speciesIds: number[], size: number) =>
+  spotsFigure(speciesIds, String(size), size, () => selectCellsOf(speciesIds));
+
+/** The maps of the whole country, and of the next step in. */
+export const overviewFigures = (speciesIds: number[]) =>
+  [1, 2].map((zoom) => gridFigure(speciesIds, meshSize(DENMARK) / zoom));
+
+export async function distributionOf(context: Context, speciesIds: number[], bounds: Bounds): Promise<Spot[]> {
+  const view = overlap(bounds, DENMARK);
+  const size = meshSize(view);
+  if (size >= 1) return (await readFigure(context, gridFigure(speciesIds, size))).filter((spot) => touches(spot, view));
+  const points = () => pointsAsSpots(selectPointsOf(speciesIds, view, sql`lat, lon`));
+  return readFigure(context, spotsFigure(speciesIds, JSON.stringify(view), size, points));
 }

@@ -1,8 +1,7 @@
 import { WEEKS_IN_YEAR } from '@feltbog/core/species-pages/species-page';
 import { sql } from 'kysely';
-import type { Context } from '../context.ts';
 import type { Db } from '../database/database.ts';
-import { cacheLaggingFigures } from '../observations/lagging-figures.ts';
+import type { Figure } from '../figures/figure.ts';
 import { countsPublicly, isPublicPoint } from '../observations/visibility.ts';
 import { chooseMembersPhotos } from './photos.ts';
 
@@ -46,10 +45,11 @@ async function countFigures(reader: Db, speciesIds: number[]) {
 
 export type Figures = Awaited<ReturnType<typeof countFigures>>;
 
-export function watchFigures({ db, reader }: Pick<Context, 'db' | 'reader'>) {
-  const kept = cacheLaggingFigures<Figures>(db, ({ findCount }) => [{ count: findCount }]);
-  return (speciesIds: number[]) => {
-    const scopes = speciesIds.map((speciesId) => ({ speciesId }));
-    return kept(String(speciesIds), scopes, () => countFigures(reader, speciesIds));
-  };
-}
+export const pageFigure = (speciesIds: number[]): Figure<Figures> => ({
+  name: `page ${speciesIds}`,
+  scopes: speciesIds.map((speciesId) => ({ speciesId })),
+  async count(reader) {
+    const value = await countFigures(reader, speciesIds);
+    return { finds: value.findCount, value };
+  },
+});

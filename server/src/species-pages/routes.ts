@@ -2,17 +2,15 @@ import { Problem } from '@feltbog/core/api/problem';
 import { wholeList } from '@feltbog/core/api/schemas';
 import { speciesPagesApi } from '@feltbog/core/species-pages/api';
 import type { Context } from '../context.ts';
+import { readFigure } from '../figures/cache.ts';
 import { handle } from '../http/endpoint.ts';
 import { pageOfLatestFinds } from '../nearby/latest-finds.ts';
-import { selectListableFinds, watchDistributions } from './distribution.ts';
-import { watchFigures } from './figures.ts';
+import { distributionOf, selectListableFinds } from './distribution.ts';
+import { pageFigure } from './figures.ts';
 import { assemblePage } from './page.ts';
 import { storedIds } from './stored-ids.ts';
 
 export function speciesPagesRoutes(context: Context) {
-  const figuresOf = watchFigures(context);
-  const distributionOf = watchDistributions(context);
-
   async function requireSpecies(id: string) {
     const species = (await context.catalog()).byId(id);
     if (!species) throw new Problem('not_found');
@@ -22,11 +20,11 @@ export function speciesPagesRoutes(context: Context) {
   return [
     handle(speciesPagesApi.get, async ({ params }) => {
       const species = await requireSpecies(params.id);
-      return assemblePage(context.db, species, await figuresOf(storedIds(species)));
+      return assemblePage(context.db, species, await readFigure(context, pageFigure(storedIds(species))));
     }),
 
     handle(speciesPagesApi.map, async ({ params, query }) =>
-      wholeList(await distributionOf(storedIds(await requireSpecies(params.id)), query)),
+      wholeList(await distributionOf(context, storedIds(await requireSpecies(params.id)), query)),
     ),
 
     handle(speciesPagesApi.finds, async ({ viewer, params, query }) => {
