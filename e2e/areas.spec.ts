@@ -75,7 +75,7 @@ test('an admin adds a project, and Atlas opens it with the square', async ({ pag
   await field(page, 'Website address').fill('biatlas');
   await button(page, 'Save').click();
   await expect(text(page, 'Enter a web address', false)).toBeVisible();
-  await field(page, 'Website address').fill(`${server.address}/api/v1/health?square={mgrs}`);
+  await field(page, 'Website address').fill(`${server.address}/icons/192.png?square={mgrs}`);
   await button(page, 'Save').click();
   await expect(page.getByRole('button', { name: /^Biatlas/ })).toBeVisible();
 

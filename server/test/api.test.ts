@@ -1,5 +1,8 @@
 import { allRoutes } from '@feltbog/core/api/declaration';
+import { routeUrl } from '@feltbog/core/api/url';
+import { speciesPagesApi } from '@feltbog/core/species-pages/api';
 import { expect, test } from 'vitest';
+import { newFind } from './support/client.ts';
 import { feltbog } from './support/command-line.ts';
 import { newInstallation, startServer } from './support/server.ts';
 
@@ -37,6 +40,30 @@ test.each([
   ['an id that is none', ['GET', '/observations/17'], 'invalid_value'],
 ])('%s gets a problem', async (_, request, code) => {
   expect((await visitor.send(...request)).body.code).toBe(code);
+});
+
+test.each([
+  ['/finds/export?format=csv&groupid=birds', 'groupid'],
+  ['/finds?status=all&species=1', 'species'],
+  ['/gbif/dwca.zip?from=2020-01-01', 'from'],
+  ['/groups?constructor=1', 'constructor'],
+])('%s is refused, and not answered without the filter', async (path, field) => {
+  expect((await visitor.get(path)).body).toMatchObject({ status: 400, code: 'unknown_parameter', field });
+});
+
+test.each(['hideplace', 'hide_place', 'HidePlace'])(
+  'a report with %s is refused, and not made public',
+  async (field) => {
+    const member = await server.member();
+    const { body } = await member.post('/observations', newFind({ [field]: true }));
+    expect(body).toMatchObject({ status: 400, code: 'unknown_parameter', field });
+    expect((await member.get('/observations/mine')).body.items).toEqual([]);
+  },
+);
+
+test('the client sends only the parameters that a route has', () => {
+  const spot = { south: 56, count: 3 };
+  expect(routeUrl(speciesPagesApi.map, { params: { id: '1' }, query: spot })).toBe('/api/v1/species/1/map?south=56');
 });
 
 test('two commands can set up a new installation at the same moment', async () => {

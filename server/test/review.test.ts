@@ -155,7 +155,8 @@ test('the queue is filtered and ordered, and follows edits and imports', async (
       cursor = page.nextCursor;
     }
     expect(idsOf(seen)).toEqual(idsOf(finds));
-    expect((await reviewer.get(`/review/count?${new URLSearchParams(query)}`)).body.count).toBe(finds.length);
+    const { order: _, ...filter } = query;
+    expect((await reviewer.get(`/review/count?${new URLSearchParams(filter)}`)).body.count).toBe(finds.length);
   };
   await expectQueue({}, vague, plain, winter, bird);
 

@@ -8,6 +8,11 @@ export const requestErrors = {
     en: 'The text holds characters that cannot be stored.',
     da: 'Teksten indeholder tegn, der ikke kan gemmes.',
   },
+  unknown_parameter: {
+    status: 400,
+    en: 'This call has no parameter of that name. Check the spelling at /api/docs.',
+    da: 'Kaldet har ingen parameter med det navn. Se stavemåden på /api/docs.',
+  },
   malformed_request: { status: 400, en: 'The request could not be read.', da: 'Forespørgslen kunne ikke læses.' },
   forbidden: { status: 403, en: 'Your account may not do this.', da: 'Din konto har ikke adgang til dette.' },
   cross_site_request: {

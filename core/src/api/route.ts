@@ -8,6 +8,8 @@ export const ACCOUNT_HEADER = 'feltbog-account';
 
 export type Access = 'anyone' | 'member' | Role;
 
+type ObjectSchema = v.GenericSchema & { entries: v.ObjectEntries };
+
 export interface Route {
   method: 'GET' | 'POST' | 'PUT' | 'PATCH' | 'DELETE';
   /** Under API_PREFIX, with `:name` for each entry of `params`. */
@@ -15,9 +17,9 @@ export interface Route {
   summary: string;
   access: Access;
   params?: v.GenericSchema;
-  query?: v.GenericSchema;
+  query?: ObjectSchema;
   /** JSON, or the text fields of the multipart form when `upload` is set. */
-  body?: v.GenericSchema;
+  body?: ObjectSchema;
   /** The name of the multipart field that carries a file. */
   upload?: string;
   /** The JSON answer. A route with neither this nor `download` answers 204. */
@@ -29,6 +31,8 @@ export interface Route {
 }
 
 export const route = <const R extends Route>(declaration: R): R => declaration;
+
+export const namesIn = (schema: ObjectSchema | undefined) => Object.keys(schema?.entries ?? {});
 
 type Part = 'params' | 'query' | 'body';
 

@@ -1,22 +1,11 @@
 import { allRoutes } from '@feltbog/core/api/declaration';
-import { validate } from '@feltbog/core/api/problem';
 import { API_PREFIX, type Route } from '@feltbog/core/api/route';
-import type { FastifyInstance, FastifyReply, FastifyRequest } from 'fastify';
+import type { FastifyInstance, FastifyReply } from 'fastify';
 import { identify, requireAccess } from '../accounts/access.ts';
 import type { Context } from '../context.ts';
 import type { Endpoint, Viewer } from './endpoint.ts';
+import { readInput } from './input.ts';
 import { createRequestLimit } from './request-limit.ts';
-import { readUpload } from './upload.ts';
-
-async function readInput(route: Route, request: FastifyRequest) {
-  const upload = route.upload ? await readUpload(request, route.upload) : undefined;
-  return {
-    params: route.params && validate(route.params, request.params),
-    query: route.query && validate(route.query, request.query),
-    body: route.body && validate(route.body, upload?.fields ?? request.body),
-    file: upload?.file,
-  };
-}
 
 function send(route: Route, reply: FastifyReply, answer: unknown) {
   if (route.download) return reply.type(String(reply.getHeader('content-type') ?? route.download)).send(answer);

@@ -44,7 +44,7 @@ const errorRows = Object.entries(errorCatalogue).map(([code, { status, en }]) =>
 
 const description = `Send the token from sign-up or sign-in as \`Authorization: Bearer TOKEN\`.
 A list is \`{items, nextCursor}\`; continue it with \`?cursor=\`.
-An error is an RFC 9457 problem with a stable \`code\`, and \`field\` where it concerns one.
+An error is an RFC 9457 problem with a stable \`code\`, and \`field\` where it concerns one. A query parameter that a call does not have is refused.
 
 <details><summary>Error codes</summary>
 
