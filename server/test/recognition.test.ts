@@ -4,7 +4,7 @@ import sharp from 'sharp';
 import { describe, expect, test } from 'vitest';
 import { hasReferenceData, referenceFile } from '../../core/test/reference-data.ts';
 import { hasModel, modelEnv } from '../../scripts/test-model.ts';
-import { createEncoder, MAX_QUEUED_PHOTOS } from '../src/recognition/encoder.ts';
+import { createEncoder } from '../src/recognition/encoder.ts';
 import { confidences, learnReferences } from '../src/recognition/scoring.ts';
 import { speciesVectors, unit, weightedSum } from '../src/recognition/vectors.ts';
 import { plainPhoto } from './support/client.ts';
@@ -37,14 +37,21 @@ describe('without a model', async () => {
     expect((await recognize(bare.visitor, photo)).status).toBe(401);
   });
 
-  test('a full queue refuses at once, and has room again afterwards', async () => {
+  async function refusalsFor(memberIds) {
     const photo = await plainPhoto();
     const encoder = createEncoder(bare.context.settings);
-    const look = () => encoder.look(photo).catch(({ code }) => code);
-    const answers = Array.from({ length: MAX_QUEUED_PHOTOS + 1 }, look);
-    expect(await Promise.race(answers)).toBe('recognition_busy');
-    expect((await Promise.all(answers)).indexOf('recognition_busy')).toBe(MAX_QUEUED_PHOTOS);
-    expect(await look()).toBe('recognition_unavailable');
+    const look = (memberId) => encoder.look(photo, { memberId }).catch(({ code }) => code);
+    const codes = await Promise.all(memberIds.map(look));
+    expect(await look(memberIds[0])).toBe('recognition_unavailable');
+    return codes.flatMap((code, index) => (code === 'recognition_busy' ? index : []));
+  }
+
+  test('a full queue refuses, and has room again afterwards', async () => {
+    expect(await refusalsFor([...'abcdefghi'])).toEqual([8]);
+  });
+
+  test('one member cannot fill the queue for the others', async () => {
+    expect(await refusalsFor([...'aaaaaaaab'])).toEqual([2, 3, 4, 5, 6, 7]);
   });
 
   test('weights with the wrong checksum are not installed', async () => {

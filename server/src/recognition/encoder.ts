@@ -9,7 +9,9 @@ import type { Look, Picture } from './looking.ts';
 import { graphPath, isModelInstalled } from './model-files.ts';
 
 /** More would wait past the app's 20 s. */
-export const MAX_QUEUED_PHOTOS = 8;
+const MAX_QUEUED_PHOTOS = 8;
+/** A second try may come while the first is still waiting. */
+const MAX_QUEUED_PER_MEMBER = 2;
 const IDLE_LIFETIME_MS = 15 * 60_000;
 const DECODED_SIDE = 1600;
 
@@ -38,7 +40,7 @@ function startProcess(settings: Settings): ChildProcess {
 export function createEncoder(settings: Settings) {
   let child: ChildProcess | undefined;
   let idleTimer: NodeJS.Timeout | undefined;
-  let queued = 0;
+  const queued = new Set<{ memberId?: string }>();
   let lastJob: Promise<unknown> = Promise.resolve();
 
   function stop() {
@@ -73,9 +75,12 @@ export function createEncoder(settings: Settings) {
     prepare() {
       if (isModelInstalled(settings)) awake();
     },
-    async look(image: Buffer, focus?: Spot): Promise<Look> {
-      if (queued >= MAX_QUEUED_PHOTOS) throw new Problem('recognition_busy');
-      queued++;
+    async look(image: Buffer, { focus, memberId }: { focus?: Spot; memberId?: string } = {}): Promise<Look> {
+      const own = [...queued].filter((other) => other.memberId === memberId);
+      if (queued.size >= MAX_QUEUED_PHOTOS || own.length >= MAX_QUEUED_PER_MEMBER)
+        throw new Problem('recognition_busy');
+      const place = { memberId };
+      queued.add(place);
       try {
         const picture = await decodePhoto(image, DECODED_SIDE, 'photo');
         if (!isModelInstalled(settings)) throw new Problem('recognition_unavailable');
@@ -83,7 +88,7 @@ export function createEncoder(settings: Settings) {
         lastJob = job.catch(() => {});
         return await job;
       } finally {
-        queued--;
+        queued.delete(place);
       }
     },
     [Symbol.dispose]: stop,

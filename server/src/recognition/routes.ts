@@ -16,8 +16,9 @@ export function recognitionRoutes({ db, settings, catalog }: Context) {
       return { available: isModelInstalled(settings), species: coveredSpecies(await catalog()).map(summarize) };
     }),
 
-    handle(recognitionApi.recognize, async ({ file, body: { allowedNames, focusX: x, focusY: y } }) => {
-      const look = await encoder.look(file, x === undefined || y === undefined ? undefined : { x, y });
+    handle(recognitionApi.recognize, async ({ viewer, file, body: { allowedNames, focusX: x, focusY: y } }) => {
+      const focus = x === undefined || y === undefined ? undefined : { x, y };
+      const look = await encoder.look(file, { focus, memberId: viewer.id });
       return suggest(await catalog(), look, await references(), allowedNames);
     }),
   ];
