@@ -3,9 +3,9 @@ import { request } from 'node:http';
 import { join } from 'node:path';
 import { buffer } from 'node:stream/consumers';
 import ExcelJS from 'exceljs';
-import { beforeAll, describe, expect, test, vi } from 'vitest';
+import { beforeAll, describe, expect, test } from 'vitest';
 import { HEADINGS } from '../src/exports/columns.ts';
-import { MAX_DOWNLOADS_PER_ADDRESS } from '../src/exports/downloads.ts';
+import { MAX_DOWNLOADS_PER_ADDRESS, MAX_WAITING_PER_ADDRESS } from '../src/exports/download-turns.ts';
 import { writeXlsx } from '../src/exports/formats/xlsx.ts';
 import { zipOf } from '../src/exports/formats/zip.ts';
 import { needDwcaReader, needOgrinfo, ogrinfo, readArchive, readCsv } from './support/export-readers.ts';
@@ -219,7 +219,13 @@ test('an empty workbook has its headings', async () => {
   expect(sheet.getSheetValues().flat().filter(Boolean)).toEqual(HEADINGS);
 });
 
-test('downloads that are not being read are limited, and give up their places when they are dropped', async () => {
+test('a class behind one address all get their files', async () => {
+  await replaceFinds(server, [{}, {}]);
+  const files = await Promise.all(Array.from({ length: 30 }, () => download('csv')));
+  expect(files.map((file) => readCsv(file).length)).toEqual(Array(30).fill(2));
+});
+
+test('downloads that are not being read hold up only their own address, and only until they are dropped', async () => {
   await replaceFinds(server, Array(12_000).fill({ note: 'x'.repeat(1000) }));
   const url = `${server.address}/api/v1/finds/export?format=geojson`;
   const stalled = await Promise.all(
@@ -228,13 +234,16 @@ test('downloads that are not being read are limited, and give up their places wh
       () => new Promise((resolve) => request(url, { agent: false }, resolve).end()),
     ),
   );
-  expect((await server.visitor.get('/finds/export?format=csv')).body.code).toBe('rate_limited');
+  const nothing = '/finds/export?format=csv&speciesId=2';
+  const further = Array.from({ length: MAX_WAITING_PER_ADDRESS + 1 }, () => server.visitor.get(nothing));
+  expect((await Promise.race(further)).body.code).toBe('rate_limited');
+  expect((await server.visitor.send('GET', nothing, undefined, { 'x-forwarded-for': '198.51.100.1' })).status).toBe(
+    200,
+  );
   expect((await member.report()).id).toBeDefined();
   for (const response of stalled) response.destroy();
-  await vi.waitFor(
-    async () => expect(new Set(readCsv(await download('csv')).map((row) => row.occurrenceID)).size).toBe(12_000),
-    20_000,
-  );
+  expect((await Promise.all(further)).filter(({ status }) => status === 200)).toHaveLength(MAX_WAITING_PER_ADDRESS);
+  expect(new Set(readCsv(await download('csv')).map((row) => row.occurrenceID)).size).toBe(12_000);
   expect((await server.visitor.get('/finds/overview?speciesId=1')).body).toMatchObject({
     count: 10_000,
     hasMore: true,

@@ -5,7 +5,6 @@ import { allRoutes } from '@feltbog/core/api/declaration';
 import { speciesApi } from '@feltbog/core/species/api';
 import { afterAll, expect, test, vi } from 'vitest';
 import { fromBufferPromise } from 'yauzl';
-import { MAX_DOWNLOADS_PER_ADDRESS } from '../src/exports/downloads.ts';
 import { areas, buildWorld, MARKER, samplesFor, secrets } from './support/hidden-worlds.ts';
 import { callRoute, inputsFor, pathOf, signInAgain } from './support/route-calls.ts';
 import { startServer } from './support/server.ts';
@@ -85,8 +84,7 @@ async function answers(world, client, route, inputs, atOnce) {
 async function answersOfBoth(viewer, route) {
   const inputs = distinctInputs(route);
   if (route.method === 'GET') {
-    const atOnce = route.download ? MAX_DOWNLOADS_PER_ADDRESS / 2 : READS_AT_ONCE;
-    return Promise.all(worlds.map((world) => answers(world, world.readers[viewer], route, inputs, atOnce)));
+    return Promise.all(worlds.map((world) => answers(world, world.readers[viewer], route, inputs, READS_AT_ONCE)));
   }
   const [both, before] = [[], ids.made];
   for (const world of worlds) {

@@ -1,17 +1,13 @@
-import { finished, Readable } from 'node:stream';
+import { Readable } from 'node:stream';
 import { danishDate } from '@feltbog/core/calendar/danish-time';
 import { exportFileName, MEDIA_TYPES } from '@feltbog/core/exports/formats';
 import type { FastifyReply } from 'fastify';
 import type { Context } from '../context.ts';
-import { clientAddress } from '../http/request-limit.ts';
-import { LimitReached } from '../operations/allowances.ts';
+import { createDownloadTurns } from './download-turns.ts';
 import { type ExportJob, exportFinds, STALL_LIMIT_MS } from './export-finds.ts';
 import type { Piece } from './export-worker.ts';
 
-export const MAX_DOWNLOADS_PER_ADDRESS = 4;
-const MAX_DOWNLOADS = 12;
 const BUFFERED_BYTES = 1_000_000;
-const RETRY_AFTER_MS = 30_000;
 
 async function* unlessStalled(pieces: AsyncIterable<Piece> | Piece[], onStall: () => void) {
   for await (const { bytes } of pieces) {
@@ -26,26 +22,10 @@ async function* unlessStalled(pieces: AsyncIterable<Piece> | Piece[], onStall: (
 
 /** Sends exports over HTTP, a limited number at a time, each for only as long as its receiver is reading. */
 export function createDownloads(context: Context) {
-  const running = new Set<{ address: string }>();
-
-  function takePlace(reply: FastifyReply): AbortSignal {
-    const place = { address: clientAddress(reply.request) };
-    const fromSameAddress = [...running].filter(({ address }) => address === place.address);
-    if (running.size >= MAX_DOWNLOADS || fromSameAddress.length >= MAX_DOWNLOADS_PER_ADDRESS) {
-      throw new LimitReached('rate_limited', RETRY_AFTER_MS);
-    }
-    running.add(place);
-    const ended = new AbortController();
-    finished(reply.raw, () => {
-      running.delete(place);
-      ended.abort();
-    });
-    return ended.signal;
-  }
-
+  const awaitTurn = createDownloadTurns();
   return async (reply: FastifyReply, job: ExportJob): Promise<Readable> => {
     // Fastify answers HEAD by reading the whole body and throwing it away.
-    const pieces = reply.request.method === 'HEAD' ? [] : await exportFinds(context, job, takePlace(reply));
+    const pieces = reply.request.method === 'HEAD' ? [] : await exportFinds(context, job, await awaitTurn(reply));
     const fileName = exportFileName(job.format, danishDate(Date.now()), job.selection.exact);
     reply.type(MEDIA_TYPES[job.format]).header('content-disposition', `attachment; filename="${fileName}"`);
     return Readable.from(
