@@ -31,7 +31,7 @@ export function FlagCard({ flag }: { flag: Flag }) {
       {text ? <Text selectable>{text}</Text> : null}
       {explanation ? <Notice text={t.explained(explanation)} /> : null}
       {find && <FindRow find={find} />}
-      {kind === 'find' && (!find || find.view === 'generalised') && <Notice text={t.partlyShown} />}
+      {(!find || find.view === 'generalised') && <Notice text={t.partlyShown} />}
       <Row wrap>
         <Button label={t.keep} disabled={isPending} onPress={() => mutate('keep')} />
         <ConfirmButton

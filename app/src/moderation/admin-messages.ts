@@ -8,7 +8,8 @@ export const adminMessages = defineMessages({
     kinds: { find: 'Find', suggestion: 'Suggestion', comment: 'Comment' },
     writtenBy: (name: string) => `By ${name}`,
     explained: (text: string) => `The flag says: ${text}`,
-    partlyShown: 'The find is hidden or rejected. Its note and observer are shown only to reviewers.',
+    partlyShown:
+      'The find is hidden or rejected. To see its observer and what is written about it, you need the reviewer role too.',
     keep: 'Keep',
     remove: 'Remove',
     removeTitle: 'Remove it for good?',
@@ -59,7 +60,8 @@ export const adminMessages = defineMessages({
     kinds: { find: 'Fund', suggestion: 'Forslag', comment: 'Kommentar' },
     writtenBy: (name) => `Af ${name}`,
     explained: (text) => `Anmelderen skriver: ${text}`,
-    partlyShown: 'Fundet er skjult eller afvist. Note og observatør vises kun for kvalitetssikrere.',
+    partlyShown:
+      'Fundet er skjult eller afvist. Du skal også være kvalitetssikrer for at se observatøren og det, der er skrevet om fundet.',
     keep: 'Behold',
     remove: 'Fjern',
     removeTitle: 'Fjern det for altid?',

@@ -22,10 +22,11 @@ export const Flag = v.object({
   id: v.string(),
   kind: v.picklist(CONTENT_KINDS),
   reason: v.picklist(FLAG_REASONS),
-  explanation: v.nullable(v.string()),
   /** Null when the admin may not see it. */
   find: v.nullable(Observation),
+  /** Both are null unless the admin may read the find's own note. */
   text: v.nullable(v.string()),
+  explanation: v.nullable(v.string()),
   /** Null when naming them would tell who observed a hidden find. */
   author: v.nullable(PublicMember),
   createdAt: Timestamp,

@@ -55,14 +55,20 @@ export async function pageOfFlags(context: Context, admin: User, limit: number, 
   function present(flag: FlaggedContent): Flag {
     const kind = contentKind(flag);
     const find = shown(flag.observationId);
-    const note = find && find.view !== 'generalised' ? find.note : null;
+    // Whatever is written on or about a hidden find may name the place.
+    const words =
+      find && find.view !== 'generalised'
+        ? {
+            explanation: flag.explanation,
+            text: { find: find.note, suggestion: flag.comment, comment: flag.text }[kind],
+          }
+        : { explanation: null, text: null };
     return {
       id: flag.id,
       kind,
       reason: flag.reason,
-      explanation: flag.explanation,
       find,
-      text: { find: note, suggestion: flag.comment, comment: flag.text }[kind],
+      ...words,
       author: named(nameableAuthorId(flag, admin)),
       createdAt: toIso(flag.createdAt),
     };

@@ -73,7 +73,7 @@ export async function buildWorld(server, secret) {
   const request = await ask(observer, where);
   const answered = await ask(observer, where);
   const imported = await seen(reviewer, { id: await importHiddenFinds(server, secret) });
-  await comment(observer, request, `It grows at ${MARKER}`);
+  const telling = (await comment(observer, request, `It grows at ${MARKER}`)).body;
   await edit(observer, sensitive, { note: `Nord for ${MARKER}`, lat: secret.lat + 0.000_001 });
   await approve(sensitive);
   await approve(byChoice);
@@ -86,6 +86,11 @@ export async function buildWorld(server, secret) {
   await comment(observer, request, 'Perhaps', { toMemberId: member.user.id });
   const finds = [sensitive, byChoice, request, imported];
   for (const { id } of finds) await neighbour.post(`/observations/${id}/flags`, { reason: 'other' });
+  await reviewer.post(`/observations/${request.id}/flags`, {
+    reason: 'private',
+    entryId: telling.id,
+    explanation: `It names ${MARKER}`,
+  });
   onDay('2026-07-29', 10);
   return { member, admin, reviewer, observer, finds };
 }
