@@ -9,7 +9,7 @@ const server = await startServer();
 const [member, other] = [await server.member(), await server.member()];
 const cuckoo = await member.speciesId('Gøg');
 const finds = {
-  late: await member.report({ observedAt: '2026-08-01T10:00:00Z', note: 'På ØEN, 100% sikker' }),
+  late: await member.report({ observedAt: '2026-08-01T10:00:00Z', note: 'På ØEN, 100% sikker, sagde Ömer' }),
   early: await member.report({ observedAt: '2024-05-01T10:00:00Z' }),
   cuckoo: await member.report({ speciesId: cuckoo, observedAt: '2025-06-01T10:00:00Z', lat: 55.5, hidePlace: true }),
   request: await member.report({ speciesId: null, categoryGroupId: 'unknown', photoIds: [await member.photoId()] }),
@@ -21,6 +21,7 @@ test.each([
   [{ q: 'goeg' }, ['cuckoo']],
   [{ q: 'CUCULUS can' }, ['cuckoo']],
   [{ q: 'på øen' }, ['late']],
+  [{ q: 'Ömer' }, ['late']],
   [{ q: '%' }, ['late']],
   [{ q: "_' or 1=1" }, []],
   [{ groupId: 'butterflies' }, ['late', 'early']],

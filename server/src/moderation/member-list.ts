@@ -4,6 +4,7 @@ import type { ManagedMember } from '@feltbog/core/moderation/api';
 import { type SqlBool, sql } from 'kysely';
 import { toIso } from '../database/columns.ts';
 import type { Db } from '../database/database.ts';
+import { containsText } from '../database/text-search.ts';
 import { readCursor, toPage } from '../http/paging.ts';
 
 interface Search {
@@ -13,15 +14,12 @@ interface Search {
   limit: number;
 }
 
-/** SQLite's lower() knows only ASCII. */
-const searchedText = sql`replace(replace(replace(lower("displayName"), 'Æ', 'æ'), 'Ø', 'ø'), 'Å', 'å') || ' ' || email`;
-
-const containing = (text: string) => `%${text.toLowerCase().replace(/[!%_]/g, '!$&')}%`;
+const searchedText = sql`"displayName" || ' ' || email`;
 
 export async function pageOfMembers(db: Db, { q, only, cursor, limit }: Search): Promise<List<ManagedMember>> {
   const after = readCursor(cursor);
   let query = db.selectFrom('users').select(['id', 'displayName', 'email', 'suspendedAt', 'createdAt']);
-  if (q) query = query.where(sql<SqlBool>`(id = ${q} or ${searchedText} like ${containing(q)} escape '!')`);
+  if (q) query = query.where(sql<SqlBool>`(id = ${q} or ${containsText(searchedText, q)})`);
   if (only === 'suspended') query = query.where('suspendedAt', 'is not', null);
   else if (only) query = query.where('id', 'in', db.selectFrom('userRoles').select('userId').where('role', '=', only));
   if (after) query = query.where(({ eb, refTuple, tuple }) => eb(refTuple('createdAt', 'id'), '<', tuple(...after)));

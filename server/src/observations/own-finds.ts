@@ -4,6 +4,7 @@ import { type SqlBool, sql } from 'kysely';
 import type { Context } from '../context.ts';
 import { toIso } from '../database/columns.ts';
 import type { Db } from '../database/database.ts';
+import { containsText } from '../database/text-search.ts';
 import { readCursor, toPage } from '../http/paging.ts';
 import { pageOfOwnObservations, selectOwnObservations } from './queries.ts';
 
@@ -11,9 +12,6 @@ const POINTS_PER_PAGE = 10_000;
 
 type Dependencies = Pick<Context, 'db' | 'reader' | 'catalog'>;
 type PageQuery = OwnFindFilter & { cursor?: string };
-
-// SQLite's lower() knows only A to Z.
-const lowerNote = sql`replace(replace(replace(replace(lower(note), 'Æ', 'æ'), 'Ø', 'ø'), 'Å', 'å'), 'É', 'é')`;
 
 async function hasText({ reader, catalog }: Dependencies, ownerId: string, text: string) {
   const { byId } = await catalog();
@@ -28,8 +26,7 @@ async function hasText({ reader, catalog }: Dependencies, ownerId: string, text:
     return species && hasInName(species, text);
   });
   const ids = sql.join([null, ...named.map(({ speciesId }) => speciesId)].map((id) => sql.lit(id)));
-  const pattern = `%${text.toLowerCase().replace(/[%_!]/g, '!$&')}%`;
-  return sql<SqlBool>`("speciesId" in (${ids}) or ${lowerNote} like ${pattern} escape '!')`;
+  return sql<SqlBool>`("speciesId" in (${ids}) or ${containsText(sql.ref('note'), text)})`;
 }
 
 async function conditionsOf(context: Dependencies, ownerId: string, { q, groupId, status }: OwnFindFilter) {
