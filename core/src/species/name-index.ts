@@ -9,6 +9,7 @@ const GRAM_LENGTH = 3;
 const LETTER_BITS = 6;
 const GRAM_COUNT = 1 << (GRAM_LENGTH * LETTER_BITS);
 const SPACE = 32;
+const SPECIES_PER_STEP = 2000;
 
 /** Returns false to stop. */
 export type Visitor = (position: number) => boolean;
@@ -30,9 +31,21 @@ function lineOf({ danishName, scientificName, synonyms }: NamedSpecies): string 
 /** Takes in a letter at the front of a gram. Different grams may get the same number. */
 const prepend = (code: number, gram: number) => ((code & 63) << (2 * LETTER_BITS)) | (gram >> LETTER_BITS);
 
-export function indexNames(species: NamedSpecies[]): NameIndex {
-  const spaced = foldNames(`${species.map(lineOf).join('\n')}\n`);
-  const text = spaced.replaceAll(' ', '');
+/** Yields between steps of a few milliseconds, so that a server can go on answering meanwhile. */
+export function* indexNames(species: NamedSpecies[]): Generator<void, NameIndex> {
+  const pieces: string[] = [];
+  let text = '';
+  for (let start = 0; start < species.length; start += SPECIES_PER_STEP) {
+    const spaced = foldNames(
+      `${species
+        .slice(start, start + SPECIES_PER_STEP)
+        .map(lineOf)
+        .join('\n')}\n`,
+    );
+    pieces.push(spaced);
+    text += spaced.replaceAll(' ', '');
+    yield;
+  }
   const lineStarts = new Int32Array(species.length + 1);
   for (let line = 0; line < species.length; line++) lineStarts[line + 1] = text.indexOf('\n', lineStarts[line]) + 1;
 
@@ -40,15 +53,27 @@ export function indexNames(species: NamedSpecies[]): NameIndex {
   const first = new Int32Array(GRAM_COUNT).fill(-1);
   const counts = new Int32Array(GRAM_COUNT);
   const next = new Int32Array(text.length);
-  for (let from = spaced.length - 1, at = text.length, gram = 0; from >= 0; from--) {
-    const code = spaced.charCodeAt(from);
-    if (code === SPACE) afterSpace[at] = 1;
-    else {
-      gram = prepend(code, gram);
-      next[--at] = first[gram] as number;
-      first[gram] = at;
-      (counts[gram] as number)++;
+
+  /** Gives the position in the text at which the piece starts. No needle reaches beyond a line, so no gram has to. */
+  function chainBackwards(spaced: string, end: number) {
+    let at = end;
+    for (let from = spaced.length - 1, gram = 0; from >= 0; from--) {
+      const code = spaced.charCodeAt(from);
+      if (code === SPACE) afterSpace[at] = 1;
+      else {
+        gram = prepend(code, gram);
+        next[--at] = first[gram] as number;
+        first[gram] = at;
+        (counts[gram] as number)++;
+      }
     }
+    return at;
+  }
+
+  let unchained = text.length;
+  for (const spaced of pieces.reverse()) {
+    unchained = chainBackwards(spaced, unchained);
+    yield;
   }
 
   function rarestGram(needle: string) {

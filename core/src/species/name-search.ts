@@ -42,14 +42,21 @@ function bestLines(index: NameIndex, query: string, limit: number): number[] {
 /**
  * Finds exact names first, then names with a word that starts (or, in Danish, ends) with the text, then names that
  * hold it, then names one typo away. Within each kind, `ranked` decides the order. Names must be single lines.
- * The whole list, and each group, is indexed when it is first searched.
+ * Each group, and the whole list unless its index is given, is indexed when it is first searched.
  */
-export function createNameSearch<Species extends NamedSpecies>(ranked: Species[]): NameSearch<Species> {
+export function createNameSearch<Species extends NamedSpecies>(
+  ranked: Species[],
+  ofAll?: NameIndex,
+): NameSearch<Species> {
   const indexed = new Map<GroupId | undefined, { species: Species[]; index: NameIndex }>();
+  if (ofAll) indexed.set(undefined, { species: ranked, index: ofAll });
 
   function indexGroup(groupId: GroupId | undefined) {
     const species = groupId ? ranked.filter((one) => one.groupId === groupId) : ranked;
-    const group = { species, index: indexNames(species) };
+    const steps = indexNames(species);
+    let step = steps.next();
+    while (!step.done) step = steps.next();
+    const group = { species, index: step.value };
     indexed.set(groupId, group);
     return group;
   }

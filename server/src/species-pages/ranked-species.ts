@@ -1,4 +1,6 @@
+import { setImmediate } from 'node:timers/promises';
 import type { ListedSpecies } from '@feltbog/core/species/api';
+import { indexNames } from '@feltbog/core/species/name-index';
 import { createNameSearch, type NameSearch } from '@feltbog/core/species/name-search';
 import { rankSpecies } from '@feltbog/core/species/ranking';
 import type { Context } from '../context.ts';
@@ -26,7 +28,20 @@ function pauseMs({ findCounts }: Popularity, speciesCount: number) {
   return Math.max(500, finds / 20 + speciesCount / 2);
 }
 
-function rank(db: Db, catalog: Catalog, popularity: Popularity, previous?: RankedSpecies): RankedSpecies {
+async function prepareSearch(species: CatalogSpecies[]) {
+  for (const steps = indexNames(species); ; ) {
+    await setImmediate();
+    const { done, value } = steps.next();
+    if (done) return { species, search: createNameSearch(species, value) };
+  }
+}
+
+async function rank(
+  db: Db,
+  catalog: Catalog,
+  popularity: Popularity,
+  previous?: RankedSpecies,
+): Promise<RankedSpecies> {
   const successors = new Map(
     catalog.species.flatMap(({ id, formerIds }) => formerIds.map((former) => [former, Number(id)])),
   );
@@ -38,7 +53,7 @@ function rank(db: Db, catalog: Catalog, popularity: Popularity, previous?: Ranke
   const findCount = (id: string) => totals.get(Number(id)) ?? 0;
   const order = rankSpecies(catalog.species, findCount);
   const isUnchanged = previous?.catalog === catalog && order.every((one, index) => one === previous.species[index]);
-  const { species, search } = isUnchanged ? previous : { species: order, search: createNameSearch(order) };
+  const { species, search } = isUnchanged ? previous : await prepareSearch(order);
   return {
     catalog,
     species,
@@ -51,22 +66,27 @@ function rank(db: Db, catalog: Catalog, popularity: Popularity, previous?: Ranke
 
 function watchRanking({ db, reader, catalog }: Context) {
   let popularity: Popularity = { findCounts: new Map(), referencePhotos: new Map(), membersPhotos: new Map() };
-  let ranked: { popularity: Popularity; value: RankedSpecies } | undefined;
+  let ranked: { catalog: Catalog; value: Promise<RankedSpecies> } | undefined;
   let recountAt = 0;
 
+  /** The last ranking serves until the new one is ready. */
   async function recount() {
     recountAt = Number.POSITIVE_INFINITY;
-    // The last counts serve until the next try.
     popularity = await readPopularity(reader).catch(() => popularity);
-    recountAt = performance.now() + pauseMs(popularity, ranked?.value.species.length ?? 0);
+    const previous = ranked;
+    if (previous) {
+      const value = rank(db, previous.catalog, popularity, await previous.value);
+      await value;
+      previous.value = value;
+    }
+    recountAt = performance.now() + pauseMs(popularity, previous?.catalog.species.length ?? 0);
   }
   void recount();
 
   return async () => {
     if (performance.now() >= recountAt) void recount();
     const current = await catalog();
-    if (ranked?.popularity !== popularity || ranked.value.catalog !== current)
-      ranked = { popularity, value: rank(db, current, popularity, ranked?.value) };
+    if (ranked?.catalog !== current) ranked = { catalog: current, value: rank(db, current, popularity) };
     return ranked.value;
   };
 }
