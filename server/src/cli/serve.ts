@@ -1,12 +1,23 @@
 import { once } from 'node:events';
 import { InvalidArgumentError } from 'commander';
 import type { Context } from '../context.ts';
+import type { Db } from '../database/database.ts';
 import { fetchMissingInBackground } from '../fetching/first-start.ts';
 import { OperatorError } from '../operator-error.ts';
 import { startBackgroundWork } from './background.ts';
 import { type CommandGroups, withContext } from './command.ts';
 
 const LOOPBACK = /^(localhost|::1|127(\.\d+){3})$/;
+
+const BECOMING_ADMIN = `It has no administrator yet. Sign up on the website, and then run:
+  ${process.env.npm_lifecycle_event === 'start' ? 'npm run feltbog --' : 'feltbog'} user grant EMAIL admin`;
+
+const hasAdmin = (db: Db) => db.selectFrom('userRoles').select('role').where('role', '=', 'admin').executeTakeFirst();
+
+function explainListening(error: NodeJS.ErrnoException & { port?: number }): never {
+  if (error.code !== 'EADDRINUSE') throw error;
+  throw new OperatorError(`Port ${error.port} is in use. Stop the program that has it, or choose another with --port.`);
+}
 
 function parsePort(text: string): number {
   if (/^\d+$/.test(text) && Number(text) <= 65_535) return Number(text);
@@ -29,7 +40,8 @@ async function serve(context: Context, { host, port }: { host: string; port: num
   const stopping = Promise.race([once(process, 'SIGINT'), once(process, 'SIGTERM')]);
   const background = startBackgroundWork(context, (error) => app.log.error(error));
   try {
-    console.log(`Feltbog is running at ${await app.listen({ host, port })}`);
+    const advice = (await hasAdmin(context.db)) ? '' : `\n${BECOMING_ADMIN}`;
+    console.log(`Feltbog is running at ${await app.listen({ host, port }).catch(explainListening)}${advice}`);
     using _fetching = settings.offline ? undefined : fetchMissingInBackground(settings);
     await stopping;
   } finally {
