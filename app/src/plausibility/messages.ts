@@ -16,6 +16,8 @@ export const plausibilityMessages = defineMessages({
       duplicate: 'Duplicate?',
       redListed: 'Red-listed',
       rare: 'Rare',
+      recognition: 'Uncertain match',
+      disputed: 'Disputed',
     },
     season: 'The species is seldom seen at this time of year.',
     range: (distance: string) => `The nearest square where the species is known is ${distance} away.`,
@@ -24,6 +26,8 @@ export const plausibilityMessages = defineMessages({
     duplicate: 'Likely a duplicate: the same observer has reported this species here on the same day.',
     redListed: (category: string) => `The species is red-listed (${category}), and there is no photo.`,
     rare: 'The species is rarely reported, and there is no photo.',
+    recognition: 'The species is an uncertain automatic suggestion, which no member has backed.',
+    disputed: (name: string) => `A member suggests another species: ${name}.`,
   },
   da: {
     title: 'Grunde til tvivl',
@@ -37,6 +41,8 @@ export const plausibilityMessages = defineMessages({
       duplicate: 'Dublet?',
       redListed: 'Rødlistet',
       rare: 'Sjælden',
+      recognition: 'Usikker genkendelse',
+      disputed: 'Uenighed',
     },
     season: 'Arten ses sjældent på denne tid af året.',
     range: (distance) => `Det nærmeste kvadrat, hvor arten er kendt, ligger ${distance} væk.`,
@@ -45,6 +51,8 @@ export const plausibilityMessages = defineMessages({
     duplicate: 'Sandsynligvis en dublet: samme observatør har indberettet arten her samme dag.',
     redListed: (category) => `Arten er rødlistet (${category}), og der er intet foto.`,
     rare: 'Arten indberettes sjældent, og der er intet foto.',
+    recognition: 'Arten er et usikkert automatisk forslag, som ingen medlemmer har bakket op.',
+    disputed: (name) => `Et medlem foreslår en anden art: ${name}.`,
   },
 });
 
@@ -59,6 +67,8 @@ export function doubtText(doubt: Doubt, language: Language): string {
       return t.accuracy(formatDistance(doubt.accuracyM, language));
     case 'redListed':
       return t.redListed(doubt.category);
+    case 'disputed':
+      return t.disputed(doubt.suggestedName);
     default:
       return t[doubt.kind];
   }

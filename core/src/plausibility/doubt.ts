@@ -18,5 +18,10 @@ export const Doubt = v.variant('kind', [
   }),
   v.object({ kind: v.literal('redListed'), category: v.string() }),
   v.object({ kind: v.literal('rare') }),
+  v.object({ kind: v.literal('recognition') }),
+  v.object({
+    kind: v.literal('disputed'),
+    suggestedName: v.pipe(v.string(), v.description('Danish if the species has a Danish name')),
+  }),
 ]);
 export type Doubt = v.InferOutput<typeof Doubt>;

@@ -11,6 +11,7 @@ import { noteChangedFinds } from '../observations/changes.ts';
 import { withLockedObservation } from '../observations/locking.ts';
 import type { ObservationRow } from '../observations/tables.ts';
 import { assertVisible, requireVisible } from '../observations/visibility.ts';
+import { outdateAssessment } from '../review/queue-columns.ts';
 import { maySeeEntry, presentSuggestion } from './discussion.ts';
 import type { SuggestionRow } from './tables.ts';
 
@@ -49,6 +50,7 @@ export async function suggestSpecies(context: Context, helper: User, observation
       createdAt: Date.now(),
     };
     await trx.insertInto('suggestions').values(row).execute();
+    await outdateAssessment(trx, observationId);
     await sendNotice(trx, find.ownerId, {
       kind: 'suggestion',
       observationId,
@@ -71,4 +73,5 @@ export async function removeSuggestion(db: Db, member: User, id: string) {
     if (find.ownerId !== member.id && !hasRole(member, 'reviewer')) throw new Problem('forbidden');
   }
   await db.deleteFrom('suggestions').where('id', '=', id).execute();
+  await outdateAssessment(db, suggestion.observationId);
 }

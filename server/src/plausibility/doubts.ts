@@ -8,6 +8,7 @@ import { isUnusualCount } from './counts.ts';
 import { earlierReportId } from './duplicates.ts';
 import { isRare, type Profile, profileFigure } from './profiles.ts';
 import { kmOutsideRange } from './range.ts';
+import { doubtsFromSuggestions } from './suggested.ts';
 
 const RED_LISTED = ['RE', 'CR', 'EN', 'VU', 'NT'];
 
@@ -60,3 +61,8 @@ export async function doubtsAbout(context: Context, claim: Claim, hasPhoto: bool
   if (accuracyM !== null && accuracyM > GOOD_ACCURACY_M) doubts.push({ kind: 'accuracy', accuracyM });
   return doubts;
 }
+
+export const doubtsAboutStored = async (context: Context, find: ObservationRow, hasPhoto: boolean) => [
+  ...(await doubtsFromSuggestions(context, find)),
+  ...(await doubtsAbout(context, find, hasPhoto)),
+];

@@ -7,7 +7,7 @@ import { handle } from '../http/endpoint.ts';
 import { derivedColumns } from '../observations/derived-columns.ts';
 import { requireVisible } from '../observations/visibility.ts';
 import { photosOf } from '../photos/attachments.ts';
-import { doubtsAbout } from './doubts.ts';
+import { doubtsAbout, doubtsAboutStored } from './doubts.ts';
 
 export const plausibilityRoutes = (context: Context) => [
   handle(plausibilityApi.ofDraft, async ({ viewer, query: { findId, photoCount, lifeStage = null, ...draft } }) => {
@@ -29,6 +29,6 @@ export const plausibilityRoutes = (context: Context) => [
   handle(plausibilityApi.ofFind, async ({ viewer, params }) => {
     const find = await requireVisible(context.db, params.id, viewer);
     if (find.ownerId !== viewer.id && !hasRole(viewer, 'reviewer')) throw new Problem('forbidden');
-    return wholeList(await doubtsAbout(context, find, (await photosOf(context.db, [find.id])).length > 0));
+    return wholeList(await doubtsAboutStored(context, find, (await photosOf(context.db, [find.id])).length > 0));
   }),
 ];

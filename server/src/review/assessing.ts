@@ -5,7 +5,7 @@ import { readRevision } from '../database/revisions.ts';
 import { SENSITIVE_LIST_LOCK } from '../hiding/sensitive-list.ts';
 import { readValue, writeValue } from '../installation/values.ts';
 import { photosOf } from '../photos/attachments.ts';
-import { doubtsAbout } from '../plausibility/doubts.ts';
+import { doubtsAboutStored } from '../plausibility/doubts.ts';
 import { SPECIES_REVISION } from '../species/generations.ts';
 import {
   type AssessedRow,
@@ -32,7 +32,7 @@ export async function assess(context: Context, finds: AssessedRow[]): Promise<As
   const assessed: { find: AssessedRow; assessment: Assessment }[] = [];
   for (const find of finds) {
     const hasPhoto = photos.some(({ observationId }) => observationId === find.id);
-    const doubts = await doubtsAbout(context, find, hasPhoto);
+    const doubts = await doubtsAboutStored(context, find, hasPhoto);
     assessed.push({
       find,
       assessment: {

@@ -28,9 +28,15 @@ export const findAssessed = async (db: Db, ids: string[]) =>
 export const awaitsReview = sql<SqlBool>`status = 'identified' and "sourceName" is null`;
 export const awaitsAssessment = sql<SqlBool>`${awaitsReview} and "assessedVersion" < version`;
 
+/** For what changes a find's doubts without making a new version of it. */
+export const outdateAssessment = (db: Db, id: string) =>
+  withAssessments(db).updateTable('observations').set({ assessedVersion: 0 }).where('id', '=', id).execute();
+
 export const MAX_DOUBT_LEVEL = 4;
 
 const weights: Record<Doubt['kind'], number> = {
+  disputed: 2,
+  recognition: 2,
   season: 2,
   range: 2,
   redListed: 2,

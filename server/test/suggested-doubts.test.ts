@@ -1,0 +1,27 @@
+import { expect, test } from 'vitest';
+import { startServer } from './support/server.ts';
+
+const server = await startServer();
+const [owner, other, reviewer] = [await server.member(), await server.member(), await server.member('reviewer')];
+
+const KINDS = ['recognition', 'disputed'];
+const doubtsOnCard = async ({ id }) =>
+  (await reviewer.get(`/review/${id}`)).body.doubts.filter(({ kind }) => KINDS.includes(kind));
+const suggest = async ({ id }, speciesId) => (await other.post(`/observations/${id}/suggestions`, { speciesId })).body;
+
+test('an uncertain recognition is a reason for doubt, until a member backs it', async () => {
+  expect(await doubtsOnCard(await owner.report({ recognitionConfidence: 0.5 }))).toEqual([]);
+  const find = await owner.report({ recognitionConfidence: 0.48 });
+  expect(await doubtsOnCard(find)).toEqual([{ kind: 'recognition' }]);
+  await suggest(find, find.speciesId);
+  expect(await doubtsOnCard(find)).toEqual([]);
+});
+
+test('a suggestion of another species is a reason for doubt, for as long as it stands', async () => {
+  const find = await owner.report();
+  expect(await doubtsOnCard(find)).toEqual([]);
+  const { id } = await suggest(find, await other.speciesId('Admiral'));
+  expect(await doubtsOnCard(find)).toEqual([{ kind: 'disputed', suggestedName: 'Admiral' }]);
+  await other.delete(`/suggestions/${id}`);
+  expect(await doubtsOnCard(find)).toEqual([]);
+});
