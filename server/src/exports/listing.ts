@@ -1,7 +1,7 @@
 import { type FindsOverview, MAX_MAPPED_FINDS } from '@feltbog/core/exports/api';
 import { summarize } from '@feltbog/core/species/species';
 import type { Context } from '../context.ts';
-import { type Cursor, toPage } from '../http/paging.ts';
+import { type PageQuery, readCursor, toPage } from '../http/paging.ts';
 import { showObservations, viewOf } from '../observations/visibility.ts';
 import { cursorOf, firstFinds, scanFinds } from './scan.ts';
 import type { Selection } from './selection.ts';
@@ -10,7 +10,8 @@ import type { Selection } from './selection.ts';
 const AREA_BATCH_SIZE = 500;
 const MAP_BATCH_SIZE = 2501;
 
-export async function pageOfFinds(context: Context, selection: Selection, limit: number, after?: Cursor) {
+export async function pageOfFinds(context: Context, selection: Selection, { limit, cursor }: PageQuery) {
+  const after = readCursor(cursor);
   const batchSize = selection.areas.length > 0 ? AREA_BATCH_SIZE : limit + 1;
   const finds = await firstFinds(scanFinds(context, selection, { batchSize, after }), limit + 1);
   const { items, nextCursor } = toPage(finds, limit, cursorOf);

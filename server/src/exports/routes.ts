@@ -2,7 +2,6 @@ import { exportsApi } from '@feltbog/core/exports/api';
 import type { FindFilter } from '@feltbog/core/exports/filter';
 import type { Context } from '../context.ts';
 import { handle, type Viewer } from '../http/endpoint.ts';
-import { readCursor } from '../http/paging.ts';
 import { createDownloads } from './downloads.ts';
 import { overviewOfFinds, pageOfFinds } from './listing.ts';
 import { getsExactPlaces, selectFinds } from './selection.ts';
@@ -12,7 +11,7 @@ export function exportsRoutes(context: Context) {
   const select = (viewer: Viewer, filter: FindFilter) => selectFinds(context, filter, getsExactPlaces(viewer, filter));
   return [
     handle(exportsApi.finds, async ({ viewer, query: { limit, cursor, ...filter } }) =>
-      pageOfFinds(context, await select(viewer, filter), limit, readCursor(cursor)),
+      pageOfFinds(context, await select(viewer, filter), { limit, cursor }),
     ),
 
     handle(exportsApi.overview, async ({ viewer, query }) => overviewOfFinds(context, await select(viewer, query))),

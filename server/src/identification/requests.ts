@@ -5,17 +5,15 @@ import type { GroupId } from '@feltbog/core/species/groups';
 import { type SqlBool, sql } from 'kysely';
 import type { Context } from '../context.ts';
 import type { Db } from '../database/database.ts';
-import { readCursor, toPage } from '../http/paging.ts';
+import { type PageQuery, readCursor, toPage } from '../http/paging.ts';
 import { idsBlockedBy } from '../moderation/blocks.ts';
 import type { ObservationRow } from '../observations/tables.ts';
 import { showObservations } from '../observations/visibility.ts';
 import { maySeeEntry } from './discussion.ts';
 
-interface Filter {
+interface Filter extends PageQuery {
   groupId?: GroupId;
   order: RequestOrder;
-  cursor?: string;
-  limit: number;
 }
 
 /**

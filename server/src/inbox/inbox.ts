@@ -7,7 +7,7 @@ import { sql } from 'kysely';
 import type { Context } from '../context.ts';
 import { toIso } from '../database/columns.ts';
 import type { Db } from '../database/database.ts';
-import { type Cursor, toPage } from '../http/paging.ts';
+import { type Cursor, type PageQuery, readCursor, toPage } from '../http/paging.ts';
 import { idsBlockedBy } from '../moderation/blocks.ts';
 import type { ObservationRow } from '../observations/tables.ts';
 import { showObservations } from '../observations/visibility.ts';
@@ -51,10 +51,9 @@ function selectNoticesWithFinds(db: Db, member: User, after?: Cursor) {
 export async function pageOfNotices(
   context: Context,
   member: User,
-  limit: number,
-  after?: Cursor,
+  { limit, cursor }: PageQuery,
 ): Promise<List<Notice>> {
-  const rows = await selectNoticesWithFinds(context.db, member, after)
+  const rows = await selectNoticesWithFinds(context.db, member, readCursor(cursor))
     .limit(limit + 1)
     .execute();
   const { items, nextCursor } = toPage(rows, limit, ({ number, noticeId }) => [number, noticeId]);

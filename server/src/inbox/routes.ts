@@ -1,11 +1,10 @@
 import { inboxApi } from '@feltbog/core/inbox/api';
 import type { Context } from '../context.ts';
 import { handle } from '../http/endpoint.ts';
-import { readCursor } from '../http/paging.ts';
 import { countUnread, markRead, pageOfNotices } from './inbox.ts';
 
 export const inboxRoutes = (context: Context) => [
-  handle(inboxApi.list, ({ viewer, query }) => pageOfNotices(context, viewer, query.limit, readCursor(query.cursor))),
+  handle(inboxApi.list, ({ viewer, query }) => pageOfNotices(context, viewer, query)),
 
   handle(inboxApi.unread, async ({ viewer }) => ({ count: await countUnread(context.db, viewer) })),
 

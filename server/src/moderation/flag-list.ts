@@ -6,7 +6,7 @@ import { lookUpMembers } from '../accounts/public-names.ts';
 import type { Context } from '../context.ts';
 import { toIso } from '../database/columns.ts';
 import type { Db } from '../database/database.ts';
-import { type Cursor, toPage } from '../http/paging.ts';
+import { type PageQuery, pageByCreation } from '../http/paging.ts';
 import { isUnnamedObserver, lookUpObservations, type Onlooker } from '../observations/visibility.ts';
 import type { FlagRow } from './tables.ts';
 
@@ -32,16 +32,8 @@ export function nameableAuthorId(flag: FlaggedContent, viewer: Onlooker): string
   return isUnnamedObserver(flag, authorId, viewer) ? null : authorId;
 }
 
-export async function pageOfFlags(context: Context, admin: User, limit: number, after?: Cursor): Promise<List<Flag>> {
-  let query = selectFlags(context.db);
-  if (after)
-    query = query.where(({ eb, refTuple, tuple }) => eb(refTuple('flags.createdAt', 'flags.id'), '>', tuple(...after)));
-  const rows = await query
-    .orderBy('flags.createdAt')
-    .orderBy('flags.id')
-    .limit(limit + 1)
-    .execute();
-  const { items, nextCursor } = toPage(rows, limit, ({ createdAt, id }) => [createdAt, id]);
+export async function pageOfFlags(context: Context, admin: User, page: PageQuery): Promise<List<Flag>> {
+  const { items, nextCursor } = await pageByCreation(selectFlags(context.db), 'flags', 'oldest', page);
   const named = await lookUpMembers(
     context.db,
     items.map((flag) => nameableAuthorId(flag, admin)),

@@ -4,7 +4,7 @@ import type { LogEntry, LoggedAction } from '@feltbog/core/moderation/log';
 import { lookUpMembers } from '../accounts/public-names.ts';
 import { flag, toIso } from '../database/columns.ts';
 import type { Db } from '../database/database.ts';
-import { type Cursor, toPage } from '../http/paging.ts';
+import { type PageQuery, pageByCreation } from '../http/paging.ts';
 
 interface Deed {
   action: LoggedAction;
@@ -23,15 +23,13 @@ export async function logAction(db: Db, deed: Deed) {
     .execute();
 }
 
-export async function pageOfLog(db: Db, limit: number, after?: Cursor): Promise<List<LogEntry>> {
-  let query = db.selectFrom('loggedActions').selectAll();
-  if (after) query = query.where(({ eb, refTuple, tuple }) => eb(refTuple('createdAt', 'id'), '<', tuple(...after)));
-  const rows = await query
-    .orderBy('createdAt', 'desc')
-    .orderBy('id', 'desc')
-    .limit(limit + 1)
-    .execute();
-  const { items, nextCursor } = toPage(rows, limit, ({ createdAt, id }) => [createdAt, id]);
+export async function pageOfLog(db: Db, page: PageQuery): Promise<List<LogEntry>> {
+  const { items, nextCursor } = await pageByCreation(
+    db.selectFrom('loggedActions').selectAll(),
+    'loggedActions',
+    'newest',
+    page,
+  );
   const named = await lookUpMembers(
     db,
     items.flatMap(({ actorId, memberId }) => [actorId, memberId]),

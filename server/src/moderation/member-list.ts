@@ -5,32 +5,22 @@ import { type SqlBool, sql } from 'kysely';
 import { toIso } from '../database/columns.ts';
 import type { Db } from '../database/database.ts';
 import { containsText } from '../database/text-search.ts';
-import { readCursor, toPage } from '../http/paging.ts';
+import { type PageQuery, pageByCreation } from '../http/paging.ts';
 
-interface Search {
+interface Search extends PageQuery {
   q?: string;
   only?: Role | 'suspended';
-  cursor?: string;
-  limit: number;
 }
 
 const searchedText = sql`"displayName" || ' ' || email`;
 
-export async function pageOfMembers(db: Db, { q, only, cursor, limit }: Search): Promise<List<ManagedMember>> {
-  const after = readCursor(cursor);
+export async function pageOfMembers(db: Db, { q, only, ...page }: Search): Promise<List<ManagedMember>> {
   let query = db.selectFrom('users').select(['id', 'displayName', 'email', 'suspendedAt', 'createdAt']);
   if (q) query = query.where(sql<SqlBool>`(id = ${q} or ${containsText(searchedText, q)})`);
   if (only === 'suspended') query = query.where('suspendedAt', 'is not', null);
   else if (only) query = query.where('id', 'in', db.selectFrom('userRoles').select('userId').where('role', '=', only));
-  if (after) query = query.where(({ eb, refTuple, tuple }) => eb(refTuple('createdAt', 'id'), '<', tuple(...after)));
-  const rows = await query
-    .orderBy('createdAt', 'desc')
-    .orderBy('id', 'desc')
-    .limit(limit + 1)
-    .execute();
-
+  const { items, nextCursor } = await pageByCreation(query, 'users', 'newest', page);
   const granted = await db.selectFrom('userRoles').selectAll().orderBy('role').execute();
-  const { items, nextCursor } = toPage(rows, limit, ({ createdAt, id }) => [createdAt, id]);
   return {
     nextCursor,
     items: items.map(({ suspendedAt, createdAt, ...member }) => ({

@@ -2,7 +2,6 @@ import { wholeList } from '@feltbog/core/api/schemas';
 import { moderationApi } from '@feltbog/core/moderation/api';
 import type { Context } from '../context.ts';
 import { handle } from '../http/endpoint.ts';
-import { readCursor } from '../http/paging.ts';
 import { spend } from '../operations/allowances.ts';
 import { blockedMembers, blockMember, unblockMember } from './blocks.ts';
 import { pageOfFlags } from './flag-list.ts';
@@ -23,9 +22,7 @@ export const moderationRoutes = (context: Context) => [
 
   handle(moderationApi.unblock, ({ viewer, params }) => unblockMember(context.db, viewer.id, params.id)),
 
-  handle(moderationApi.flags, ({ viewer, query }) =>
-    pageOfFlags(context, viewer, query.limit, readCursor(query.cursor)),
-  ),
+  handle(moderationApi.flags, ({ viewer, query }) => pageOfFlags(context, viewer, query)),
 
   handle(moderationApi.resolveFlag, ({ viewer, params, body }) =>
     resolveFlag(context, viewer, params.id, body.decision),
@@ -41,5 +38,5 @@ export const moderationRoutes = (context: Context) => [
     setRole(context.db, viewer.id, params.id, params.role, body.granted),
   ),
 
-  handle(moderationApi.log, ({ query }) => pageOfLog(context.db, query.limit, readCursor(query.cursor))),
+  handle(moderationApi.log, ({ query }) => pageOfLog(context.db, query)),
 ];

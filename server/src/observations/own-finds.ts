@@ -5,13 +5,11 @@ import type { Context } from '../context.ts';
 import { toIso } from '../database/columns.ts';
 import type { Db } from '../database/database.ts';
 import { containsText } from '../database/text-search.ts';
-import { readCursor, toPage } from '../http/paging.ts';
-import { pageOfOwnObservations, selectOwnObservations } from './queries.ts';
+import { type PageQuery, pageByCreation } from '../http/paging.ts';
 
 const POINTS_PER_PAGE = 10_000;
 
 type Dependencies = Pick<Context, 'db' | 'reader' | 'catalog'>;
-type PageQuery = OwnFindFilter & { cursor?: string };
 
 async function hasText({ reader, catalog }: Dependencies, ownerId: string, text: string) {
   const { byId } = await catalog();
@@ -29,28 +27,32 @@ async function hasText({ reader, catalog }: Dependencies, ownerId: string, text:
   return sql<SqlBool>`("speciesId" in (${ids}) or ${containsText(sql.ref('note'), text)})`;
 }
 
-async function conditionsOf(context: Dependencies, ownerId: string, { q, groupId, status }: OwnFindFilter) {
-  return [
-    ...(q ? [await hasText(context, ownerId, q)] : []),
-    ...(groupId ? [sql<SqlBool>`"groupId" = ${groupId}`] : []),
-    ...(status ? [sql<SqlBool>`status = ${status}`] : []),
-  ];
+async function selectOwnFinds(context: Dependencies, db: Db, ownerId: string, { q, groupId, status }: OwnFindFilter) {
+  let finds = db.selectFrom('observations').where('ownerId', '=', ownerId);
+  if (q) finds = finds.where(await hasText(context, ownerId, q));
+  if (groupId) finds = finds.where('groupId', '=', groupId);
+  if (status) finds = finds.where('status', '=', status);
+  return finds;
 }
 
-export async function pageOfOwnFinds(context: Dependencies, ownerId: string, query: PageQuery & { limit: number }) {
-  const conditions = await conditionsOf(context, ownerId, query);
+export async function pageOfOwnFinds(context: Dependencies, ownerId: string, query: OwnFindFilter & PageQuery) {
   // A filter may have to go through all of a member's finds.
-  const db = conditions.length > 0 ? context.reader : context.db;
-  return pageOfOwnObservations(db, ownerId, query.limit, readCursor(query.cursor), conditions);
+  const db = query.q || query.groupId || query.status ? context.reader : context.db;
+  const finds = await selectOwnFinds(context, db, ownerId, query);
+  return pageByCreation(finds.selectAll(), 'observations', 'newest', query);
 }
 
-export async function pageOfOwnPoints(context: Dependencies, ownerId: string, query: PageQuery) {
-  const conditions = await conditionsOf(context, ownerId, query);
-  const rows = await selectOwnObservations(context.reader, ownerId, readCursor(query.cursor), conditions)
-    .select(['id', 'lat', 'lon', 'createdAt'])
-    .limit(POINTS_PER_PAGE + 1)
-    .execute();
-  const { items, nextCursor } = toPage(rows, POINTS_PER_PAGE, ({ createdAt, id }) => [createdAt, id]);
+export async function pageOfOwnPoints(
+  context: Dependencies,
+  ownerId: string,
+  query: OwnFindFilter & Pick<PageQuery, 'cursor'>,
+) {
+  const finds = await selectOwnFinds(context, context.reader, ownerId, query);
+  const points = finds.select(['id', 'lat', 'lon', 'createdAt']);
+  const { items, nextCursor } = await pageByCreation(points, 'observations', 'newest', {
+    ...query,
+    limit: POINTS_PER_PAGE,
+  });
   return { items: items.map(({ id, lat, lon }) => ({ id, lat, lon })), nextCursor };
 }
 

@@ -1,9 +1,8 @@
 import type { Context } from '../context.ts';
 import { type Instant, toIso } from '../database/columns.ts';
 import type { Member } from '../http/endpoint.ts';
-import { type Cursor, readCursor } from '../http/paging.ts';
+import { pageByCreation } from '../http/paging.ts';
 import { blockedMembers } from '../moderation/blocks.ts';
-import { pageOfOwnObservations } from '../observations/queries.ts';
 import { showObservations } from '../observations/visibility.ts';
 import { listSignIns } from './sign-in-list.ts';
 
@@ -12,12 +11,16 @@ const FINDS_PER_READ = 500;
 const dated = <Row extends { createdAt: Instant }>(row: Row) => ({ ...row, createdAt: toIso(row.createdAt) });
 
 async function* findsOf(context: Context, member: Member) {
-  let after: Cursor | undefined;
+  const finds = context.reader.selectFrom('observations').selectAll().where('ownerId', '=', member.id);
+  let cursor: string | undefined;
   do {
-    const { items, nextCursor } = await pageOfOwnObservations(context.reader, member.id, FINDS_PER_READ, after);
+    const { items, nextCursor } = await pageByCreation(finds, 'observations', 'newest', {
+      limit: FINDS_PER_READ,
+      cursor,
+    });
     yield* await showObservations(context, items, member);
-    after = readCursor(nextCursor ?? undefined);
-  } while (after);
+    cursor = nextCursor ?? undefined;
+  } while (cursor);
 }
 
 /** What a member has put in. Of other people's finds it names only the id, since they may be hidden. */

@@ -2,7 +2,7 @@ import { Problem } from '@feltbog/core/api/problem';
 import { MAX_COUNTED_FINDS, type QueueFilter, type QueueOrder } from '@feltbog/core/review/queue';
 import { type SqlBool, sql } from 'kysely';
 import type { Context } from '../context.ts';
-import { type Cursor, readCursor, toPage } from '../http/paging.ts';
+import { type Cursor, type PageQuery, readCursor, toPage } from '../http/paging.ts';
 import { awaitsReview, findAssessed, MAX_DOUBT_LEVEL, withAssessments } from './queue-columns.ts';
 
 // The queue is indexed in lanes, one for each level of doubt with and without a photo, each in order of age. A page
@@ -30,15 +30,15 @@ async function waitingFor({ catalog }: Context, reviewerId: string, { speciesId,
   return sql<SqlBool>`${forReviewer} and "speciesId" in (${sql.join([Number(species.id), ...species.formerIds])})`;
 }
 
-type PageQuery = QueueFilter & { order: QueueOrder; limit: number };
+type QueueQuery = QueueFilter & PageQuery & { order: QueueOrder };
 
 /** The cursors of the first finds in every lane, in the order of the queue. */
 async function headsOfLanes(
   context: Context,
   reviewerId: string,
-  { order, limit, ...filter }: PageQuery,
-  [afterValue, afterId]: Cursor,
+  { order, limit, cursor, ...filter }: QueueQuery,
 ): Promise<Cursor[]> {
+  const [afterValue, afterId] = readCursor(cursor) ?? BEFORE_ALL;
   const lanes = LEVELS.flatMap((level) =>
     photoLanes(filter).map((hasPhoto) => sql.raw(`(${level}, ${hasPhoto}, ${sortOffset(order, level)})`)),
   );
@@ -61,8 +61,8 @@ async function headsOfLanes(
     .sort(([placeA, idA], [placeB, idB]) => placeA - placeB || (idA < idB ? -1 : 1));
 }
 
-export async function pageOfQueue(context: Context, reviewerId: string, query: PageQuery, after: Cursor = BEFORE_ALL) {
-  const heads = await headsOfLanes(context, reviewerId, query, after);
+export async function pageOfQueue(context: Context, reviewerId: string, query: QueueQuery) {
+  const heads = await headsOfLanes(context, reviewerId, query);
   const { items, nextCursor } = toPage(heads, query.limit, (cursor) => cursor);
   const ids = items.map(([, id]) => id);
   const finds = new Map((await findAssessed(context.db, ids)).map((find) => [find.id, find]));

@@ -3,7 +3,6 @@ import { wholeList } from '@feltbog/core/api/schemas';
 import { reviewApi } from '@feltbog/core/review/api';
 import type { Context } from '../context.ts';
 import { handle } from '../http/endpoint.ts';
-import { readCursor } from '../http/paging.ts';
 import { asExact, requireVisible, showObservation } from '../observations/visibility.ts';
 import { assessLatest } from './assessing.ts';
 import { cardsOf } from './cards.ts';
@@ -15,7 +14,7 @@ import { findAssessed } from './queue-columns.ts';
 export const reviewRoutes = (context: Context) => [
   handle(reviewApi.queue, async ({ viewer, query }) => {
     await assessLatest(context);
-    const { items, nextCursor } = await pageOfQueue(context, viewer.id, query, readCursor(query.cursor));
+    const { items, nextCursor } = await pageOfQueue(context, viewer.id, query);
     return { items: await cardsOf(context, items, viewer), nextCursor };
   }),
 
