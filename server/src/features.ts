@@ -1,4 +1,4 @@
-import { accountRoutes } from './accounts/routes.ts';
+import { accountsRoutes } from './accounts/routes.ts';
 import { areasRoutes } from './areas/routes.ts';
 import { atlasRoutes } from './atlas/routes.ts';
 import type { Context } from './context.ts';
@@ -11,9 +11,9 @@ import { installationRoutes } from './installation/routes.ts';
 import { moderationRoutes } from './moderation/routes.ts';
 import { nameListRoutes } from './name-list/routes.ts';
 import { nearbyRoutes } from './nearby/routes.ts';
-import { observationRoutes } from './observations/routes.ts';
+import { observationsRoutes } from './observations/routes.ts';
 import { operationsRoutes } from './operations/routes.ts';
-import { photoRoutes } from './photos/routes.ts';
+import { photosRoutes } from './photos/routes.ts';
 import { plausibilityRoutes } from './plausibility/routes.ts';
 import { profileRoutes } from './profile/routes.ts';
 import { recognitionRoutes } from './recognition/routes.ts';
@@ -23,10 +23,10 @@ import { speciesPagesRoutes } from './species-pages/routes.ts';
 
 export const featureRoutes: ((context: Context) => Endpoint[])[] = [
   installationRoutes,
-  accountRoutes,
+  accountsRoutes,
   speciesRoutes,
-  photoRoutes,
-  observationRoutes,
+  photosRoutes,
+  observationsRoutes,
   areasRoutes,
   atlasRoutes,
   nearbyRoutes,

@@ -149,7 +149,7 @@ test('dates include both ends, and a month or year matches if any day of it does
 });
 
 test.for([
-  ['from=2026-02-30', 'day_invalid'],
+  ['from=2026-02-30', 'not_a_calendar_date'],
   ['from=2026-02-02&to=2026-02-01', 'dates_reversed'],
   ['speciesId=0', 'species_unknown'],
   ['areaId=0123456789abcdef', 'area_unknown'],

@@ -1,4 +1,4 @@
-import { SquareCode } from '@feltbog/core/exports/filter';
+import { SquareCode } from '@feltbog/core/atlas/grid';
 import { useState } from 'react';
 import * as v from 'valibot';
 import { TextField } from '../design/TextField.tsx';

@@ -1,4 +1,4 @@
-export const accountErrors = {
+export const accountsErrors = {
   email_invalid: { status: 400, en: 'Enter a valid e-mail address.', da: 'Skriv en gyldig e-mailadresse.' },
   password_length: {
     status: 400,

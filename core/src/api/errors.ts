@@ -1,4 +1,4 @@
-import { accountErrors } from '../accounts/errors.ts';
+import { accountsErrors } from '../accounts/errors.ts';
 import { areasErrors } from '../areas/errors.ts';
 import { atlasErrors } from '../atlas/errors.ts';
 import { exportsErrors } from '../exports/errors.ts';
@@ -7,9 +7,9 @@ import { identificationErrors } from '../identification/errors.ts';
 import type { Localized } from '../language.ts';
 import { moderationErrors } from '../moderation/errors.ts';
 import { nearbyErrors } from '../nearby/errors.ts';
-import { observationErrors } from '../observations/errors.ts';
+import { observationsErrors } from '../observations/errors.ts';
 import { operationsErrors } from '../operations/errors.ts';
-import { photoErrors } from '../photos/errors.ts';
+import { photosErrors } from '../photos/errors.ts';
 import { profileErrors } from '../profile/errors.ts';
 import { recognitionErrors } from '../recognition/errors.ts';
 import { reviewErrors } from '../review/errors.ts';
@@ -18,9 +18,9 @@ import { requestErrors } from './request-errors.ts';
 /** Every error code, with its HTTP status and its text in each language. Codes never change. */
 export const errorCatalogue = {
   ...requestErrors,
-  ...accountErrors,
-  ...observationErrors,
-  ...photoErrors,
+  ...accountsErrors,
+  ...observationsErrors,
+  ...photosErrors,
   ...areasErrors,
   ...atlasErrors,
   ...nearbyErrors,

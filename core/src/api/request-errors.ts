@@ -3,6 +3,11 @@ export const requestErrors = {
   invalid_value: { status: 400, en: 'This value is not valid.', da: 'Værdien er ikke gyldig.' },
   out_of_range: { status: 400, en: 'This number is out of range.', da: 'Tallet er for stort eller for lille.' },
   too_long: { status: 400, en: 'This text is too long.', da: 'Teksten er for lang.' },
+  not_a_calendar_date: {
+    status: 400,
+    en: 'Give a date that exists, as YYYY-MM-DD.',
+    da: 'Angiv en dato, der findes, som ÅÅÅÅ-MM-DD.',
+  },
   invalid_characters: {
     status: 400,
     en: 'The text holds characters that cannot be stored.',

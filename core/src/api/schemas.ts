@@ -1,4 +1,5 @@
 import * as v from 'valibot';
+import { isCalendarDate } from '../calendar/danish-time.ts';
 
 export const Uuid = v.pipe(v.string(), v.uuid(), v.toLowerCase());
 
@@ -11,6 +12,12 @@ export const Text = v.pipe(
 );
 
 export const Timestamp = v.pipe(v.string(), v.description('ISO 8601, in UTC'));
+
+export const CalendarDate = v.pipe(
+  v.string('not_a_calendar_date'),
+  v.isoDate('not_a_calendar_date'),
+  v.check(isCalendarDate, 'not_a_calendar_date'),
+);
 
 /** A number in a query string or form field. */
 export const numeric = <Schema extends v.GenericSchema<number>>(schema: Schema) =>

@@ -4,6 +4,7 @@ import { IdParams, listOf, pageQuery } from '../api/schemas.ts';
 import { nearbyFilters } from '../nearby/api.ts';
 import { ListedSpecies } from '../species/api.ts';
 import { GroupId } from '../species/groups.ts';
+import { SquareCode } from './grid.ts';
 import { AtlasProject, ProjectFields } from './project.ts';
 
 export const SQUARE_LISTS = ['seen', 'missing'] as const;
@@ -22,7 +23,7 @@ export const atlasApi = {
     path: '/atlas/squares/:code/species',
     summary: 'The species seen in a square, or those missing there but seen in the squares around it',
     access: 'anyone',
-    params: v.object({ code: v.pipe(v.string(), v.regex(/^32U\d{5}$/, 'square_invalid')) }),
+    params: v.object({ code: SquareCode }),
     query: v.object({
       list: v.optional(v.picklist(SQUARE_LISTS), 'seen'),
       groupId: v.optional(GroupId),

@@ -1,4 +1,5 @@
 import proj4 from 'proj4';
+import * as v from 'valibot';
 import type { Point } from '../observations/position.ts';
 
 const SQUARE_M = 10_000;
@@ -12,6 +13,13 @@ export function fromUtm32(easting: number, northing: number): Point {
   const [lon, lat] = utm32.inverse<[number, number]>([easting, northing]);
   return { lat, lon };
 }
+
+export const SquareCode = v.pipe(
+  v.string('square_invalid'),
+  v.trim(),
+  v.toUpperCase(),
+  v.regex(/^32U\d{5}$/, 'square_invalid'),
+);
 
 export const squareCode = (column: number, row: number) => `32U${column}${row}`;
 

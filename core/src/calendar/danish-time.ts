@@ -1,6 +1,6 @@
 // Written without Intl, whose time zone support differs from phone to phone.
 
-const HOUR_MS = 3_600_000;
+export const HOUR_MS = 3_600_000;
 export const DAY_MS = 24 * HOUR_MS;
 
 // 1 January 1970 was a Thursday.

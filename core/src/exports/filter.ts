@@ -1,6 +1,7 @@
 import * as v from 'valibot';
+import { CalendarDate } from '../api/schemas.ts';
 import { AreaId } from '../areas/area.ts';
-import { isCalendarDate } from '../calendar/danish-time.ts';
+import { SquareCode } from '../atlas/grid.ts';
 import { GroupId } from '../species/groups.ts';
 import { SpeciesId } from '../species/species.ts';
 
@@ -18,17 +19,8 @@ export function redListCategories(filter: RedListFilter): readonly string[] {
 }
 
 const Day = v.pipe(
-  v.string('day_invalid'),
-  v.regex(/^\d{4}-\d\d-\d\d$/, 'day_invalid'),
-  v.check(isCalendarDate, 'day_invalid'),
+  CalendarDate,
   v.description('A Danish date, included. A find that shows only its month or year matches if any day of it does.'),
-);
-
-export const SquareCode = v.pipe(
-  v.string('square_invalid'),
-  v.trim(),
-  v.toUpperCase(),
-  v.regex(/^32U\d{5}$/, 'square_invalid'),
 );
 
 /** The same on the Finds page, in the API and on the command line. */

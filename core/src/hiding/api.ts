@@ -1,8 +1,8 @@
 import * as v from 'valibot';
 import { route } from '../api/route.ts';
 import { IdParams, listOf, Text } from '../api/schemas.ts';
+import { SeenVersion } from '../observations/fields.ts';
 import { ExactObservation } from '../observations/observation.ts';
-import { SeenVersion } from '../review/decision.ts';
 import { SpeciesId, SpeciesSummary } from '../species/species.ts';
 
 export const SensitiveSpecies = v.object({

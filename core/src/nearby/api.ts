@@ -1,7 +1,6 @@
 import * as v from 'valibot';
 import { route } from '../api/route.ts';
-import { listOf, numeric, pageQuery, wholeNumber } from '../api/schemas.ts';
-import { isCalendarDate } from '../calendar/danish-time.ts';
+import { CalendarDate, listOf, numeric, pageQuery, wholeNumber } from '../api/schemas.ts';
 import { Observation } from '../observations/observation.ts';
 import { Latitude, Longitude } from '../observations/position.ts';
 import { ListedSpecies } from '../species/api.ts';
@@ -15,14 +14,7 @@ export const nearbyFilters = {
   radiusM: v.optional(numeric(wholeNumber(RADIUS_M.min, RADIUS_M.max, 'radius_out_of_range')), 1000),
   days: v.optional(numeric(wholeNumber(DAYS.min, DAYS.max, 'days_out_of_range')), 14),
   groupId: v.optional(GroupId),
-  date: v.optional(
-    v.pipe(
-      v.string(),
-      v.isoDate('not_a_calendar_date'),
-      v.check(isCalendarDate, 'not_a_calendar_date'),
-      v.description('The time of year to look at. By default today in Denmark'),
-    ),
-  ),
+  date: v.optional(v.pipe(CalendarDate, v.description('The time of year to look at. By default today in Denmark'))),
 };
 
 const NearbyQuery = v.object({ lat: numeric(Latitude), lon: numeric(Longitude), ...nearbyFilters });

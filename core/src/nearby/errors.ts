@@ -9,11 +9,7 @@ export const nearbyErrors = {
     en: 'The number of days must be a whole number from 0 to 30.',
     da: 'Antallet af dage skal være et helt tal fra 0 til 30.',
   },
-  not_a_calendar_date: {
-    status: 400,
-    en: 'Give a date that exists, as YYYY-MM-DD.',
-    da: 'Angiv en dato, der findes, som ÅÅÅÅ-MM-DD.',
-  },
+
   too_many_to_list: {
     status: 400,
     en: 'There are too many finds here to list. Zoom in on a smaller part of the map.',

@@ -1,4 +1,4 @@
-export const observationErrors = {
+export const observationsErrors = {
   species_required: { status: 400, en: 'Choose a species.', da: 'Vælg en art.' },
   species_unknown: {
     status: 400,

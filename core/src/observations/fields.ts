@@ -70,9 +70,11 @@ export const NewObservation = v.object({
 });
 export type NewObservation = v.InferOutput<typeof NewObservation>;
 
+export const SeenVersion = v.pipe(wholeNumber(1, 2 ** 31 - 1), v.description('The version that you saw'));
+
 export const ObservationEdit = v.pipe(
   v.object({
-    version: wholeNumber(1, 2 ** 31 - 1),
+    version: SeenVersion,
     editId: v.optional(v.pipe(Uuid, v.description('An edit that is sent again with the same id is applied once.'))),
     ...v.partial(editable).entries,
     addPhotoIds: v.optional(PhotoIds),

@@ -1,4 +1,4 @@
-export const photoErrors = {
+export const photosErrors = {
   photo_unreadable: {
     status: 400,
     en: 'This file is not a photo that can be read. Use JPEG or PNG.',

@@ -1,10 +1,9 @@
 import * as v from 'valibot';
-import { Text, Uuid, wholeNumber } from '../api/schemas.ts';
+import { Text, Uuid } from '../api/schemas.ts';
+import { SeenVersion } from '../observations/fields.ts';
 
 export const MAX_REASON_LENGTH = 500;
 export const MAX_BULK_FINDS = 200;
-
-export const SeenVersion = v.pipe(wholeNumber(1, 2 ** 31 - 1), v.description('The version that you saw'));
 
 const Reason = v.pipe(Text, v.trim(), v.maxLength(MAX_REASON_LENGTH, 'too_long'));
 

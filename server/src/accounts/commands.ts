@@ -1,22 +1,16 @@
 import { ROLES, type Role } from '@feltbog/core/accounts/user';
 import { Argument } from 'commander';
 import { type CommandGroups, withContext } from '../cli/command.ts';
-import { logAction } from '../moderation/log.ts';
+import { setRole } from '../moderation/members.ts';
 import { requireUser, whose } from './named-account.ts';
-import { grantRole, revokeRole } from './users.ts';
 
-export function addAccountCommands({ user }: CommandGroups) {
+export function addAccountsCommands({ user }: CommandGroups) {
   const changes = [
-    { name: 'grant', summary: 'give an account a role', change: grantRole, action: 'roleGranted', outcome: 'now has' },
-    {
-      name: 'revoke',
-      summary: 'take a role from an account',
-      change: revokeRole,
-      action: 'roleRevoked',
-      outcome: 'no longer has',
-    },
-  ] as const;
-  for (const { name, summary, change, action, outcome } of changes) {
+    { name: 'grant', summary: 'give an account a role', granted: true, outcome: 'now has' },
+    { name: 'revoke', summary: 'take a role from an account', granted: false, outcome: 'no longer has' },
+  ];
+
+  for (const { name, summary, granted, outcome } of changes) {
     user
       .command(name)
       .description(summary)
@@ -25,8 +19,7 @@ export function addAccountCommands({ user }: CommandGroups) {
       .action(
         withContext(async ({ db }, email: string, role: Role) => {
           const account = await requireUser(db, email);
-          await change(db, account.id, role);
-          await logAction(db, { action, actorId: null, memberId: account.id, detail: role });
+          await setRole(db, null, account.id, role, granted);
           console.log(`${whose(account)} ${outcome} the role ${role}.`);
         }),
       );

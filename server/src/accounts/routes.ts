@@ -9,7 +9,7 @@ import { registerUser } from './registration.ts';
 import { endSignIn } from './sign-ins.ts';
 import { welcome } from './welcome.ts';
 
-export const accountRoutes = (context: Context) => [
+export const accountsRoutes = (context: Context) => [
   handle(accountsApi.signUp, async ({ body, request, reply }) => {
     await spend(context, { signUpsPerAddress: clientAddress(request) });
     return welcome(context, await registerUser(context.db, body), reply);

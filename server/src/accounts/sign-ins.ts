@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { DAY_MS } from '@feltbog/core/calendar/danish-time';
+import { DAY_MS, HOUR_MS } from '@feltbog/core/calendar/danish-time';
 import { jwtVerify, SignJWT } from 'jose';
 import { LRUCache } from 'lru-cache';
 import type { Context } from '../context.ts';
@@ -11,7 +11,7 @@ import { toUser } from './users.ts';
 
 /** Counted from the last use. The limit is kept with the stored sign-in, so the token itself never changes. */
 export const SIGN_IN_LIFETIME_MS = 30 * DAY_MS;
-const RENEWAL_INTERVAL_MS = 3_600_000;
+const RENEWAL_INTERVAL_MS = HOUR_MS;
 
 type Dependencies = Pick<Context, 'db' | 'identity'>;
 

@@ -12,7 +12,7 @@ export interface UserRow {
   createdAt: Instant;
 }
 
-export interface AccountTables {
+export interface AccountsTables {
   users: UserRow;
   userRoles: { userId: string; role: Role };
   signIns: { id: string; userId: string; userAgent: string | null; createdAt: Instant; renewedAt: Instant };

@@ -1,10 +1,17 @@
 import type { Role, User } from '@feltbog/core/accounts/user';
+import { Problem } from '@feltbog/core/api/problem';
 import { toIso } from '../database/columns.ts';
 import type { Db } from '../database/database.ts';
 import type { UserRow } from './tables.ts';
 
 export const findUser = (db: Db, id: string) =>
   db.selectFrom('users').selectAll().where('id', '=', id).executeTakeFirst();
+
+export async function requireMember(db: Db, id: string): Promise<UserRow> {
+  const user = await findUser(db, id);
+  if (!user) throw new Problem('not_found');
+  return user;
+}
 
 export const findUserByEmail = (db: Db, email: string) =>
   db.selectFrom('users').selectAll().where('email', '=', email).executeTakeFirst();

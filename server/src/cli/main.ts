@@ -1,6 +1,6 @@
 import { Command } from 'commander';
 import manifest from '../../../package.json' with { type: 'json' };
-import { addAccountCommands } from '../accounts/commands.ts';
+import { addAccountsCommands } from '../accounts/commands.ts';
 import { addAreasCommands } from '../areas/commands.ts';
 import { addExportsCommands } from '../exports/commands.ts';
 import { addFetchCommand } from '../fetching/commands.ts';
@@ -29,7 +29,7 @@ const groups = {
 for (const addCommands of [
   addServeCommand,
   addSpeciesCommands,
-  addAccountCommands,
+  addAccountsCommands,
   addHidingCommands,
   addFetchCommand,
   addAreasCommands,

@@ -1,4 +1,4 @@
-import type { AccountTables } from '../accounts/tables.ts';
+import type { AccountsTables } from '../accounts/tables.ts';
 import type { AreasTables } from '../areas/tables.ts';
 import type { AtlasTables } from '../atlas/tables.ts';
 import type { FiguresTables } from '../figures/tables.ts';
@@ -8,9 +8,9 @@ import type { ImportedFindsTables } from '../imported-finds/tables.ts';
 import type { InboxTables } from '../inbox/tables.ts';
 import type { InstallationTables } from '../installation/tables.ts';
 import type { ModerationTables } from '../moderation/tables.ts';
-import type { ObservationTables } from '../observations/tables.ts';
+import type { ObservationsTables } from '../observations/tables.ts';
 import type { OperationsTables } from '../operations/tables.ts';
-import type { PhotoTables } from '../photos/tables.ts';
+import type { PhotosTables } from '../photos/tables.ts';
 import type { ProfileTables } from '../profile/tables.ts';
 import type { RecognitionTables } from '../recognition/tables.ts';
 import type { SpeciesTables } from '../species/tables.ts';
@@ -18,10 +18,10 @@ import type { SpeciesPagesTables } from '../species-pages/tables.ts';
 
 export interface Schema
   extends InstallationTables,
-    AccountTables,
+    AccountsTables,
     SpeciesTables,
-    ObservationTables,
-    PhotoTables,
+    ObservationsTables,
+    PhotosTables,
     FiguresTables,
     HidingTables,
     AreasTables,

@@ -1,5 +1,5 @@
-import { publicOrigin } from '../operations/settings.ts';
 import type { Settings } from '../settings.ts';
+import { publicOrigin } from '../settings.ts';
 
 const DESCRIPTION =
   'Observations of wild animals, plants and fungi in Denmark, from the citizen-science app Feltbog. ' +

@@ -1,11 +1,10 @@
-import { hasRole, type User } from '@feltbog/core/accounts/user';
+import { hasRole } from '@feltbog/core/accounts/user';
 import { Problem } from '@feltbog/core/api/problem';
 import { type FindFilter, redListCategories } from '@feltbog/core/exports/filter';
 import { type Area, findArea } from '../areas/lookup.ts';
 import type { Context } from '../context.ts';
+import type { Onlooker } from '../observations/visibility.ts';
 import type { Catalog } from '../species/catalog.ts';
-
-type Onlooker = Pick<User, 'id' | 'roles'> | null;
 
 /** Everyone gets a visitor's view or a manager's: owning or reviewing a find does not put its place in a file. */
 const ANY_MANAGER: Onlooker = { id: '', roles: ['manager'] };

@@ -1,5 +1,6 @@
 import type { Taxon } from '@feltbog/core/species/species';
 import type { Db } from '../database/database.ts';
+import { taxonAt } from '../species/classification.ts';
 import { selectCurrentSpecies } from '../species/generations.ts';
 import type { SpeciesRow } from '../species/tables.ts';
 
@@ -28,7 +29,6 @@ export async function readTaxonomies(db: Db, ids: number[]): Promise<[number, Ta
   return rows.map((row) => {
     const { classification, ...species } = successors.find(({ id }) => id === row.mergedInto) ?? row;
     const taxa: Taxon[] = JSON.parse(classification);
-    const nameAt = (wanted: string) => taxa.find(({ rank }) => rank === wanted)?.name;
-    return [row.id, { ...species, kingdom: nameAt('kingdom'), family: nameAt('family') }];
+    return [row.id, { ...species, kingdom: taxonAt(taxa, 'kingdom'), family: taxonAt(taxa, 'family') }];
   });
 }

@@ -1,7 +1,5 @@
-import { danishClock } from '@feltbog/core/calendar/danish-time';
+import { danishClock, HOUR_MS } from '@feltbog/core/calendar/danish-time';
 import { LRUCache } from 'lru-cache';
-
-const HOUR_MS = 3_600_000;
 
 // An export reads one day after another, so the same few hours are asked for again and again.
 const hours = new LRUCache<number, { hour: string; offset: string }>({

@@ -1,8 +1,8 @@
 import rateLimit from '@fastify/rate-limit';
 import type { FastifyInstance, FastifyRequest } from 'fastify';
 import { LimitReached } from '../operations/allowances.ts';
-import { limitsApply } from '../operations/settings.ts';
 import type { Settings } from '../settings.ts';
+import { limitsApply } from '../settings.ts';
 import type { Viewer } from './endpoint.ts';
 
 const PER_MINUTE = { member: 3000, address: 6000 };

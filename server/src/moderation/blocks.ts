@@ -1,8 +1,8 @@
 // A block only changes what the blocker sees, and never applies to the observer of a hidden find: whether something
 // came or went with a block would tell who that is.
 import { Problem } from '@feltbog/core/api/problem';
+import { requireMember } from '../accounts/users.ts';
 import type { Db } from '../database/database.ts';
-import { requireMember } from './members.ts';
 
 export const idsBlockedBy = (db: Db, blockerId: string) =>
   db.selectFrom('blocks').select('blockedId').where('blockerId', '=', blockerId);

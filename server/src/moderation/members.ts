@@ -1,15 +1,9 @@
 import type { Role } from '@feltbog/core/accounts/user';
 import { Problem } from '@feltbog/core/api/problem';
 import { endSignInsOf } from '../accounts/sign-ins.ts';
-import { describeUser, grantRole, revokeRole } from '../accounts/users.ts';
+import { describeUser, grantRole, requireMember, revokeRole } from '../accounts/users.ts';
 import type { Db } from '../database/database.ts';
 import { logAction } from './log.ts';
-
-export async function requireMember(db: Db, id: string) {
-  const row = await db.selectFrom('users').selectAll().where('id', '=', id).executeTakeFirst();
-  if (!row) throw new Problem('not_found');
-  return row;
-}
 
 export async function setSuspended(db: Db, actorId: string, memberId: string, suspended: boolean) {
   if (actorId === memberId) throw new Problem('own_account');
@@ -26,7 +20,8 @@ export async function setSuspended(db: Db, actorId: string, memberId: string, su
   });
 }
 
-export async function setRole(db: Db, actorId: string, memberId: string, role: Role, granted: boolean) {
+/** The actor is null for the command line. */
+export async function setRole(db: Db, actorId: string | null, memberId: string, role: Role, granted: boolean) {
   if (actorId === memberId && role === 'admin' && !granted) throw new Problem('own_account');
   await db.transaction().execute(async (trx) => {
     const { roles } = await describeUser(trx, await requireMember(trx, memberId));

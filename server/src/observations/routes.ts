@@ -8,7 +8,7 @@ import { editObservation } from './edit.ts';
 import { checkOwnFinds, lifeList, pageOfOwnFinds, pageOfOwnPoints } from './own-finds.ts';
 import { asExact, requireVisible, showObservation, showObservations } from './visibility.ts';
 
-export const observationRoutes = (context: Context) => [
+export const observationsRoutes = (context: Context) => [
   handle(observationsApi.create, async ({ viewer, body }) => {
     const { created, find } = await createObservation(context, viewer, body);
     return { created, value: asExact(await showObservation(context, find, viewer)) };

@@ -57,7 +57,7 @@ export interface ObservationEventRow {
   createdAt: Instant;
 }
 
-export interface ObservationTables {
+export interface ObservationsTables {
   observations: ObservationRow;
   deletedObservations: { id: string; deletedAt: Instant };
   observationEvents: ObservationEventRow;

@@ -1,14 +1,14 @@
 // Limits on what is rare or costly. They are counted in the database, so they hold across servers and restarts.
+
 import { createHash } from 'node:crypto';
 import type { ErrorCode } from '@feltbog/core/api/errors';
 import { Problem } from '@feltbog/core/api/problem';
-import { DAY_MS } from '@feltbog/core/calendar/danish-time';
+import { DAY_MS, HOUR_MS } from '@feltbog/core/calendar/danish-time';
 import { sql } from 'kysely';
 import type { Context } from '../context.ts';
 import type { Db } from '../database/database.ts';
-import { limitsApply } from './settings.ts';
+import { limitsApply } from '../settings.ts';
 
-const HOUR_MS = 3_600_000;
 const GB = 1e9;
 
 const LIMITS = {

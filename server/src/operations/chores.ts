@@ -1,3 +1,4 @@
+import { HOUR_MS } from '@feltbog/core/calendar/danish-time';
 import type { FastifyInstance } from 'fastify';
 import { forgetLapsedSignIns } from '../accounts/sign-ins.ts';
 import type { Context } from '../context.ts';
@@ -7,7 +8,7 @@ import { clearUnattachedPhotos } from '../photos/unattached.ts';
 import { forgetExpiredResetLinks } from '../profile/reset-links.ts';
 import { forgetOldAllowances } from './allowances.ts';
 
-const INTERVAL_MS = 3_600_000;
+const INTERVAL_MS = HOUR_MS;
 
 /** Several servers may do these at the same time. */
 export async function doChores(context: Context) {

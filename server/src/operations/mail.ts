@@ -1,6 +1,6 @@
 import { OperatorError } from '../operator-error.ts';
 import type { Settings } from '../settings.ts';
-import { publicOrigin, urlSetting } from './settings.ts';
+import { publicOrigin, urlSetting } from '../settings.ts';
 
 /** The app gives up on a call after 10 s, and should hear of a failure before that. */
 const TIMEOUT_MS = 8000;

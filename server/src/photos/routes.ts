@@ -24,7 +24,7 @@ async function visiblePhoto(db: Db, id: string, viewer: Viewer) {
   return (await maySee(db, photo, viewer)) ? photo : undefined;
 }
 
-export const photoRoutes = (context: Context) => [
+export const photosRoutes = (context: Context) => [
   handle(photosApi.upload, async ({ viewer, body, file, request }) => {
     await spend(
       context,

@@ -1,6 +1,6 @@
 import { join } from 'node:path';
-import { urlSetting } from '../operations/settings.ts';
 import type { Settings } from '../settings.ts';
+import { urlSetting } from '../settings.ts';
 import { folderStore } from './folder-store.ts';
 import { s3Store } from './s3-store.ts';
 

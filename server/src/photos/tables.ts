@@ -15,7 +15,7 @@ export interface PhotoRow {
   uploadedAt: Instant;
 }
 
-export interface PhotoTables {
+export interface PhotosTables {
   photos: PhotoRow;
   /** Files of a photo that has been deleted, or whose upload has not finished. */
   spareFiles: { storageHandle: string; removeAt: Instant };

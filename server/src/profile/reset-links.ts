@@ -7,7 +7,7 @@ import type { Context } from '../context.ts';
 import { toIso } from '../database/columns.ts';
 import type { Db } from '../database/database.ts';
 import { logAction } from '../moderation/log.ts';
-import { publicOrigin } from '../operations/settings.ts';
+import { publicOrigin } from '../settings.ts';
 import { replacePassword } from './changes.ts';
 
 type Dependencies = Pick<Context, 'db' | 'settings'>;

@@ -1,11 +1,12 @@
 import { Problem } from '@feltbog/core/api/problem';
+import { HOUR_MS } from '@feltbog/core/calendar/danish-time';
 import type { Language } from '@feltbog/core/language';
 import { findUserByEmail } from '../accounts/users.ts';
 import type { Context } from '../context.ts';
 import type { Mailer } from '../operations/mail.ts';
 import { makeResetLink } from './reset-links.ts';
 
-const LIFETIME_MS = 3_600_000;
+const LIFETIME_MS = HOUR_MS;
 
 // Anyone can sign up with another's address, so the mail holds nothing that a member has written.
 const texts = {

@@ -5,7 +5,7 @@ import { clearTokenCookie } from '../accounts/cookie.ts';
 import { confirmPassword } from '../accounts/credentials.ts';
 import { hashNewPassword } from '../accounts/passwords.ts';
 import { endSignIn, endSignInsOf } from '../accounts/sign-ins.ts';
-import { describeUser, findUser } from '../accounts/users.ts';
+import { describeUser, requireMember } from '../accounts/users.ts';
 import { welcome } from '../accounts/welcome.ts';
 import type { Context } from '../context.ts';
 import { handle } from '../http/endpoint.ts';
@@ -66,7 +66,7 @@ export function profileRoutes(context: Context) {
     ),
 
     handle(profileApi.makeResetLink, async ({ viewer, params }) => {
-      if (!(await findUser(db, params.id))) throw new Problem('not_found');
+      await requireMember(db, params.id);
       return handOutResetLink(context, params.id, viewer.id);
     }),
   ];
