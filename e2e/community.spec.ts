@@ -78,7 +78,7 @@ test('acceptance check 5: the owner hears of a suggestion, and accepts it', asyn
   expect((await member.get('/inbox/unread')).body.count).toBe(0);
 });
 
-test('R1: a double tap on the second Accept gives that species, once', async ({ server, page, member }) => {
+test('a double tap on the second Accept gives that species, once', async ({ server, page, member }) => {
   const find = await ask(member);
   const speciesId = await member.speciesId('Solsort');
   await suggest(await signUp(server.address), find, '1');

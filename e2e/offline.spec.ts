@@ -57,7 +57,7 @@ test('two tabs share one queue and send each write once', async ({ page, context
   expect(await stored(member)).toMatchObject([{ status: 'pendingId' }]);
 });
 
-test('S8: an unsaved edit survives a reload, a clash is settled by field, and signing out warns', async ({
+test('an unsaved edit survives a reload, a clash is settled by field, and signing out warns', async ({
   page,
   context,
   member,

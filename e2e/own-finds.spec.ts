@@ -17,7 +17,7 @@ async function photoWith(exif) {
 test.describe('in New York', () => {
   test.use({ timezoneId: 'America/New_York' });
 
-  test('P4, P5: a library photo gives its Danish time and place, or makes the form ask', async ({ page, member }) => {
+  test('a library photo gives its Danish time and place, or makes the form ask', async ({ page, member }) => {
     const gps = {
       GPSLatitudeRef: 'N',
       GPSLatitude: '57/1 44/1 24/1',
@@ -50,7 +50,7 @@ test.describe('in New York', () => {
       ]);
   });
 
-  test('P6: a phone that is two minutes fast can save, and the find shows in Danish time', async ({ page, member }) => {
+  test('a phone that is two minutes fast can save, and the find shows in Danish time', async ({ page, member }) => {
     await page.clock.setSystemTime(Date.now() + 120_000);
     await page.goto('/report?speciesId=1');
     await confirmWild(page);

@@ -155,7 +155,7 @@ test('the language switch is remembered, and errors follow it', async ({ page, m
   await expect(text(page, 'Vælg en art.')).toBeVisible();
 });
 
-test('P7: a sideways photo is sent upright, and HEIC says what to do', async ({ page, member }) => {
+test('a sideways photo is sent upright, and HEIC says what to do', async ({ page, member }) => {
   test.skip(!hasReferenceData);
   await startReport(page);
   await addPhoto(

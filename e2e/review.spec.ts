@@ -29,7 +29,7 @@ const statusOf = async (owner, { id }) => (await owner.get(`/observations/${id}`
 test.describe('on a desk', () => {
   test.use({ viewport: { width: 1360, height: 860 } });
 
-  test('R3: a reviewer clears the queue with keys, bulk approval and undo', async ({ page, server }) => {
+  test('a reviewer clears the queue with keys, bulk approval and undo', async ({ page, server }) => {
     const owner = await signUp(server.address);
     const variations = [{}, {}, { accuracyM: 800 }, ...Array(57).fill({})];
     const [first, second, vague] = await reportMany(owner, 'Sørgekåbe', variations);

@@ -55,7 +55,7 @@ test('acceptance check 11: finds saved in flight mode wait, and are sent on reco
   expect((await stored(member)).map(({ photoIds }) => photoIds.length).sort()).toEqual([0, 1]);
 });
 
-test('P1, P2: an old fix is not used, better ones are, and the find stays where it was made', async () => {
+test('an old fix is not used, better ones are, and the find stays where it was made', async () => {
   device.firstFixAgeMs = 600_000;
   const member = await startReport();
   await press('Save');
@@ -82,7 +82,7 @@ test('a device with only an old fix offers it', async () => {
   expect(await saved(member)).toMatchObject({ lat: 56.1572, positionSource: 'gps' });
 });
 
-test('P3: a pin placed by hand stays when a better fix arrives', async () => {
+test('a pin placed by hand stays when a better fix arrives', async () => {
   const member = await startReport();
   await press('Type coordinates');
   await type('Latitude', '56.3');
@@ -90,7 +90,7 @@ test('P3: a pin placed by hand stays when a better fix arrives', async () => {
   expect(await saved(member)).toMatchObject({ lat: 56.3, positionSource: 'hand', atlasSquare: '32U57624' });
 });
 
-test('P4: a library photo gives its date and place', async () => {
+test('a library photo gives its date and place', async () => {
   const member = await startReport();
   const uri = join(device.folder, 'skagen.jpg');
   writeFileSync(uri, await plainPhoto());
@@ -107,7 +107,7 @@ test('P4: a library photo gives its date and place', async () => {
   });
 });
 
-test('S7, S10: a full device says so and keeps the form, and a killed app offers the draft back', async () => {
+test('a full device says so and keeps the form, and a killed app offers the draft back', async () => {
   const member = await startReport();
   await addPhoto('Camera');
   await type('Note (optional)', 'In the hedge');
@@ -139,7 +139,7 @@ test('My observations is searched, and has a life list', async () => {
   await see('First found 14 July 2026 · 1 find');
 });
 
-test('S5: an edit of a find that was deleted elsewhere shows why, and is saved as a new find', async () => {
+test('an edit of a find that was deleted elsewhere shows why, and is saved as a new find', async () => {
   const member = await signedInMember(server);
   const { id } = await member.report();
   await openApp(`/observations/${id}/edit`);

@@ -63,7 +63,7 @@ function losingReplyOnce(matches) {
   };
 }
 
-test('S1: lost replies and retries at once give one find with one photo', async () => {
+test('lost replies and retries at once give one find with one photo', async () => {
   const { member, app } = await newPhone();
   const { id, photoIds } = await report(app, 1);
   for (const matches of [({ upload }) => upload, isReport]) {
@@ -77,7 +77,7 @@ test('S1: lost replies and retries at once give one find with one photo', async 
   expect((await (await server.member()).post('/observations', newFind({ id }))).body.code).toBe('id_taken');
 });
 
-test('S2: photos survive a move of the app’s folder', async () => {
+test('photos survive a move of the app’s folder', async () => {
   const { member, app } = await newPhone();
   const finds = [await report(app, 2), await report(app, 1), await report(app, 1)];
   renameSync(device.folder, `${device.folder}-updated`);
@@ -87,7 +87,7 @@ test('S2: photos survive a move of the app’s folder', async () => {
     expect((await member.get(`/observations/${id}`)).body.photoIds).toEqual(photoIds);
 });
 
-test('S3: a link that drops at the third of five photos goes on from there', async () => {
+test('a link that drops at the third of five photos goes on from there', async () => {
   const { member, app } = await newPhone();
   const { photoIds } = await report(app, 5);
   const uploads = [];
@@ -105,7 +105,7 @@ test('S3: a link that drops at the third of five photos goes on from there', asy
   expect(await stored(member)).toMatchObject([{ photoIds }]);
 });
 
-test('S4: an ended sign-in pauses the queue, and another account never sees it', async () => {
+test('an ended sign-in pauses the queue, and another account never sees it', async () => {
   const { member, app } = await newPhone();
   for (let count = 0; count < 60; count++) await report(app);
   let reports = 0;
@@ -130,7 +130,7 @@ test('S4: an ended sign-in pauses the queue, and another account never sees it',
   expect(body.items).toHaveLength(60);
 });
 
-test('S5: an invalid find and an edit of a deleted one hold up no other, and both can be mended', async () => {
+test('an invalid find and an edit of a deleted one hold up no other, and both can be mended', async () => {
   const { member, app } = await newPhone();
   const gone = await member.report();
   await app.edit(gone, { note: 'Still wanted' });
@@ -151,7 +151,7 @@ test('S5: an invalid find and an edit of a deleted one hold up no other, and bot
   expect((await member.get(`/observations/${successorId}`)).body.note).toBe('Still wanted');
 });
 
-test('S6: a deleted find stays deleted when its old report is replayed', async () => {
+test('a deleted find stays deleted when its old report is replayed', async () => {
   const { member, app } = await newPhone();
   const { id } = await report(app);
   let replay = null;
@@ -167,7 +167,7 @@ test('S6: a deleted find stays deleted when its old report is replayed', async (
   expect([await stored(member), await states(app)]).toEqual([[], []]);
 });
 
-test('S8: changes to different fields merge, and the owner is asked only about the same one', async () => {
+test('changes to different fields merge, and the owner is asked only about the same one', async () => {
   const { member, app } = await newPhone();
   const find = await member.report();
   await app.edit(find, { note: 'From the phone' });
@@ -197,7 +197,7 @@ test('a review in between asks nothing', async () => {
   expect(await stored(member)).toMatchObject([{ count: 3, status: 'approved' }]);
 });
 
-test('S9: an edit arrives that is saved during the first upload, or from a form opened before it', async () => {
+test('an edit arrives that is saved during the first upload, or from a form opened before it', async () => {
   const { member, app } = await newPhone();
   const { id } = await report(app, 1);
   const shown = await app.shown(id);
@@ -211,7 +211,7 @@ test('S9: an edit arrives that is saved during the first upload, or from a form 
   expect(await stored(member)).toMatchObject([{ count: 7, note: 'Later' }]);
 });
 
-test('S10: a full device clears only the photos of acknowledged finds, and refuses a save that it cannot keep', async () => {
+test('a full device clears only the photos of acknowledged finds, and refuses a save that it cannot keep', async () => {
   const { app } = await newPhone();
   await report(app, 1);
   await app.send();
@@ -225,7 +225,7 @@ test('S10: a full device clears only the photos of acknowledged finds, and refus
   expect([photoFiles().length, await states(app)]).toEqual([1, ['local', 'local']]);
 });
 
-test('S10: a full device keeps the photo of an open form whose draft was never stored', async () => {
+test('a full device keeps the photo of an open form whose draft was never stored', async () => {
   const { member, app } = await newPhone();
   await report(app, 1);
   await app.send();
@@ -241,7 +241,7 @@ test('S10: a full device keeps the photo of an open form whose draft was never s
 test.each([
   ['send', (app) => app.send(), { queued: [] }],
   ['keep a draft', (app) => app.drafts.keep({ findId: 'a', draft: { photoIds: [] } }), { drafts: [{ findId: 'a' }] }],
-])('S10: a full device makes room to %s', async (_, act, held) => {
+])('a full device makes room to %s', async (_, act, held) => {
   const { app } = await newPhone();
   await report(app, 1);
   await app.send();

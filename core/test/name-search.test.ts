@@ -20,11 +20,11 @@ test.each([
   ['a\u030al', 'Ål'],
   ['Inachis io', 'Dagpåfugleøje'],
   ['kabeleje', 'Eng-Kabbeleje'],
-])('N1: %s finds %s first', (text, expected) => {
+])('%s finds %s first', (text, expected) => {
   expect(names(text)[0]).toBe(expected);
 });
 
-test('N1: mejse finds the tits', () => {
+test('mejse finds the tits', () => {
   expect(names('mejse')).toEqual(expect.arrayContaining(['Blåmejse', 'Sortmejse', 'Topmejse', 'Sumpmejse']));
 });
 

@@ -187,7 +187,7 @@ describe('hidden finds', () => {
     return answers.map((answer) => (Buffer.isBuffer(answer) ? answer.toString('base64') : answer));
   }
 
-  test('H2: where in its square, by whom and on which day of its month changes no byte of any answer', async () => {
+  test('where in its square, by whom and on which day of its month changes no byte of any answer', async () => {
     vi.useFakeTimers({ toFake: ['Date'], now: new Date().setUTCHours(10, 0) });
     onTestFinished(() => vi.useRealTimers());
     await replaceFinds(server, [
@@ -209,7 +209,7 @@ describe('hidden finds', () => {
 
   const marked = { note: 'MARKER', sourceId: 'MARKER', sourceLink: 'https://example.org/MARKER', lifeStage: 'egg' };
 
-  test('H3: not even its owner or a reviewer exports more than the month and the square', async () => {
+  test('not even its owner or a reviewer exports more than the month and the square', async () => {
     await replaceFinds(server, [secret(1, '14T08:00:00', { ...marked, ownerId: owner.user.id })]);
     for (const client of [visitor, other, owner, reviewer]) {
       const [row] = await exported(client);
@@ -228,7 +228,7 @@ describe('hidden finds', () => {
     }
   });
 
-  test('H3: every format is the same with and without a marker in the withheld fields', async () => {
+  test('every format is the same with and without a marker in the withheld fields', async () => {
     vi.useFakeTimers({ toFake: ['Date'] });
     onTestFinished(() => vi.useRealTimers());
     await replaceFinds(server, [secret(1, '14T08:00:00', marked)]);

@@ -32,7 +32,7 @@ const downloadToFile = async (format, query?) => {
 const sheetsOf = async (bytes) => (await new ExcelJS.Workbook().xlsx.load(bytes)).worksheets;
 const cell = (sheet, row, heading) => sheet.getRow(row).getCell(HEADINGS.indexOf(heading) + 1);
 
-describe('R5: a Rødhals with an awkward note', () => {
+describe('a Rødhals with an awkward note', () => {
   let robin = null;
   beforeAll(async () => {
     await replaceFinds(server, []);
@@ -151,7 +151,7 @@ test('the GBIF archive holds only our own approved finds, generalised whoever as
   expect(mixed.licenses).toEqual([]);
 });
 
-test('P5: dates and times are Danish, also on the nights when the clocks change', async () => {
+test('dates and times are Danish, also on the nights when the clocks change', async () => {
   await replaceFinds(server, []);
   const times = ['2026-10-25T02:30:00+02:00', '2026-07-01T00:30:00+02:00', '2026-03-29T00:07:00+01:00'];
   for (const observedAt of [...times, '2025-10-26T02:30:00+01:00']) await member.report({ observedAt });

@@ -93,7 +93,7 @@ test('the helper withdraws a suggestion, and the owner or a reviewer dismisses i
   expect(await notices(owner, find)).toEqual([]);
 });
 
-test('R1: accepting the second of two suggestions twice at once gives that species, once', async () => {
+test('accepting the second of two suggestions twice at once gives that species, once', async () => {
   const find = await ask(owner);
   await suggest(helper, find, '1');
   await suggest(second, find, '2');
@@ -138,7 +138,7 @@ test('deleting a find removes its suggestions, comments and notices', async () =
     ).toEqual([]);
 });
 
-test('H4: suggesting a sensitive species hides the find, which cannot be lifted while the suggestion stands', async () => {
+test('suggesting a sensitive species hides the find, which cannot be lifted while the suggestion stands', async () => {
   const find = await ask(owner);
   const suggestion = (await suggest(helper, find, sensitiveId)).body;
   expect((await seen(helper, find)).view).toBe('generalised');
@@ -148,7 +148,7 @@ test('H4: suggesting a sensitive species hides the find, which cannot be lifted 
   expect((await edit(owner, find, { hidePlace: false })).hidden).toBe(false);
 });
 
-test('H4: listing a species hides its old finds, and those for which it was suggested', async () => {
+test('listing a species hides its old finds, and those for which it was suggested', async () => {
   const speciesId = await owner.speciesId('Solsort');
   const [named, suggested, unrelated] = [await owner.report({ speciesId }), await ask(owner), await ask(owner)];
   await suggest(helper, suggested, speciesId);
@@ -182,7 +182,7 @@ test('on a hidden find, a helper keeps their own thread with a nameless owner, i
   expect(await notices(second, find)).toEqual([]);
 });
 
-test('H5: editing only the note of a hidden, approved find keeps its pin, approval and hiding', async () => {
+test('editing only the note of a hidden, approved find keeps its pin, approval and hiding', async () => {
   const find = await owner.report({ speciesId: sensitiveId });
   await decide(reviewer, find, 'approved');
   const kept = { view: 'exact', lat: 56.1572, lon: 10.2107, status: 'approved', hidden: true };

@@ -33,7 +33,7 @@ test('a photo is served upright in three sizes, and never enlarged', async () =>
   ]);
 });
 
-test('H1: no served size holds GPS, XMP or the name of the file', async () => {
+test('no served size holds GPS, XMP or the name of the file', async () => {
   const tagged = await sharp(await plainPhoto())
     .withExif({
       IFD0: { ImageDescription: 'secret-place' },
@@ -96,7 +96,7 @@ test.each([
   expect(storedFiles()).toBe(before);
 });
 
-describe.skipIf(!hasReferenceData)('P7, on real files', () => {
+describe.skipIf(!hasReferenceData)('real files of every orientation and kind', () => {
   const sample = (name) => readFileSync(referenceFile(`photos/${name}`));
   const sketch = (image) => sharp(image).resize(12, 8, { fit: 'fill' }).greyscale().raw().toBuffer();
   const names = [1, 2, 3, 4, 5, 6, 7, 8].map((number) => `orientation_${number}.jpg`);

@@ -183,7 +183,7 @@ test('the terms are built in until the operator replaces them', async () => {
   expect((await visitor.get('/pages/privacy')).body.text).toContain('Datatilsynet');
 });
 
-test("R4: when a helper and reviewer leaves, other people's species and statuses stand", async () => {
+test("when a helper and reviewer leaves, other people's species and statuses stand", async () => {
   const [owner, leaver] = [await server.member(), await server.member('reviewer')];
   await leaver.patch('/account', { displayName: 'Leaving Larsen' });
   const photo = await plainPhoto(8, 8);

@@ -84,7 +84,7 @@ test('reference photos tip the balance between two species, once enough species 
 
 // Inference is the same on both databases, and slow.
 describe.skipIf(!hasModel() || server.context.engine === 'postgres')('with the real model', () => {
-  test('R2: a blank picture is uncertain or nothing, and other calls go on meanwhile', async () => {
+  test('a blank picture is uncertain or nothing, and other calls go on meanwhile', async () => {
     const answer = recognize(member, await plainPhoto());
     expect((await Promise.race([answer, server.visitor.get('/health')])).body).not.toBeInstanceOf(Array);
     const { status, body } = await answer;
@@ -107,7 +107,7 @@ describe.skipIf(!hasModel() || server.context.engine === 'postgres')('with the r
       );
     });
 
-    test('R2: a moth is uncertain or nothing, even with one name allowed', async () => {
+    test('a moth is uncertain or nothing, even with one name allowed', async () => {
       const { body } = await recognize(member, sample('_other/034.jpg'), { allowedNames: ['Aglais io'] });
       expect(body.filter(({ confidence }) => confidence >= 0.5)).toEqual([]);
     });

@@ -176,7 +176,7 @@ test('the queue is filtered and ordered, and follows edits and imports', async (
   await expectQueue({ photo: 'with' }, vague, winter);
 });
 
-test('R3: 2,000 finds reviewed page by page, while 50 more arrive, are each seen once', async () => {
+test('2,000 finds reviewed page by page, while 50 more arrive, are each seen once', async () => {
   const { server, owner, reviewer } = await setUp();
   const varied = (_, index) => ({
     ownerId: owner.user.id,
@@ -204,7 +204,7 @@ test('R3: 2,000 finds reviewed page by page, while 50 more arrive, are each seen
   expect((await queueOf(reviewer, {})).items).toEqual([]);
 }, 120_000);
 
-test('R3: approving a find that its owner has just changed is refused', async () => {
+test('approving a find that its owner has just changed is refused', async () => {
   const find = await owner.report();
   await edit(find, { speciesId: '2' });
   expect(await approve(find)).toMatchObject({ status: 409, body: { code: 'stale_version' } });

@@ -102,7 +102,7 @@ const cases = allRoutes
   .toSorted((a, b) => (b.route.method === 'GET') - (a.route.method === 'GET'))
   .flatMap(({ route }) => viewersOf(route).map((viewer) => [route.method, route.path, viewer, route]));
 
-/** These name members or areas for reasons of their own. H2 still shows that no hidden find is among them. */
+/** These name members or areas for reasons of their own. Comparing the two installations still shows that no hidden find is among them. */
 const NAMING = /^\/(admin\/members|areas|municipalities)\b/;
 
 /** Reads that no viewer here can complete. Any other must succeed once, or the comparison would show nothing. */
@@ -122,7 +122,7 @@ test('the two installations differ for a reviewer, and hide the same finds', asy
   }
 });
 
-test.each(cases)('H2, H3: %s %s tells the %s nothing of a hidden find', async (method, path, viewer, route) => {
+test.each(cases)('%s %s tells the %s nothing of a hidden find', async (method, path, viewer, route) => {
   const [first, second] = await answersOfBoth(viewer, route);
   expect(second).toEqual(first);
 

@@ -26,7 +26,7 @@ test('a seeded species that is taken off stays off', async () => {
   expect(await publicView(await owner.report({ speciesId: await owner.speciesId('Tyto alba') }))).toBe('exact');
 });
 
-test('H4: listing a species hides its old finds, and they stay hidden until someone lifts it', async () => {
+test('listing a species hides its old finds, and they stay hidden until someone lifts it', async () => {
   const find = await owner.report({ speciesId: '2' });
   expect((await admin.post(LIST, { speciesId: '2' })).body).toEqual({ newlyHidden: 1 });
   expect(await listed()).toContainEqual({ scientificName: 'Aglais urticae', species: find.species, seeded: false });

@@ -62,7 +62,7 @@ const stored = (id) =>
     .where('id', '=', id)
     .executeTakeFirst();
 
-test('N2: a find queued as A arrives as C, and stored finds follow merges into another group', async () => {
+test('a find queued as A arrives as C, and stored finds follow merges into another group', async () => {
   await release([
     ['a', 'Prima alpha', '', 'Diptera'],
     ['b', 'Prima beta', '', 'Diptera'],
@@ -93,7 +93,7 @@ test('N2: a find queued as A arrives as C, and stored finds follow merges into a
   expect(records.filter(({ mergedInto }) => mergedInto).map(({ mergedInto }) => String(mergedInto))).toEqual([c, c]);
 });
 
-test('N3: a dry run counts the finds of split and dropped species, and the import guesses at none', async () => {
+test('a dry run counts the finds of split and dropped species, and the import guesses at none', async () => {
   await release([
     ['s', 'Secunda lata', '', 'Diptera'],
     ['d', 'Secunda omissa', '', 'Diptera'],
