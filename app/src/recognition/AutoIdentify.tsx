@@ -1,4 +1,4 @@
-import { recognitionApi, type Spot, SURE_CONFIDENCE } from '@feltbog/core/recognition/api';
+import { type Focus, recognitionApi, SURE_CONFIDENCE } from '@feltbog/core/recognition/api';
 import { allowsAutoId, type GroupId } from '@feltbog/core/species/groups';
 import type { SpeciesSummary } from '@feltbog/core/species/species';
 import { useQuery } from '@tanstack/react-query';
@@ -57,7 +57,7 @@ function Match({
 function Recognition({ photoId, onChoose, onAskMembers }: Props & { photoId: string }) {
   const t = useMessages(recognitionMessages);
   const language = useLanguage();
-  const [request, setRequest] = useState<{ at: number; focus?: Spot }>();
+  const [request, setRequest] = useState<{ at: number; focus?: Focus }>();
   const [pointing, setPointing] = useState(false);
   const { data, isFetching, isError } = useQuery({
     queryKey: ['recognition', photoId, request],
@@ -68,7 +68,7 @@ function Recognition({ photoId, onChoose, onAskMembers }: Props & { photoId: str
     meta: QUIET,
   });
 
-  function identify(focus?: Spot) {
+  function identify(focus?: Focus) {
     setPointing(false);
     setRequest({ at: Date.now(), focus });
   }

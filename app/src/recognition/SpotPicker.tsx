@@ -1,4 +1,4 @@
-import type { Spot } from '@feltbog/core/recognition/api';
+import type { Focus } from '@feltbog/core/recognition/api';
 import { Image } from 'expo-image';
 import { useRef, useState } from 'react';
 import { type GestureResponderEvent, Pressable, type ViewInstance } from 'react-native';
@@ -11,7 +11,7 @@ import { recognitionMessages } from './messages.ts';
 /** A key press has no position, and means the middle. */
 const share = (offset: number, length: number) => (offset >= 0 && offset <= length ? offset / length : 0.5);
 
-export function SpotPicker({ uri, onPick, onClose }: { uri: string; onPick(spot: Spot): void; onClose(): void }) {
+export function SpotPicker({ uri, onPick, onClose }: { uri: string; onPick(spot: Focus): void; onClose(): void }) {
   const t = useMessages(recognitionMessages);
   const frame = useRef<ViewInstance>(null);
   const [aspectRatio, setAspectRatio] = useState(4 / 3);

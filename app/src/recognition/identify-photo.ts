@@ -1,6 +1,6 @@
 import { Problem } from '@feltbog/core/api/problem';
 import { photosApi } from '@feltbog/core/photos/api';
-import { RECOGNITION_TIMEOUT_MS, recognitionApi, type Spot } from '@feltbog/core/recognition/api';
+import { type Focus, RECOGNITION_TIMEOUT_MS, recognitionApi } from '@feltbog/core/recognition/api';
 import { api } from '../api/client.ts';
 import { download } from '../api/download.ts';
 import { storage } from '../device/storage';
@@ -18,7 +18,7 @@ async function uriOnDevice(id: string): Promise<string> {
   return uri;
 }
 
-async function findMatches(photoId: string, focus?: Spot) {
+async function findMatches(photoId: string, focus?: Focus) {
   const { available, species } = await api(recognitionApi.describe, {});
   if (!available) throw new Problem('recognition_unavailable');
   const uri = await uriOnDevice(photoId);
@@ -34,7 +34,7 @@ async function findMatches(photoId: string, focus?: Spot) {
 }
 
 /** The time limit is for all the calls together. */
-export const identifyPhoto = (photoId: string, focus?: Spot) =>
+export const identifyPhoto = (photoId: string, focus?: Focus) =>
   new Promise<Awaited<ReturnType<typeof findMatches>>>((resolve, reject) => {
     const timer = setTimeout(() => reject(new Problem('recognition_unavailable')), RECOGNITION_TIMEOUT_MS);
     findMatches(photoId, focus)

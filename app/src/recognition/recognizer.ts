@@ -1,7 +1,7 @@
 import {
+  type Focus,
   RECOGNITION_TIMEOUT_MS,
   recognitionApi,
-  type Spot,
   type Suggestion,
   Suggestions,
 } from '@feltbog/core/recognition/api';
@@ -11,7 +11,7 @@ import { openLocalFile } from './local-file';
 
 export interface ButterflyRecognizer {
   /** `focus` says where in the photo a small butterfly is. */
-  identify(photoUri: string, allowedNames: string[], focus?: Spot): Promise<Suggestion[]>;
+  identify(photoUri: string, allowedNames: string[], focus?: Focus): Promise<Suggestion[]>;
 }
 
 /** Recognition on Feltbog's own server. */

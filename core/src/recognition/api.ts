@@ -17,7 +17,7 @@ export const Suggestions = v.pipe(
 export type Suggestion = v.InferOutput<typeof Suggestions>[number];
 
 /** A place in a photo, as shares of its width and height from the top left. */
-export interface Spot {
+export interface Focus {
   x: number;
   y: number;
 }

@@ -1,6 +1,7 @@
 import type { Context } from '../context.ts';
 import { writeUntilDone } from '../database/batches.ts';
 import { noteBulkChange } from '../observations/changes.ts';
+import { storedIds } from '../species-pages/stored-ids.ts';
 import { SENSITIVE_LIST_LOCK, sensitivityTest } from './sensitive-list.ts';
 
 const FINDS_PER_WRITE = 1000;
@@ -14,9 +15,7 @@ export async function hideFindsOfSensitiveSpecies({
   catalog: currentCatalog,
 }: Dependencies): Promise<number> {
   const catalog = await currentCatalog();
-  const ids = catalog.species
-    .filter(await sensitivityTest(db, catalog))
-    .flatMap(({ id, formerIds }) => [Number(id), ...formerIds]);
+  const ids = catalog.species.filter(await sensitivityTest(db, catalog)).flatMap(storedIds);
   if (ids.length === 0) return 0;
   const unhidden = db.selectFrom('observations').select('observations.id').where('hidden', '=', 0);
   const named = unhidden.where('speciesId', 'in', ids);

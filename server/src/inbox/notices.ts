@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 import type { Trx } from '../database/database.ts';
 import type { ObservationRow } from '../observations/tables.ts';
 import type { Catalog } from '../species/catalog.ts';
+import { storedIds } from '../species-pages/stored-ids.ts';
 import type { NoticeRow } from './tables.ts';
 
 type News = Pick<NoticeRow, 'kind'> &
@@ -29,7 +30,7 @@ export async function noticeAcceptance(trx: Trx, catalog: Catalog, find: Observa
     .selectFrom('suggestions')
     .select(['id', 'helperId'])
     .where('observationId', '=', find.id)
-    .where('speciesId', 'in', [Number(species.id), ...species.formerIds])
+    .where('speciesId', 'in', storedIds(species))
     .execute();
   for (const { id, helperId } of accepted)
     await sendNotice(trx, helperId, {

@@ -2,7 +2,7 @@ import { type ChildProcess, fork } from 'node:child_process';
 import { once } from 'node:events';
 import { fileURLToPath } from 'node:url';
 import { Problem } from '@feltbog/core/api/problem';
-import type { Spot } from '@feltbog/core/recognition/api';
+import type { Focus } from '@feltbog/core/recognition/api';
 import { decodePhoto } from '../photos/encoding.ts';
 import type { Settings } from '../settings.ts';
 import type { Look, Picture } from './looking.ts';
@@ -17,7 +17,7 @@ const DECODED_SIDE = 1600;
 
 export interface Job {
   picture: Picture;
-  focus?: Spot;
+  focus?: Focus;
 }
 
 export type Encoder = ReturnType<typeof createEncoder>;
@@ -75,7 +75,7 @@ export function createEncoder(settings: Settings) {
     prepare() {
       if (isModelInstalled(settings)) awake();
     },
-    async look(image: Buffer, { focus, memberId }: { focus?: Spot; memberId?: string } = {}): Promise<Look> {
+    async look(image: Buffer, { focus, memberId }: { focus?: Focus; memberId?: string } = {}): Promise<Look> {
       const own = [...queued].filter((other) => other.memberId === memberId);
       if (queued.size >= MAX_QUEUED_PHOTOS || own.length >= MAX_QUEUED_PER_MEMBER)
         throw new Problem('recognition_busy');

@@ -1,4 +1,4 @@
-import type { Spot } from '@feltbog/core/recognition/api';
+import type { Focus } from '@feltbog/core/recognition/api';
 import sharp from 'sharp';
 import type { decodePhoto } from '../photos/encoding.ts';
 import { dot, speciesVectors, type Vector } from './vectors.ts';
@@ -30,7 +30,7 @@ function squareAround({ width, height }: Picture['raw'], x: number, y: number, w
 
 const likeness = (vector: Vector) => Math.max(...speciesVectors.map((text) => dot(text, vector)));
 
-function mostButterflyLike(patches: Vector[]): Spot {
+function mostButterflyLike(patches: Vector[]): Focus {
   const side = Math.sqrt(patches.length);
   const scored = patches.map((patch, index) => ({
     column: index % side,
@@ -52,7 +52,7 @@ function mostButterflyLike(patches: Vector[]): Spot {
 }
 
 /** Looks at the middle of a photo, or where the user points. If that is no close-up of a butterfly, it looks closer. */
-export async function lookAt(encode: Encode, { pixels, raw }: Picture, focus?: Spot): Promise<Look> {
+export async function lookAt(encode: Encode, { pixels, raw }: Picture, focus?: Focus): Promise<Look> {
   const encodeSquare = async (square: Square, side: number) =>
     encode(await sharp(pixels, { raw }).extract(square).resize(side, side, { kernel: 'cubic' }).raw().toBuffer(), side);
 

@@ -3,6 +3,7 @@ import { MAX_COUNTED_FINDS, type QueueFilter, type QueueOrder } from '@feltbog/c
 import { type SqlBool, sql } from 'kysely';
 import type { Context } from '../context.ts';
 import { type Cursor, type PageQuery, readCursor, toPage } from '../http/paging.ts';
+import { storedIds } from '../species-pages/stored-ids.ts';
 import { awaitsReview, findAssessed, MAX_DOUBT_LEVEL, withAssessments } from './queue-columns.ts';
 
 // The queue is indexed in lanes, one for each level of doubt with and without a photo, each in order of age. A page
@@ -27,7 +28,7 @@ async function waitingFor({ catalog }: Context, reviewerId: string, { speciesId,
   const species = (await catalog()).byId(speciesId);
   if (!species) throw new Problem('species_unknown', 'speciesId');
   if (groupId && groupId !== species.groupId) return sql<SqlBool>`1 = 0`;
-  return sql<SqlBool>`${forReviewer} and "speciesId" in (${sql.join([Number(species.id), ...species.formerIds])})`;
+  return sql<SqlBool>`${forReviewer} and "speciesId" in (${sql.join(storedIds(species))})`;
 }
 
 type QueueQuery = QueueFilter & PageQuery & { order: QueueOrder };
