@@ -1,7 +1,10 @@
 import { spawnSync } from 'node:child_process';
 import { resolve } from 'node:path';
 
-export const fromRoot = (path: string) => resolve(import.meta.dirname, '..', path);
+// Jest has no import.meta, and runs in app/, which like this folder lies in the root.
+const beside = process.env.JEST_WORKER_ID ? '.' : import.meta.dirname;
+
+export const fromRoot = (path: string) => resolve(beside, '..', path);
 
 const quietExpo = { EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1' };
 

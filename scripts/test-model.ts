@@ -7,11 +7,11 @@ import { readSettings } from '../server/src/settings.ts';
 /** Tests and benchmarks share one copy of the recognition model, kept between runs. */
 export const modelEnv = { FELTBOG_MODELS: process.env.FELTBOG_MODELS || join(homedir(), '.cache/feltbog/models') };
 
-const settings = readSettings({}, { ...process.env, ...modelEnv });
+const env = { ...process.env, ...modelEnv };
 
-export const hasModel = () => isModelInstalled(settings);
+export const hasModel = () => isModelInstalled({ env, dataDir: '' });
 
 export const fetchModelIfMissing = () =>
-  installModel(settings, consoleProgress()).catch((error) =>
+  installModel(readSettings({}, env), consoleProgress()).catch((error) =>
     console.warn(`Skipping all that needs the recognition model: ${error.message}`),
   );

@@ -1,15 +1,12 @@
-import { existsSync, readFileSync } from 'node:fs';
-import { homedir } from 'node:os';
-import { join, resolve } from 'node:path';
+import { readFileSync } from 'node:fs';
+import { hasReferenceData, referenceFile } from '../../core/test/reference-data.ts';
+import { hasModel, modelEnv } from '../../scripts/test-model.ts';
 import { signUp } from '../../server/test/support/client.ts';
 import { addPhoto, device, openApp, press, screen, see, signedInMember, withServer } from './support/phone.ts';
 
-const FELTBOG_MODELS = process.env.FELTBOG_MODELS || join(homedir(), '.cache/feltbog/models');
-const peacock = resolve(process.env.FELTBOG_REFERENCE_DATA ?? '../../shared/data', 'butterflies/Aglais_io/001.jpg');
-const canRecognise =
-  existsSync(peacock) && existsSync(join(FELTBOG_MODELS, 'siglip2-large-patch16-256/image-encoder.onnx'));
+const peacock = referenceFile('butterflies/Aglais_io/001.jpg');
 
-const server = withServer({ env: { FELTBOG_MODELS } });
+const server = withServer({ env: modelEnv });
 
 async function chooseButterflies() {
   const member = await signedInMember(server);
@@ -18,7 +15,7 @@ async function chooseButterflies() {
   return member;
 }
 
-(canRecognise ? describe : describe.skip)('with the real model', () => {
+(hasReferenceData && hasModel() ? describe : describe.skip)('with the real model', () => {
   // On a busy machine the model can take more than the app's 20 s to load.
   beforeAll(async () => {
     const form = new FormData();

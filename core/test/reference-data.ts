@@ -1,7 +1,8 @@
 import { existsSync } from 'node:fs';
 import { resolve } from 'node:path';
+import { fromRoot } from '../../scripts/run.ts';
 
-const folder = resolve(process.env.FELTBOG_REFERENCE_DATA ?? resolve(import.meta.dirname, '../../../shared/data'));
+const folder = resolve(process.env.FELTBOG_REFERENCE_DATA ?? fromRoot('../shared/data'));
 
 /** Other people's real files, which are kept outside the repository. Tests on them are skipped without it. */
 export const hasReferenceData = existsSync(folder);

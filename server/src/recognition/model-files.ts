@@ -13,15 +13,17 @@ const { repository, revision, weights } = manifest;
 
 export const MODEL_NAME = repository.split('/')[1] as string;
 
-const inFolder = ({ env, dataDir }: Settings, name: string) =>
+type Location = Pick<Settings, 'env' | 'dataDir'>;
+
+const inFolder = ({ env, dataDir }: Location, name: string) =>
   join(resolve(env.FELTBOG_MODELS || join(dataDir, 'models')), MODEL_NAME, name);
 
 /** It is put in place last, beside the weights that it refers to. */
-export const graphPath = (settings: Settings) => inFolder(settings, 'image-encoder.onnx');
+export const graphPath = (settings: Location) => inFolder(settings, 'image-encoder.onnx');
 
-const weightsPath = (settings: Settings) => inFolder(settings, 'image-encoder.weights');
+const weightsPath = (settings: Location) => inFolder(settings, 'image-encoder.weights');
 
-export const isModelInstalled = (settings: Settings) =>
+export const isModelInstalled = (settings: Location) =>
   existsSync(graphPath(settings)) && existsSync(weightsPath(settings));
 
 /** The image encoder is the last third of the publisher's file, and all that is needed of it. */

@@ -2,10 +2,10 @@ import { execFile, spawn } from 'node:child_process';
 import { once } from 'node:events';
 import { mkdtemp, rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
-import { join, resolve } from 'node:path';
+import { join } from 'node:path';
+import { fromRoot } from '../../../scripts/run.ts';
 
-// Jest has no import.meta, and runs in app/.
-const MAIN = resolve(process.env.JEST_WORKER_ID ? '..' : '.', 'server/src/cli/main.ts');
+const MAIN = fromRoot('server/src/cli/main.ts');
 
 export const temporaryFolder = () => mkdtemp(join(tmpdir(), 'feltbog-test-'));
 
