@@ -1,14 +1,12 @@
 import { hidingApi, type SensitiveSpecies } from '@feltbog/core/hiding/api';
 import { useMutation, useQuery } from '@tanstack/react-query';
 import Eye from 'lucide-react-native/icons/eye';
-import { useState } from 'react';
 import { api } from '../api/client.ts';
 import { refreshRoutes, routeQuery } from '../api/queries.ts';
 import { Badge } from '../design/Badge.tsx';
-import { Button } from '../design/Button.tsx';
+import { ConfirmButton } from '../design/ConfirmButton.tsx';
 import { Column, Row, Section, SideBySide } from '../design/layout.tsx';
 import { Screen } from '../design/Screen.tsx';
-import { Confirm } from '../design/Sheet.tsx';
 import { EmptyState, QueryView } from '../design/states.tsx';
 import { Text } from '../design/Text.tsx';
 import { space, useColors } from '../design/theme.ts';
@@ -19,10 +17,8 @@ import { hidingMessages } from './messages.ts';
 
 function ListedSpecies({ scientificName, species, seeded }: SensitiveSpecies) {
   const t = useMessages(hidingMessages);
-  const [asking, setAsking] = useState(false);
   const remove = useMutation({
     mutationFn: () => api(hidingApi.remove, { query: { scientificName } }),
-    onMutate: () => setAsking(false),
     onSettled: () => refreshRoutes(hidingApi.list),
   });
   const removeLabel = t.removeNamed(species ? speciesLabel(species) : scientificName);
@@ -33,22 +29,15 @@ function ListedSpecies({ scientificName, species, seeded }: SensitiveSpecies) {
         {!species && <Badge tone="warning" label={t.notLoaded} />}
         {seeded && <Badge label={t.ourChoice} />}
       </Row>
-      <Button
+      <ConfirmButton
         kind="plain"
         label={t.remove}
         aria-label={removeLabel}
+        question={`${removeLabel}?`}
+        consequence={t.removeText}
         busy={remove.isPending}
-        onPress={() => setAsking(true)}
+        onConfirm={() => remove.mutate()}
       />
-      {asking && (
-        <Confirm
-          title={`${removeLabel}?`}
-          text={t.removeText}
-          confirmLabel={t.remove}
-          onConfirm={() => remove.mutate()}
-          onClose={() => setAsking(false)}
-        />
-      )}
     </Row>
   );
 }

@@ -6,7 +6,7 @@ import { rankSpecies } from '@feltbog/core/species/ranking';
 import type { NamedSpecies } from '@feltbog/core/species/species';
 import { starterSpecies } from '@feltbog/core/species/starter';
 import { queryOptions, useQuery } from '@tanstack/react-query';
-import { download } from '../api/download.ts';
+import { fetchFile } from '../api/fetch-file.ts';
 import { QUIET, queryClient } from '../api/queries.ts';
 import { storage } from '../device/storage';
 import { useInstallation } from '../installation/installation.ts';
@@ -54,7 +54,7 @@ export function useDeviceNames(): DeviceNames {
 
 async function refreshNameList({ id, speciesList }: Installation) {
   if (speciesList.starterOnly || (await storage.get(versionKey(id))) === speciesList.version) return;
-  const bytes = await download(nameListApi.download, {});
+  const bytes = await fetchFile(nameListApi.download, {});
   if (!bytes) return;
   const list: NameList = JSON.parse(new TextDecoder().decode(bytes));
   await storage.update(listKey(id), () => list);

@@ -2,10 +2,8 @@ import { MAX_PHOTOS } from '@feltbog/core/observations/fields';
 import type { ExactObservation } from '@feltbog/core/observations/observation';
 import { router } from 'expo-router';
 import Trash from 'lucide-react-native/icons/trash';
-import { useState } from 'react';
-import { Button } from '../design/Button.tsx';
+import { ConfirmButton } from '../design/ConfirmButton.tsx';
 import { Row, Section } from '../design/layout.tsx';
-import { Confirm } from '../design/Sheet.tsx';
 import { toastError } from '../language/errors.ts';
 import { useMessages } from '../language/messages.ts';
 import { outbox } from '../outbox/current-outbox.ts';
@@ -14,11 +12,9 @@ import { observationMessages } from './messages.ts';
 
 export function OwnerActions({ find }: { find: ExactObservation }) {
   const t = useMessages(observationMessages);
-  const [confirming, setConfirming] = useState(false);
   const room = MAX_PHOTOS - find.photoIds.length;
 
   async function remove() {
-    setConfirming(false);
     await outbox().remove(find);
     router.dismissTo('/observations');
   }
@@ -39,17 +35,15 @@ export function OwnerActions({ find }: { find: ExactObservation }) {
         </Section>
       )}
       <Row>
-        <Button kind="danger" label={t.delete} icon={Trash} onPress={() => setConfirming(true)} />
-      </Row>
-      {confirming && (
-        <Confirm
-          title={t.deleteTitle}
-          text={t.deleteText}
-          confirmLabel={t.delete}
+        <ConfirmButton
+          kind="danger"
+          label={t.delete}
+          icon={Trash}
+          question={t.deleteTitle}
+          consequence={t.deleteText}
           onConfirm={() => remove().catch(toastError)}
-          onClose={() => setConfirming(false)}
         />
-      )}
+      </Row>
     </>
   );
 }

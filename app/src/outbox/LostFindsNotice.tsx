@@ -1,7 +1,6 @@
-import { useState } from 'react';
 import { Button } from '../design/Button.tsx';
+import { ConfirmButton } from '../design/ConfirmButton.tsx';
 import { Notice } from '../design/Notice.tsx';
-import { Confirm } from '../design/Sheet.tsx';
 import { toastError } from '../language/errors.ts';
 import { useMessages } from '../language/messages.ts';
 import { outbox } from './current-outbox.ts';
@@ -12,28 +11,23 @@ import { useOutbox } from './outbox-state.ts';
 export function LostFindsNotice() {
   const t = useMessages(outboxMessages);
   const { queued, sent } = useOutbox();
-  const [confirming, setConfirming] = useState(false);
   const lost = sent.filter(({ find, lost }) => lost && !queued.some(({ id }) => id === find.id));
   if (lost.length === 0) return null;
 
   async function applyToAll(act: (id: string) => Promise<void>) {
-    setConfirming(false);
     for (const { find } of [...lost].reverse()) await act(find.id);
   }
 
   return (
     <Notice tone="warning" text={t.lost(lost.length)}>
       <Button label={t.resend} onPress={() => applyToAll(outbox().resend).catch(toastError)} />
-      <Button kind="plain" label={t.forget} onPress={() => setConfirming(true)} />
-      {confirming && (
-        <Confirm
-          title={t.forgetTitle}
-          text={t.forgetText}
-          confirmLabel={t.forget}
-          onConfirm={() => applyToAll(outbox().forgetLost).catch(toastError)}
-          onClose={() => setConfirming(false)}
-        />
-      )}
+      <ConfirmButton
+        kind="plain"
+        label={t.forget}
+        question={t.forgetTitle}
+        consequence={t.forgetText}
+        onConfirm={() => applyToAll(outbox().forgetLost).catch(toastError)}
+      />
     </Notice>
   );
 }

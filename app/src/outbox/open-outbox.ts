@@ -3,7 +3,7 @@ import { photosApi } from '@feltbog/core/photos/api';
 import { onlineManager } from '@tanstack/react-query';
 import { useSession } from '../accounts/session.ts';
 import { apiAs } from '../api/client.ts';
-import { download } from '../api/download.ts';
+import { fetchFile } from '../api/fetch-file.ts';
 import { newId } from '../device/ids.ts';
 import { storage } from '../device/storage';
 import { exclusively, listenToOtherTabs, tellOtherTabs } from '../device/tabs';
@@ -55,7 +55,7 @@ export function openOutbox(scope: string, accountId: string) {
     api: apiAs(accountId),
     maySend: () => isOpen && !useSession.getState().ended,
     exclusively: (work) => exclusively(scope, work),
-    downloadThumbnail: (id) => download(photosApi.image, { params: { id }, query: { size: 'thumb' } }),
+    downloadThumbnail: (id) => fetchFile(photosApi.image, { params: { id }, query: { size: 'thumb' } }),
     onChange(part) {
       tellOtherTabs(scope + part);
       return load(part);

@@ -1,4 +1,3 @@
-import { Problem } from '@feltbog/core/api/problem';
 import { profileApi, ResetRequest } from '@feltbog/core/profile/api';
 import { valibotResolver } from '@hookform/resolvers/valibot';
 import { useState } from 'react';
@@ -6,6 +5,7 @@ import { useForm } from 'react-hook-form';
 import { emailInput } from '../accounts/fields.tsx';
 import { accountMessages } from '../accounts/messages.ts';
 import { api } from '../api/client.ts';
+import { hasCode } from '../api/has-code.ts';
 import { Button } from '../design/Button.tsx';
 import { FormText, submitter } from '../design/form.tsx';
 import { Notice } from '../design/Notice.tsx';
@@ -26,8 +26,8 @@ export function ForgotPasswordScreen() {
       await api(profileApi.requestReset, { body: { email, language } });
       setOutcome('sent');
     } catch (error) {
-      if (!(error instanceof Problem && error.code === 'mail_not_set_up')) throw error;
-      setOutcome(error.code);
+      if (!hasCode(error, 'mail_not_set_up')) throw error;
+      setOutcome('mail_not_set_up');
     }
   });
   return (

@@ -2,7 +2,7 @@ import { Problem } from '@feltbog/core/api/problem';
 import { photosApi } from '@feltbog/core/photos/api';
 import { type Focus, RECOGNITION_TIMEOUT_MS, recognitionApi } from '@feltbog/core/recognition/api';
 import { api } from '../api/client.ts';
-import { download } from '../api/download.ts';
+import { fetchFile } from '../api/fetch-file.ts';
 import { storage } from '../device/storage';
 import { outbox } from '../outbox/current-outbox.ts';
 import { serverRecognizer } from './recognizer.ts';
@@ -10,7 +10,7 @@ import { serverRecognizer } from './recognizer.ts';
 /** A sent find's photo may no longer be on the device, and is then fetched back. */
 async function uriOnDevice(id: string): Promise<string> {
   if (!(await storage.photoUri(id))) {
-    const jpeg = await download(photosApi.image, { params: { id }, query: {} });
+    const jpeg = await fetchFile(photosApi.image, { params: { id }, query: {} });
     if (jpeg) await outbox().addPhoto(id, jpeg);
   }
   const uri = await storage.photoUri(id);

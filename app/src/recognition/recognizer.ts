@@ -7,7 +7,7 @@ import {
 } from '@feltbog/core/recognition/api';
 import * as v from 'valibot';
 import { api } from '../api/client.ts';
-import { openLocalFile } from './local-file';
+import { openLocalFile } from '../device/local-file';
 
 export interface ButterflyRecognizer {
   /** `focus` says where in the photo a small butterfly is. */

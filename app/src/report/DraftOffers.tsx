@@ -1,10 +1,9 @@
 import { groupName } from '@feltbog/core/species/groups';
 import { router } from 'expo-router';
 import Pencil from 'lucide-react-native/icons/pencil';
-import { useState } from 'react';
 import { Button } from '../design/Button.tsx';
+import { ConfirmButton } from '../design/ConfirmButton.tsx';
 import { Notice } from '../design/Notice.tsx';
-import { Confirm } from '../design/Sheet.tsx';
 import { toastError } from '../language/errors.ts';
 import { formatInstant } from '../language/format.ts';
 import { useLanguage, useMessages } from '../language/messages.ts';
@@ -21,20 +20,14 @@ function formHref({ findId, asksForHelp, shown }: StoredDraft) {
 
 export function DiscardDraftButton({ findId, onDiscarded }: { findId: string; onDiscarded?(): void }) {
   const t = useMessages(reportMessages);
-  const [confirming, setConfirming] = useState(false);
   return (
-    <>
-      <Button kind="plain" label={t.discard} onPress={() => setConfirming(true)} />
-      {confirming && (
-        <Confirm
-          title={t.discardTitle}
-          text={t.discardText}
-          confirmLabel={t.discard}
-          onConfirm={() => outbox().drafts.remove(findId).then(onDiscarded, toastError)}
-          onClose={() => setConfirming(false)}
-        />
-      )}
-    </>
+    <ConfirmButton
+      kind="plain"
+      label={t.discard}
+      question={t.discardTitle}
+      consequence={t.discardText}
+      onConfirm={() => outbox().drafts.remove(findId).then(onDiscarded, toastError)}
+    />
   );
 }
 

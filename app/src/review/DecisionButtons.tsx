@@ -1,4 +1,3 @@
-import { Problem } from '@feltbog/core/api/problem';
 import { observationsApi } from '@feltbog/core/observations/api';
 import type { ExactObservation } from '@feltbog/core/observations/observation';
 import { reviewApi } from '@feltbog/core/review/api';
@@ -9,6 +8,7 @@ import CircleX from 'lucide-react-native/icons/circle-x';
 import Undo from 'lucide-react-native/icons/undo-2';
 import { useState } from 'react';
 import { api } from '../api/client.ts';
+import { hasCode } from '../api/has-code.ts';
 import { refreshRoutes } from '../api/queries.ts';
 import { Button } from '../design/Button.tsx';
 import { Row, Section } from '../design/layout.tsx';
@@ -35,7 +35,7 @@ export function DecisionButtons({ find }: { find: ExactObservation }) {
   });
   const disabled = decision.isPending || undo.isPending;
   const failed = decision.isError ? decision.variables : undefined;
-  const wasStale = decision.error instanceof Problem && decision.error.code === 'stale_version';
+  const wasStale = hasCode(decision.error, 'stale_version');
 
   return (
     <Section title={t.title}>

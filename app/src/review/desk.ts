@@ -1,8 +1,9 @@
 import type { ApiClient } from '@feltbog/core/api/client';
-import { Problem } from '@feltbog/core/api/problem';
+import type { Problem } from '@feltbog/core/api/problem';
 import { reviewApi } from '@feltbog/core/review/api';
 import { type Decision, MAX_BULK_FINDS, type Outcome } from '@feltbog/core/review/decision';
 import { createStore } from 'zustand/vanilla';
+import { hasCode } from '../api/has-code.ts';
 import {
   type DeskCard,
   type DeskQuery,
@@ -28,9 +29,6 @@ const changedBy = (outcomes: Outcome[], cards: DeskCard[]) =>
     const outcome = outcomes.find(({ id }) => id === card.id);
     return outcome && 'version' in outcome ? { ...card, version: outcome.version } : [];
   });
-
-const isProblem = (error: unknown, ...codes: Problem['code'][]): error is Problem =>
-  error instanceof Problem && codes.includes(error.code);
 
 /**
  * A reviewer's way through the queue. A decision leaves the screen at once, and its card comes back if it fails.
@@ -88,7 +86,7 @@ export function createDesk(api: ApiClient, onError: (error: unknown) => void) {
       const card = await api(reviewApi.card, { params: { id: seen.id } });
       return card.status === 'identified' ? [{ ...card, changedFrom: seen, hasUnseenChange: true }] : [];
     } catch (error) {
-      return isProblem(error, 'not_found') ? [] : [seen];
+      return hasCode(error, 'not_found') ? [] : [seen];
     }
   }
 
@@ -122,7 +120,7 @@ export function createDesk(api: ApiClient, onError: (error: unknown) => void) {
       try {
         return [await api(reviewApi.decide, { params: { id }, body: { ...decision, version } })];
       } catch (error) {
-        if (isProblem(error, 'stale_version', 'not_found')) return [{ id, refusal: error.code }];
+        if (hasCode(error, 'stale_version', 'not_found')) return [{ id, refusal: (error as Problem).code }];
         throw error;
       }
     });

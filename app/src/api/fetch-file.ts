@@ -8,7 +8,7 @@ import { unlessStalled } from './stall.ts';
 const DOWNLOAD_TIMEOUT_MS = 120_000;
 
 /** The file that a route serves, or undefined if something else came, such as a refusal or a captive portal's page. */
-export function download<R extends Route & { download: string }>(route: R, input: Omit<RouteInput<R>, 'body'>) {
+export function fetchFile<R extends Route & { download: string }>(route: R, input: Omit<RouteInput<R>, 'body'>) {
   return unlessStalled({ timeoutMs: DOWNLOAD_TIMEOUT_MS }, async (signal) => {
     const url = serverAddress() + routeUrl(route, input);
     const response = await fetch(url, { headers: authHeaders(), credentials: cookiePolicy, signal });
