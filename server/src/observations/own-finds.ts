@@ -1,8 +1,6 @@
-import { hasInName, type LifeListEntry, type OwnFindFilter } from '@feltbog/core/observations/own-finds';
-import { summarize } from '@feltbog/core/species/species';
+import { hasInName, type OwnFindFilter } from '@feltbog/core/observations/own-finds';
 import { type SqlBool, sql } from 'kysely';
 import type { Context } from '../context.ts';
-import { toIso } from '../database/columns.ts';
 import type { Db } from '../database/database.ts';
 import { containsText } from '../database/text-search.ts';
 import { type PageQuery, pageByCreation } from '../http/paging.ts';
@@ -54,31 +52,4 @@ export async function pageOfOwnPoints(
     limit: POINTS_PER_PAGE,
   });
   return { items: items.map(({ id, lat, lon }) => ({ id, lat, lon })), nextCursor };
-}
-
-export async function lifeList({ reader, catalog }: Dependencies, ownerId: string): Promise<LifeListEntry[]> {
-  const { byId } = await catalog();
-  const rows = await reader
-    .selectFrom('observations')
-    .select(({ fn }) => ['speciesId', fn.countAll<number>().as('count'), fn.min('observedAt').as('first')])
-    .where('ownerId', '=', ownerId)
-    .where('status', '<>', 'rejected')
-    .groupBy('speciesId')
-    .execute();
-  // Several stored ids may since have been merged into one species.
-  return [...Map.groupBy(rows, ({ speciesId }) => byId(speciesId))]
-    .flatMap(([species, parts]) => {
-      const count = parts.reduce((sum, part) => sum + Number(part.count), 0);
-      const firstObservedAt = toIso(Math.min(...parts.map(({ first }) => first)));
-      return species ? [{ species: summarize(species), count, firstObservedAt }] : [];
-    })
-    .sort((a, b) => Date.parse(b.firstObservedAt) - Date.parse(a.firstObservedAt));
-}
-
-/** Another member's find counts as unknown, so that the answer says nothing of it. */
-export async function checkOwnFinds(db: Db, ownerId: string, ids: string[]) {
-  const stored = await db.selectFrom('observations').select(['id', 'ownerId']).where('id', 'in', ids).execute();
-  const erased = await db.selectFrom('deletedObservations').select('id').where('id', 'in', ids).execute();
-  const known = new Set([...stored.filter((find) => find.ownerId === ownerId), ...erased].map(({ id }) => id));
-  return { deleted: erased.map(({ id }) => id), unknown: ids.filter((id) => !known.has(id)) };
 }

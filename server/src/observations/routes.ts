@@ -4,8 +4,10 @@ import type { Context } from '../context.ts';
 import { handle } from '../http/endpoint.ts';
 import { createObservation } from './create.ts';
 import { deleteObservation } from './delete.ts';
+import { checkOwnFinds } from './device-check.ts';
 import { editObservation } from './edit.ts';
-import { checkOwnFinds, lifeList, pageOfOwnFinds, pageOfOwnPoints } from './own-finds.ts';
+import { lifeList } from './life-list.ts';
+import { pageOfOwnFinds, pageOfOwnPoints } from './own-finds.ts';
 import { asExact, requireVisible, showObservation, showObservations } from './visibility.ts';
 
 export const observationsRoutes = (context: Context) => [
