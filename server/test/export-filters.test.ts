@@ -34,7 +34,7 @@ const [inBog, inTown, inSea] = [
 ];
 
 const [SUBSPECIES, MERGED] = [900_001, 900_002];
-await reviseSpeciesList(server.context.db, (records) => ({
+await reviseSpeciesList(server.context, (records) => ({
   records: [
     ...records.map((record) => ({ ...record, redList: { 2: 'EN', 3: 'NT', 4: 'LC' }[record.id] ?? null })),
     { ...blankRecord(SUBSPECIES, 'Aglais io caucasica'), groupId: 'butterflies' },

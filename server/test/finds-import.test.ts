@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { readFile } from 'node:fs/promises';
 import { join } from 'node:path';
 import iconv from 'iconv-lite';
+import { sql } from 'kysely';
 import { expect, test } from 'vitest';
 import { hasReferenceData, referenceFile } from '../../core/test/reference-data.ts';
 import { hideSpecies } from '../src/hiding/hide-species.ts';
@@ -239,6 +240,15 @@ test('an import that is cut off is finished by the next', async () => {
   await expect(importFinds(server.context, await server.file('cut.csv', tableOf(rows)), {}, cutOff)).rejects.toThrow();
   expect(await importRows([row({ occurrenceID: '', gbifID: '4714', eventDate: '2019' })])).toMatchObject({ added: 1 });
   expect(await importRows(rows)).toMatchObject({ added: 0, known: 1 });
+});
+
+test('a file of many batches is stored whole, and commits wait for the disk again afterwards', async () => {
+  const rows = Array.from({ length: 6000 }, (_, number) => row({ eventDate: `${1990 + (number % 30)}-05-17` }));
+  const { added, usable, finds } = await importRows([...rows, ...rows.slice(0, 10)]);
+  expect({ added, usable }).toEqual({ added: 6000, usable: 6010 });
+  expect(finds.map(({ sourceId }) => sourceId).sort()).toEqual(rows.map(({ occurrenceID }) => occurrenceID).sort());
+  if (server.context.engine === 'sqlite')
+    expect((await sql`pragma synchronous`.execute(server.context.db)).rows).toEqual([{ synchronous: 2 }]);
 });
 
 test('classified species are added to the starter list, and to no other', async () => {

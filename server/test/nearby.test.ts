@@ -64,7 +64,7 @@ test('finds of merged species count as one species', async () => {
     { ...here, speciesId: 60, date: '2020-07-14' },
     { ...here, speciesId: 61, date: '2022-07-15' },
   ]);
-  await reviseSpeciesList(server.context.db, (current) => ({
+  await reviseSpeciesList(server.context, (current) => ({
     records: current.map((record) => (record.id === 61 ? { ...record, mergedInto: 60 } : record)),
   }));
   expect((await ask({ ...here, date: '2026-07-14' })).body.items).toMatchObject([

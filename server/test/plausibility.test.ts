@@ -69,7 +69,7 @@ test("a likely duplicate is one of the observer's own finds, never another's", a
 });
 
 test('a red-listed or rare species wants a photo', async () => {
-  await reviseSpeciesList(server.context.db, (current) => ({
+  await reviseSpeciesList(server.context, (current) => ({
     records: current.map((record) => ({ ...record, redList: { 7: 'EN', 8: 'LC' }[record.id] ?? null })),
   }));
   expect(await doubts({ speciesId: 7 })).toEqual([{ kind: 'redListed', category: 'EN' }]);

@@ -11,6 +11,13 @@ import { openSqlite } from './sqlite.ts';
 export type Db = Kysely<Schema>;
 export type Trx = Transaction<Schema>;
 
+/** A database that is set up for a long run of large writes, until this is disposed of. */
+export interface BulkMode extends AsyncDisposable {
+  /** How many transactions are worth having open at once. */
+  writers: number;
+  afterWrite(): Promise<void>;
+}
+
 /** Both databases behind one interface. Only bulk reading and writing needs to ask for the `engine`. */
 export interface Database {
   engine: 'sqlite' | 'postgres';
@@ -20,6 +27,7 @@ export interface Database {
   reader: Db;
   /** Waits for others who hold the lock of this name, and holds it until the transaction ends. */
   lock(trx: Trx, name: string, mode?: 'exclusive' | 'shared'): Promise<void>;
+  enterBulkMode(): Promise<BulkMode>;
   close(): Promise<void>;
 }
 

@@ -1,10 +1,6 @@
 // Fills whole tables in any order. Indexes are built and references checked at the end, which is also much faster.
-import { CompiledQuery, sql } from 'kysely';
+import { sql } from 'kysely';
 import type { Database, Db, Trx } from './database.ts';
-
-type Engine = Database['engine'];
-
-const VALUES_PER_INSERT = 5000;
 
 /** For each thing that is set aside, the statements that drop and add it. */
 const SET_ASIDE = {
@@ -38,16 +34,4 @@ export async function loadDatabase(
     if (broken) throw new Error(`A row in ${broken.table} refers to one that does not exist`);
   });
   await run(db, engine === 'sqlite' ? 'pragma foreign_keys = on' : 'vacuum analyze');
-}
-
-/** Writes the statement itself, since a query builder would take most of the time. */
-export async function insertRows(trx: Trx, engine: Engine, table: string, columns: string[], rows: unknown[][]) {
-  const head = sql`insert into ${sql.table(table)} (${sql.join(columns.map((name) => sql.id(name)))})`.compile(trx).sql;
-  const rowsPerInsert = Math.floor(VALUES_PER_INSERT / columns.length);
-  for (let start = 0; start < rows.length; start += rowsPerInsert) {
-    const batch = rows.slice(start, start + rowsPerInsert);
-    let position = 0;
-    const tuples = batch.map(() => `(${columns.map(() => (engine === 'sqlite' ? '?' : `$${++position}`))})`);
-    await trx.executeQuery(CompiledQuery.raw(`${head} values ${tuples}`, batch.flat()));
-  }
 }

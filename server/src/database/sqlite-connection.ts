@@ -20,16 +20,42 @@ function watchFile(file: string) {
   };
 }
 
+/** As a statement's only parameter, has it run once for each of the rows. */
+export class EachRow {
+  readonly rows: unknown[][];
+  constructor(rows: unknown[][]) {
+    this.rows = rows;
+  }
+}
+
+function forKysely(statement: Sqlite.Statement<unknown[]>) {
+  return {
+    reader: statement.reader,
+    writes: !statement.readonly,
+    all: (parameters: readonly unknown[]) => statement.all(parameters),
+    iterate: (parameters: readonly unknown[]) => statement.iterate(parameters),
+    run(parameters: readonly unknown[]) {
+      if (!(parameters[0] instanceof EachRow)) return statement.run(parameters);
+      let changes = 0;
+      for (const row of parameters[0].rows) changes += statement.run(...row).changes;
+      return { changes, lastInsertRowid: 0 };
+    },
+  };
+}
+
 export function connectSqlite(file: string, { readonly = false } = {}) {
   const connection = new Sqlite(file, { readonly, timeout: LOCK_TIMEOUT_MS });
   if (!readonly) {
+    // Twice the usual size, which makes imports a fifth faster. It takes effect in a new file only.
+    connection.pragma('page_size = 8192');
     connection.pragma('journal_mode = WAL');
+    connection.pragma(`journal_size_limit = ${2 ** 25}`);
     connection.pragma('synchronous = FULL');
     connection.pragma('foreign_keys = ON');
   }
   connection.pragma(`mmap_size = ${2 ** 31}`);
   const requireFile = watchFile(file);
-  const statements = new Map<string, Sqlite.Statement>();
+  const statements = new Map<string, ReturnType<typeof forKysely>>();
   return {
     close: () => connection.close(),
     /** Tells Kysely that SQLite has rolled back by itself, as on a full disk, so the cause is not hidden. */
@@ -37,10 +63,10 @@ export function connectSqlite(file: string, { readonly = false } = {}) {
       return connection.inTransaction;
     },
     prepare(sql: string) {
-      const statement = statements.get(sql) ?? connection.prepare(sql);
+      const statement = statements.get(sql) ?? forKysely(connection.prepare(sql));
       if (statements.size >= MAX_CACHED_STATEMENTS) statements.clear();
       if (sql.length <= MAX_CACHED_SQL_LENGTH) statements.set(sql, statement);
-      requireFile(!statement.readonly);
+      requireFile(statement.writes);
       return statement;
     },
   };

@@ -14,6 +14,7 @@ import {
 import { Piscina } from 'piscina';
 import type { Database } from './database.ts';
 import type { Schema } from './schema.ts';
+import { enterBulkMode } from './sqlite-bulk-mode.ts';
 import { connectSqlite, LOCK_TIMEOUT_MS } from './sqlite-connection.ts';
 
 /** SQLite's own waiting blocks the event loop, and sleeps through the short gaps that bulk writers leave. */
@@ -92,6 +93,7 @@ export function openSqlite(file: string): Database {
     reader: openReader(workers),
     // A transaction already holds the one write lock.
     async lock() {},
+    enterBulkMode: () => enterBulkMode(db, file),
     async close() {
       await workers.close();
       await db.destroy();

@@ -10,16 +10,29 @@ const keysOf = ({ scientificName, scientificSynonyms }: CatalogSpecies) =>
 
 const binomial = (key: string) => key.split(' ', 2).join(' ');
 
+const listedNames = async (db: Db) =>
+  (await db.selectFrom('sensitiveSpecies').select('scientificName').execute()).map((row) => row.scientificName);
+
 /** Whether a species is listed under any of its names, lies below one that is, or was split from one that is. */
-export async function sensitivityTest(db: Db, catalog: Catalog): Promise<(species: CatalogSpecies) => boolean> {
-  const listed = await db.selectFrom('sensitiveSpecies').select('scientificName').execute();
-  const keys = new Set(
-    listed.flatMap(({ scientificName }) => [
-      nameKey(scientificName),
-      ...catalog.allByName(scientificName).flatMap(keysOf),
-    ]),
-  );
-  return (species) => keysOf(species).some((key) => keys.has(key) || keys.has(binomial(key)));
+function testAgainst(names: string[], catalog: Catalog) {
+  const keys = new Set(names.flatMap((name) => [nameKey(name), ...catalog.allByName(name).flatMap(keysOf)]));
+  return (species: CatalogSpecies) => keysOf(species).some((key) => keys.has(key) || keys.has(binomial(key)));
+}
+
+export const sensitivityTest = async (db: Db, catalog: Catalog) => testAgainst(await listedNames(db), catalog);
+
+/** For a bulk writer: reads the list at every call, and tests the species again only when it or they have changed. */
+export function watchSensitiveIds(unlisted: CatalogSpecies[]) {
+  let kept = { basis: '', ids: new Set<number | null>() };
+  return async (db: Db, catalog: Catalog) => {
+    const names = await listedNames(db);
+    const basis = JSON.stringify([catalog.version, names]);
+    if (basis !== kept.basis) {
+      const sensitive = [...catalog.species, ...unlisted].filter(testAgainst(names, catalog));
+      kept = { basis, ids: new Set(sensitive.map(({ id }) => Number(id))) };
+    }
+    return kept.ids;
+  };
 }
 
 export async function isSensitive(db: Db, catalog: Catalog, speciesId: number | null): Promise<boolean> {

@@ -9,9 +9,10 @@ import { FINDS_SOURCE } from '../species/list.ts';
 import { COLUMNS } from './columns.ts';
 import { watchDateOrder } from './date-order.ts';
 import type { DateOrder, OrderOf } from './dates.ts';
+import { openEvents } from './events.ts';
 import { findTablesOfFinds } from './find-tables.ts';
 import { openRejects, type Reject } from './rejects.ts';
-import { findReader, type Origin } from './rows.ts';
+import { findReader, type Origin, type ReadFind } from './rows.ts';
 import { type NewSpecies, UNKNOWN_SPECIES } from './species-names.ts';
 import { openStaging, type Staging } from './staging.ts';
 import { type Stored, storeFinds } from './storing.ts';
@@ -56,10 +57,11 @@ async function stageFinds(
   const toFind = await findReader(context, origin, orderOf, newSpecies);
   await using rejects = openRejects(rejectsPath);
   const reading: Reading = { usable: 0, rejected: rejects.counts, unknownSpecies: new Set() };
-  staging.clearFinds();
+  await staging.clear();
   for (const table of tables) {
     const readFields = fieldReader(table.headings, COLUMNS);
     for await (const rows of table.batches()) {
+      const usable: ReadFind[] = [];
       const unusable: Reject[] = [];
       for (const row of rows) {
         const fields = readFields(row.cells);
@@ -67,9 +69,10 @@ async function stageFinds(
         if (outcome === UNKNOWN_SPECIES && reading.unknownSpecies.size < MAX_NAMED_SPECIES)
           reading.unknownSpecies.add(fields.name);
         if (typeof outcome === 'string') unusable.push({ ...row, reason: outcome });
-        else staging.addFind(outcome.find, outcome.identifiers);
+        else usable.push(outcome);
       }
-      reading.usable += rows.length - unusable.length;
+      reading.usable += usable.length;
+      await staging.addFinds(usable);
       await rejects.add(table, unusable);
       progress('Reading finds', file.position.done, file.position.total);
     }
@@ -115,9 +118,10 @@ export async function importFinds(
   );
   if (rejectsPath === resolve(path)) throw new OperatorError('The rejects cannot be written over the file itself.');
   using file = await openDataFile(path, MAX_FILE_BYTES);
-  using staging = openStaging();
-  const tables = await findTablesOfFinds(file, basename(path), staging);
-  // Never the file's name: everyone sees the source of a hidden find, and a file may be named for a place.
+  using events = openEvents();
+  const tables = await findTablesOfFinds(file, basename(path), events);
+  await using staging = openStaging();
+  // Never the file's name: it may be named for a hidden place.
   const origin = { sourceName: options.source ?? file.title ?? 'Import', license: file.license };
 
   const job = { context, file, tables, origin, staging, rejectsPath, progress };

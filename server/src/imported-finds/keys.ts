@@ -1,11 +1,12 @@
-import { letOthersWrite } from '../database/batches.ts';
-import { plainRowInserter } from '../database/bulk-insert.ts';
-import type { Database, Db } from '../database/database.ts';
+import { inParallel } from '../database/batches.ts';
+import { insertNewRows } from '../database/bulk-insert.ts';
+import type { BulkMode, Database, Db } from '../database/database.ts';
+import { paceWrites } from '../database/paced-writes.ts';
 import type { Progress } from '../importing/progress.ts';
-import type { Staging } from './staging.ts';
+import type { Mention, Staging } from './staging.ts';
 
 const KEYS_PER_READ = 1000;
-const KEYS_PER_WRITE = 5000;
+const MAX_KEYS_PER_WRITE = 20_000;
 
 /** Those of the ids that a find has, or had until it was deleted. */
 export async function takenIds(db: Db, ids: string[]): Promise<Set<string>> {
@@ -20,36 +21,34 @@ export async function takenIds(db: Db, ids: string[]): Promise<Set<string>> {
 
 /** Notes the ids that staged finds have from an earlier import, or as members' finds. Gives the number of new keys. */
 export async function recogniseFinds(db: Db, staging: Staging, progress: Progress): Promise<number> {
-  let [checked, unknown] = [0, 0];
-  for (const mentions of staging.keys(KEYS_PER_READ)) {
-    const keys = mentions.map(({ key }) => key);
+  let [checked, known] = [0, 0];
+  for await (const mentions of staging.mentions('keys', KEYS_PER_READ)) {
+    const keys = mentions.map(([, key]) => key);
     const stored = await db.selectFrom('importedFindKeys').selectAll().where('key', 'in', keys).execute();
     const idByKey = new Map(stored.map(({ key, findId }) => [key, findId]));
-    for (const { key, number } of mentions) {
-      const id = idByKey.get(key);
-      if (id) staging.addEarlierId(number, id);
-      else unknown++;
-    }
+    const earlierIds = mentions
+      .filter(([, key]) => idByKey.has(key))
+      .map(([number, key]): Mention => [number, idByKey.get(key) as string]);
+    await staging.addEarlierIds(earlierIds);
     checked += keys.length;
+    known += earlierIds.length;
     progress('Looking for doubles', checked);
   }
-  for (const mentions of staging.ownIds(KEYS_PER_READ)) {
-    const taken = await takenIds(
-      db,
-      mentions.map(({ key }) => key),
-    );
-    for (const { key, number } of mentions) if (taken.has(key)) staging.addEarlierId(number, key);
+  for await (const mentions of staging.mentions('ownIds', KEYS_PER_READ)) {
+    const ids = mentions.map(([, id]) => id);
+    const taken = await takenIds(db, ids);
+    await staging.addEarlierIds(mentions.filter(([, id]) => taken.has(id)));
   }
-  return unknown;
+  return checked - known;
 }
 
 /** Keys are stored before their finds, so that whichever import comes after an interruption uses the same ids. */
-export async function storeKeys({ db, engine }: Database, staging: Staging, progress: Progress) {
-  const insertKeys = plainRowInserter('importedFindKeys', engine);
+export async function storeKeys({ db, engine }: Database, mode: BulkMode, staging: Staging, progress: Progress) {
+  const writes = paceWrites(db, mode, MAX_KEYS_PER_WRITE);
   let stored = 0;
-  for (const keys of staging.keysWithIds(KEYS_PER_WRITE)) {
-    stored += await db.transaction().execute((trx) => insertKeys(trx, keys));
+  await inParallel(mode.writers, staging.keysWithIds(writes.batchSize), async (keys) => {
+    const added = await writes.write(keys.length, (trx) => insertNewRows(trx, engine, 'importedFindKeys', keys));
+    stored += added;
     progress('Storing identifiers', stored);
-    await letOthersWrite();
-  }
+  });
 }

@@ -33,6 +33,11 @@ export type ImportedFind = ReturnType<typeof derivedColumns> &
     | 'license'
   >;
 
+export interface ReadFind {
+  find: ImportedFind;
+  identifiers: Identifiers;
+}
+
 /** For the rows that do not say. */
 export interface Origin {
   sourceName: string;
@@ -82,6 +87,15 @@ const freeText = (text: string, maxLength: number) =>
     .toWellFormed()
     .normalize('NFC');
 
+/** For a column that is the same in row after row. */
+function keepingLast(read: (text: string) => string) {
+  let last: { text: string; value: string } | undefined;
+  return (text: string) => {
+    if (last?.text !== text) last = { text, value: read(text) };
+    return last.value;
+  };
+}
+
 /** Gives a function that makes a find of a row, or gives the reason why it cannot be used. */
 export async function findReader(
   { db, catalog }: Pick<Context, 'db' | 'catalog'>,
@@ -91,9 +105,11 @@ export async function findReader(
 ) {
   const speciesOf = speciesReader(await catalog(), newSpecies);
   const identify = await identifierReader(db);
+  const sourceNameOf = keepingLast((text) => freeText(text, MAX_SOURCE_NAME_LENGTH));
+  const licenseNameOf = keepingLast(licenseName);
   const latest = Date.now() + CLOCK_TOLERANCE_MS;
 
-  return (row: Fields): { find: ImportedFind; identifiers: Identifiers } | string => {
+  return (row: Fields): ReadFind | string => {
     const time = readTime(row, orderOf);
     const place = readPlace(row);
     if (typeof place === 'string') return place;
@@ -106,7 +122,7 @@ export async function findReader(
 
     const { observedAt, timePrecision } = time;
     const { lat, lon, accuracyM } = place;
-    const sourceName = freeText(row.sourceName || origin.sourceName, MAX_SOURCE_NAME_LENGTH);
+    const sourceName = sourceNameOf(row.sourceName || origin.sourceName);
     const derived = derivedColumns({ lat, lon, accuracyM, observedAt, timePrecision, sourceName });
     const identifiers = identify(row, { speciesName: row.name, observedAt, lat, lon });
     const license = row.license || origin.license;
@@ -126,7 +142,7 @@ export async function findReader(
       sourceName,
       sourceId: identifiers.sourceId,
       sourceLink: linkOf(row),
-      license: license ? licenseName(license) : null,
+      license: license ? licenseNameOf(license) : null,
       atlasSquare: derived.atlasSquare,
       observedOn: derived.observedOn,
       calendarDay: derived.calendarDay,

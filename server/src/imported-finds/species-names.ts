@@ -1,5 +1,4 @@
 import { groupOf } from '@feltbog/core/species/groups';
-import { LRUCache } from 'lru-cache';
 import type { Catalog, CatalogSpecies } from '../species/catalog.ts';
 import { classify } from '../species/classification.ts';
 import type { ListedSpecies } from '../species/list.ts';
@@ -10,6 +9,8 @@ import type { Fields } from './columns.ts';
 export const UNKNOWN_SPECIES = 'a species that is not on the species list';
 
 const MAX_NEW_SPECIES = 100_000;
+const MAX_KNOWN_NAMES = 100_000;
+const MAX_KNOWN_LENGTH = 1000;
 const MAX_DANISH_NAME_LENGTH = 100;
 
 /** The species that a file brings to a server that has only the starter list, by name. */
@@ -68,15 +69,16 @@ function proposeSpecies(newSpecies: NewSpecies, row: Fields): CatalogSpecies | u
  * `newSpecies`, a species that the list lacks is noted there, and gets a stand-in.
  */
 export function speciesReader(catalog: Catalog, newSpecies?: NewSpecies) {
-  const known = new LRUCache<string, CatalogSpecies | string>({ max: 100_000 });
+  const known = new Map<string, CatalogSpecies | string>();
   return (row: Fields): CatalogSpecies | string => {
     if (/^(cf|aff|\?)/i.test(row.qualifier)) return 'not identified to species';
-    // Stringifying copies the names, which would otherwise keep their whole chunk of the file in memory.
-    const key = JSON.stringify([row.name, row.acceptedName, row.speciesName]).slice(0, 1000);
+    // Joining copies the names, which would otherwise keep their whole chunk of the file in memory.
+    const key = [row.name, row.acceptedName, row.speciesName].join('\0');
     const cached = known.get(key);
     const listed = cached ?? findSpecies(catalog, row);
     const species = (listed === UNKNOWN_SPECIES && newSpecies && proposeSpecies(newSpecies, row)) || listed;
-    if (species !== cached) known.set(key, species);
+    if (known.size >= MAX_KNOWN_NAMES) known.clear();
+    if (species !== cached && key.length <= MAX_KNOWN_LENGTH) known.set(key, species);
     return species;
   };
 }

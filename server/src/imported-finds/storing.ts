@@ -1,9 +1,10 @@
 import type { Context } from '../context.ts';
-import { letOthersWrite } from '../database/batches.ts';
-import { plainRowInserter, prepareForBulkWrites } from '../database/bulk-insert.ts';
-import type { Db } from '../database/database.ts';
+import { inParallel } from '../database/batches.ts';
+import { insertNewRows } from '../database/bulk-insert.ts';
+import type { BulkMode, Db } from '../database/database.ts';
+import { paceWrites } from '../database/paced-writes.ts';
 import { hideFindsOfSensitiveSpecies } from '../hiding/hide-species.ts';
-import { SENSITIVE_LIST_LOCK, sensitivityTest } from '../hiding/sensitive-list.ts';
+import { SENSITIVE_LIST_LOCK, watchSensitiveIds } from '../hiding/sensitive-list.ts';
 import type { Progress } from '../importing/progress.ts';
 import { noteBulkChange } from '../observations/changes.ts';
 import type { ObservationRow } from '../observations/tables.ts';
@@ -11,7 +12,7 @@ import type { CatalogSpecies } from '../species/catalog.ts';
 import { recogniseFinds, storeKeys, takenIds } from './keys.ts';
 import type { StagedFind, Staging } from './staging.ts';
 
-const FINDS_PER_WRITE = 1000;
+const MAX_FINDS_PER_WRITE = 4000;
 
 export interface Stored {
   added: number;
@@ -75,13 +76,17 @@ async function hideObscured(db: Db, known: StagedFind[]) {
   if (numUpdatedRows > 0) await noteBulkChange(db);
 }
 
-/** Stores the staged finds that are new, in short transactions. If it is cut off, the same import finishes the job. */
-export async function storeFinds(context: Context, { staging, total, dryRun, standIns, progress }: Storing) {
-  const { db, lock } = context;
+async function storeNewFinds(
+  context: Context,
+  mode: BulkMode,
+  { staging, total, dryRun, standIns, progress }: Storing,
+) {
+  const { db, engine, lock } = context;
   const stored: Stored = { added: 0, hidden: 0, known: 0 };
-  const insertFinds = plainRowInserter('observations', context.engine);
+  const writes = paceWrites(db, mode, MAX_FINDS_PER_WRITE);
+  const sensitiveIdsOf = watchSensitiveIds([...standIns.values()]);
 
-  async function storeBatch(finds: StagedFind[]) {
+  await inParallel(mode.writers, staging.finds(writes.batchSize), async (finds) => {
     const earlierIds = finds.flatMap(({ earlierIds }) => earlierIds);
     const [catalog, taken] = await Promise.all([context.catalog(), takenIds(db, earlierIds)]);
     const { fresh = [], known = [] } = Object.groupBy(finds, ({ earlierIds }) =>
@@ -90,42 +95,42 @@ export async function storeFinds(context: Context, { staging, total, dryRun, sta
     const speciesOf = (id: number | null) => (catalog.byId(id) ?? standIns.get(Number(id))) as CatalogSpecies;
     const now = Date.now();
     const rows = fresh.map((staged) => toRow(staged, speciesOf(staged.find.speciesId), now));
-    const rowsBySpecies = Map.groupBy(rows, ({ speciesId }) => speciesId);
     const hideSensitive = async (db: Db) => {
-      const isSensitive = await sensitivityTest(db, catalog);
-      for (const [id, rows] of rowsBySpecies) if (isSensitive(speciesOf(id))) for (const row of rows) row.hidden = 1;
+      const sensitiveIds = await sensitiveIdsOf(db, catalog);
+      for (const row of rows) if (sensitiveIds.has(row.speciesId)) row.hidden = 1;
     };
 
     let added = rows.length;
     if (dryRun) await hideSensitive(db);
     else if (rows.length > 0 || known.some(({ find }) => find.hidePlace)) {
-      await db.transaction().execute(async (trx) => {
+      added = await writes.write(finds.length, async (trx) => {
         await lock(trx, SENSITIVE_LIST_LOCK, 'shared');
         await hideSensitive(trx);
         await hideObscured(trx, known);
-        added = await insertFinds(trx, rows);
+        return insertNewRows(trx, engine, 'observations', rows);
       });
-      await letOthersWrite();
     }
     stored.added += added;
     stored.known += finds.length - added;
     stored.hidden += rows.filter(({ hidden }) => hidden).length;
     progress('Storing finds', stored.added + stored.known, total);
-  }
-
-  await prepareForBulkWrites(context);
-  staging.dropRepeats();
-  const newKeys = await recogniseFinds(db, staging, progress);
-  if (newKeys > 0 && !dryRun) await storeKeys(context, staging, progress);
-
-  // PostgreSQL can write several batches while the next is being prepared.
-  const batches = staging.finds(FINDS_PER_WRITE);
-  const writers = Array.from({ length: context.engine === 'postgres' ? 3 : 1 }, async () => {
-    for (const finds of batches) await storeBatch(finds);
   });
-  const failure = (await Promise.allSettled(writers)).find((outcome) => outcome.status === 'rejected');
-  if (!dryRun) await noteBulkChange(db);
-  if (failure) throw failure.reason;
-  if (!dryRun) await hideFindsOfSensitiveSpecies(context);
+  return stored;
+}
+
+async function storeInBulk(context: Context, storing: Storing) {
+  const { staging, dryRun, progress } = storing;
+  await staging.dropRepeats();
+  await using mode = await context.enterBulkMode();
+  const newKeys = await recogniseFinds(context.db, staging, progress);
+  if (newKeys > 0 && !dryRun) await storeKeys(context, mode, staging, progress);
+  return await storeNewFinds(context, mode, storing);
+}
+
+/** Stores the staged finds that are new, in short transactions. If it is cut off, the same import finishes the job. */
+export async function storeFinds(context: Context, storing: Storing): Promise<Stored> {
+  if (storing.dryRun) return storeInBulk(context, storing);
+  const stored = await storeInBulk(context, storing).finally(() => noteBulkChange(context.db));
+  await hideFindsOfSensitiveSpecies(context);
   return stored;
 }

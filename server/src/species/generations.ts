@@ -2,11 +2,12 @@
 // is all or nothing, and never holds up a report.
 import { setTimeout } from 'node:timers/promises';
 import { writeInBatches, writeUntilDone } from '../database/batches.ts';
-import { bulkInserter } from '../database/bulk-insert.ts';
-import type { Db } from '../database/database.ts';
+import { insertRows } from '../database/bulk-insert.ts';
+import type { Database, Db } from '../database/database.ts';
 import { advanceRevision, readRevision, switchRevision } from '../database/revisions.ts';
 import { noProgress } from '../importing/progress.ts';
 import { type SpeciesRecord, toRecord, toRow } from './record.ts';
+import type { SpeciesRow } from './tables.ts';
 
 export const SPECIES_REVISION = 'species';
 /** Names a generation that is written whole, and about to take over. */
@@ -47,11 +48,10 @@ async function announce(db: Db, generation: number, length: number) {
 
 /** Publishes what `revise` makes of the list in force. If another import gets there first, it starts over from that. */
 export async function reviseSpeciesList<Revision extends { records: SpeciesRecord[] }>(
-  db: Db,
+  { db, engine }: Pick<Database, 'db' | 'engine'>,
   revise: (current: SpeciesRecord[]) => Revision | Promise<Revision>,
   progress = noProgress,
 ): Promise<Revision> {
-  const insertSpecies = bulkInserter('species');
   for (;;) {
     const base = await readRevision(db, SPECIES_REVISION);
     const generation = await advanceRevision(db, 'speciesStaging');
@@ -60,7 +60,10 @@ export async function reviseSpeciesList<Revision extends { records: SpeciesRecor
     let written = 0;
     await writeInBatches(revision.records, ROWS_PER_WRITE, async (batch) => {
       const rows = batch.map((record) => toRow(record, generation));
-      written += await db.transaction().execute((trx) => insertSpecies(trx, rows));
+      const columns = Object.keys(rows[0] ?? {}) as (keyof SpeciesRow)[];
+      const values = rows.map((row) => columns.map((column) => row[column]));
+      await db.transaction().execute((trx) => insertRows(trx, engine, 'species', columns, values));
+      written += rows.length;
       progress('Storing species', written, length);
     });
     await announce(db, generation, length);

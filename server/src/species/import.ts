@@ -50,7 +50,7 @@ export async function previewSpeciesList(context: Context, list: SpeciesList): P
 export async function importSpeciesList(context: Context, list: SpeciesList, progress: Progress): Promise<string> {
   progress('Matching species');
   const merge = await reviseSpeciesList(
-    context.db,
+    context,
     async (current) => {
       const merge = mergeSpeciesList(current, list);
       await noteFindsToMove(context.db, current, merge.records);

@@ -1,8 +1,9 @@
 import { Readable } from 'node:stream';
 import { sql } from 'kysely';
+import { insertRows } from '../../database/bulk-insert.ts';
 import type { Db, Trx } from '../../database/database.ts';
 import { listTables } from '../../database/dump.ts';
-import { insertRows, loadDatabase } from '../../database/load.ts';
+import { loadDatabase } from '../../database/load.ts';
 import { applyMigrations, MIGRATIONS_LOCK, migrate, refuseNewer } from '../../database/migrate.ts';
 import type { Progress } from '../../importing/progress.ts';
 import { OperatorError } from '../../operator-error.ts';

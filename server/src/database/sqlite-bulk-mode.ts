@@ -1,0 +1,59 @@
+import { sql } from 'kysely';
+import { Piscina } from 'piscina';
+import type { BulkMode, Db } from './database.ts';
+
+const MAX_LOG_PAGES = 30_000;
+
+const BULK_SETTINGS = {
+  // A commit need not wait for the disk, since each checkpoint does.
+  synchronous: 1,
+  wal_autocheckpoint: 0,
+  journal_size_limit: -1,
+  cache_size: -32_768,
+  // A mapped file would count as the command's memory.
+  mmap_size: 0,
+};
+
+async function pragma<Row = Record<string, number>>(db: Db, text: string) {
+  return (await sql.raw<Row>(`pragma ${text}`).execute(db)).rows[0];
+}
+
+/** Gives the settings that were replaced. */
+async function changeSettings(db: Db, settings: Record<string, number>) {
+  const replaced = {};
+  for (const [name, value] of Object.entries(settings)) {
+    Object.assign(replaced, await pragma(db, name));
+    await pragma(db, `${name} = ${value}`);
+  }
+  return replaced;
+}
+
+/** Another thread copies the log into the database while the next batch is being written. */
+export async function enterBulkMode(db: Db, file: string): Promise<BulkMode> {
+  const usualSettings = await changeSettings(db, BULK_SETTINGS);
+  const worker = new Piscina({
+    filename: new URL('./sqlite-checkpoint-worker.ts', import.meta.url).href,
+    workerData: file,
+    minThreads: 1,
+    maxThreads: 1,
+  });
+  let copying: Promise<void> | undefined;
+  return {
+    writers: 1,
+    async afterWrite() {
+      const { log = 0 } = (await pragma(db, 'wal_checkpoint(noop)')) ?? {};
+      // The log starts over only when all of it has been copied, so now and then the writer has to wait.
+      if (log > MAX_LOG_PAGES) return worker.run(undefined);
+      copying ??= worker.run(undefined).then(() => {
+        copying = undefined;
+      });
+      // A checkpoint that fails is tried again, and reported, when the log is full.
+      copying.catch(() => {});
+    },
+    async [Symbol.asyncDispose]() {
+      await worker.run(undefined, { name: 'close' });
+      await worker.close();
+      await changeSettings(db, usualSettings);
+    },
+  };
+}

@@ -1,0 +1,32 @@
+// Rows come and go as JSON text, which is many times cheaper to pass between threads than objects are.
+import Sqlite from 'better-sqlite3';
+
+// Without a name, the database is a temporary file that is gone even if the process is killed.
+// Unsafe mode lets one table be written while another is being read.
+const scratch = new Sqlite('').unsafeMode();
+scratch.exec('pragma journal_mode = off; pragma threads = 1; begin');
+
+const cursors = new Map<string, IterableIterator<string>>();
+
+export const execute = (statements: string) => void scratch.exec(statements);
+
+export function insert(inserts: { statement: string; rows: string }[]) {
+  for (const { statement, rows } of inserts) scratch.prepare(statement).run(rows);
+}
+
+/** The next rows of a query that gives each as JSON. */
+export function read({ query, size }: { query: string; size: number }): string {
+  const cursor = cursors.get(query) ?? scratch.prepare<[], string>(query).pluck().iterate();
+  cursors.set(query, cursor);
+  const rows: string[] = [];
+  for (let next = cursor.next(); !next.done; next = cursor.next()) if (rows.push(next.value) === size) break;
+  if (rows.length === 0) cursors.delete(query);
+  return `[${rows.join()}]`;
+}
+
+export function close() {
+  for (const cursor of cursors.values()) cursor.return?.();
+  scratch.close();
+}
+
+export default execute;
