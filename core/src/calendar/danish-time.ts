@@ -43,8 +43,7 @@ export function instantOfDanishClock(clock: string): number {
 }
 
 export function isCalendarDate(date: string): boolean {
-  const parsed = Date.parse(`${date}T00:00:00Z`);
-  return !Number.isNaN(parsed) && new Date(parsed).toISOString().slice(0, 10) === date;
+  return /^\d{4}-\d\d-\d\d$/.test(date) && new Date(`${date}T00:00:00Z`).getUTCDate() === Number(date.slice(8));
 }
 
 export function isoWeek(date: string): number {

@@ -71,7 +71,7 @@ export function fieldReader<Field extends string>(
     for (const { field, column, isLiteral } of columns) {
       const cell = cells[column];
       if (!cell || values[field]) continue;
-      const value = cell.replaceAll('\0', '').trim().toWellFormed();
+      const value = (cell.includes('\0') ? cell.replaceAll('\0', '') : cell).trim().toWellFormed();
       if (isLiteral || value.length > 4 || !NO_VALUE.has(value)) values[field] = value;
     }
     return values;
