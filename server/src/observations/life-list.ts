@@ -19,8 +19,8 @@ export async function lifeList(
   return [...Map.groupBy(rows, ({ speciesId }) => byId(speciesId))]
     .flatMap(([species, parts]) => {
       const count = parts.reduce((sum, part) => sum + Number(part.count), 0);
-      const firstObservedAt = toIso(Math.min(...parts.map(({ first }) => first)));
-      return species ? [{ species: summarize(species), count, firstObservedAt }] : [];
+      return species ? [{ species, count, first: Math.min(...parts.map(({ first }) => first)) }] : [];
     })
-    .sort((a, b) => Date.parse(b.firstObservedAt) - Date.parse(a.firstObservedAt));
+    .sort((a, b) => b.first - a.first)
+    .map(({ species, count, first }) => ({ species: summarize(species), count, firstObservedAt: toIso(first) }));
 }

@@ -1,3 +1,4 @@
+import { setImmediate } from 'node:timers/promises';
 import type { Context } from '../context.ts';
 import { letOthersWrite } from '../database/batches.ts';
 import { flag } from '../database/columns.ts';
@@ -31,6 +32,8 @@ export async function assess(context: Context, finds: AssessedRow[]): Promise<As
   );
   const assessed: { find: AssessedRow; assessment: Assessment }[] = [];
   for (const find of finds) {
+    // SQLite answers without a turn of the event loop, so requests would wait for the whole batch.
+    await setImmediate();
     const hasPhoto = photos.some(({ observationId }) => observationId === find.id);
     const doubts = await doubtsAboutStored(context, find, hasPhoto);
     assessed.push({
@@ -81,8 +84,10 @@ export async function assessLatest(context: Context) {
 /** Species by species, so that each is learnt once. */
 async function reassessAll(context: Context, signal?: AbortSignal) {
   const queue = withAssessments(context.reader).selectFrom('observations').where(awaitsReview);
-  for (const { speciesId } of await queue.select('speciesId').distinct().execute()) {
-    const ids = (await queue.select('id').where('speciesId', '=', speciesId).execute()).map(({ id }) => id);
+  const speciesIds = (await queue.select('speciesId').distinct().execute()).map(({ speciesId }) => speciesId);
+  while (speciesIds.length > 0) {
+    const ofSome = queue.select('id').where('speciesId', 'in', speciesIds.splice(0, BATCH_SIZE)).orderBy('speciesId');
+    const ids = (await ofSome.execute()).map(({ id }) => id);
     while (ids.length > 0) {
       signal?.throwIfAborted();
       await assess(context, await findAssessed(context.db, ids.splice(0, BATCH_SIZE)));

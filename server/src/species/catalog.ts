@@ -58,7 +58,8 @@ async function* readGeneration(db: Db, generation: number) {
 
 async function loadCatalog(db: Db, generation: number): Promise<Catalog> {
   const species: CatalogSpecies[] = [];
-  const byId = new Map<string, CatalogSpecies>();
+  // Ids come as text from callers and as numbers from rows, and converting them would take longer than the look-up.
+  const byId = new Map<string | number | null, CatalogSpecies>();
   const byKey = new Map<string, CatalogSpecies[]>();
   const redirects = new Map<number, number>();
   let starterOnly = true;
@@ -83,7 +84,7 @@ async function loadCatalog(db: Db, generation: number): Promise<Catalog> {
         formerIds: [],
       };
       species.push(one);
-      byId.set(one.id, one);
+      byId.set(id, one).set(one.id, one);
       for (const key of new Set([scientificName, ...scientificSynonyms].map(nameKey)))
         byKey.set(key, [...(byKey.get(key) ?? []), one]);
     }
@@ -93,10 +94,10 @@ async function loadCatalog(db: Db, generation: number): Promise<Catalog> {
   if (inForce > generation) return loadCatalog(db, inForce);
 
   for (const [id, mergedInto] of redirects) {
-    const successor = byId.get(String(mergedInto));
+    const successor = byId.get(mergedInto);
     if (!successor) continue;
     successor.formerIds.push(id);
-    byId.set(String(id), successor);
+    byId.set(id, successor).set(String(id), successor);
   }
 
   const allByName = (name: string) => byKey.get(nameKey(name)) ?? [];
@@ -105,7 +106,7 @@ async function loadCatalog(db: Db, generation: number): Promise<Catalog> {
     version: String(generation),
     starterOnly,
     species,
-    byId: (id) => byId.get(String(id)),
+    byId: (id) => byId.get(id),
     allByName,
     byName(name) {
       const named = allByName(name);

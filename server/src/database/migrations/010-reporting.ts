@@ -84,7 +84,8 @@ export const up: Migration = (db) =>
       "createdAt" bigint not null,
       "updatedAt" bigint not null
     );
-    create index "observationsByOwner" on observations ("ownerId", "createdAt", id) where "ownerId" is not null;
+    create index "observationsByOwner" on observations ("ownerId", "createdAt", id, lat, lon)
+      where "ownerId" is not null;
     create index "observationsBySpecies" on observations ("speciesId", hidden);
     create table "deletedObservations" (id text primary key, "deletedAt" bigint not null);
     create table "observationEvents" (

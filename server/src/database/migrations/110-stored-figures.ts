@@ -15,6 +15,6 @@ export const up: Migration = (db) =>
       value text not null
     );
 
-    create index "ownFinds" on observations ("positionSource") where "sourceName" is null
+    create index "ownFinds" on observations ("positionSource", "sourceName") where "sourceName" is null
     `,
   );
