@@ -4,7 +4,7 @@ import Flatbush from 'flatbush';
 import type { Database, Db } from '../database/database.ts';
 import { cacheByRevision } from '../database/revisions.ts';
 import { AREAS_REVISION, selectPublishedParts } from './publish.ts';
-import { cacheRegions, PartReplaced } from './regions.ts';
+import { cacheRegions, PartReplaced } from './region-cache.ts';
 import { createAreaSearch } from './search.ts';
 import type { AreaPartRow } from './tables.ts';
 
@@ -61,7 +61,6 @@ async function loadIndex({ db, reader }: AreaDatabase) {
       number
     >,
     credits: [...new Set(sources.flatMap(({ credit }) => credit ?? []))].sort(),
-    municipalities,
     municipalitiesNear: indexBounds(municipalities),
     paragraph3Near: indexBounds(parts.filter(({ kind }) => kind === 'paragraph3')),
     namedAreasNear: indexBounds(named),

@@ -4,8 +4,8 @@ import { type CommandGroups, withContext } from '../cli/command.ts';
 import { clearProgress, consoleProgress } from '../importing/progress.ts';
 import { OperatorError } from '../operator-error.ts';
 import type { ImportOptions } from './import-file.ts';
+import { listAreaSources } from './loaded-sources.ts';
 import { removeAreaSource } from './publish.ts';
-import { listAreaSources } from './sources.ts';
 
 export function addAreasCommands({ program, imports }: CommandGroups) {
   imports

@@ -3,10 +3,10 @@ import type { Database } from '../database/database.ts';
 import type { Progress } from '../importing/progress.ts';
 import { OperatorError } from '../operator-error.ts';
 import { interpretFeatures } from './interpret.ts';
+import { areasOfSource } from './loaded-sources.ts';
 import { type NewArea, publishAreas } from './publish.ts';
 import { readAreaFile } from './reading/area-file.ts';
 import { stemOf } from './reading/feature.ts';
-import { areasOfSource } from './sources.ts';
 import { Tally } from './tally.ts';
 
 export interface ImportOptions {

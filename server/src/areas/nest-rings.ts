@@ -1,6 +1,7 @@
+import type { Bounds } from '@feltbog/core/nearby/spots';
 import type { Position } from 'geojson';
 import { toRegion } from './region.ts';
-import { type Bounds, boundsOfRings, toShape } from './shape.ts';
+import { boundsOfRings, toShape } from './shape.ts';
 
 const SAMPLES = 5;
 

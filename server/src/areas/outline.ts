@@ -1,6 +1,7 @@
+import type { Bounds } from '@feltbog/core/nearby/spots';
 import type { MultiPolygon, Position } from 'geojson';
 import simplify from 'simplify-js';
-import { type Bounds, type Ring, type Shape, UNITS_PER_DEGREE } from './shape.ts';
+import { type Ring, type Shape, UNITS_PER_DEGREE } from './shape.ts';
 
 const MAX_POINTS = 3000;
 /** About a metre. */

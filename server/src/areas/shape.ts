@@ -1,7 +1,5 @@
-import type { DENMARK } from '@feltbog/core/observations/position';
+import type { Bounds } from '@feltbog/core/nearby/spots';
 import type { MultiPolygon, Polygon, Position } from 'geojson';
-
-export type Bounds = typeof DENMARK;
 
 /** Coordinates are whole numbers of this many to a degree, which is about a centimetre. */
 export const UNITS_PER_DEGREE = 1e7;

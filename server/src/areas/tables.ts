@@ -1,6 +1,6 @@
 import type { AreaKind } from '@feltbog/core/areas/area';
+import type { Bounds } from '@feltbog/core/nearby/spots';
 import type { Instant } from '../database/columns.ts';
-import type { Bounds } from './shape.ts';
 
 export interface AreaSourceRow {
   /** One for each import. */

@@ -1,4 +1,5 @@
 import type { AreaKind } from '@feltbog/core/areas/area';
+import { plural } from '../importing/values.ts';
 import { areaIdOf, type NewArea } from './publish.ts';
 
 const count = (value: number) => value.toLocaleString('en-GB');
@@ -21,11 +22,9 @@ export class Tally {
   describeSkipped = () => [...this.skipped].map(([reason, features]) => `${count(features)} ${reason}`).join(', ');
 
   describe(): string {
-    const kinds = [...this.areaIds].map(
-      ([kind, { size }]) => `${count(size)} ${size === 1 ? 'area' : 'areas'} (${kind})`,
-    );
+    const kinds = [...this.areaIds].map(([kind, { size }]) => `${plural(size, 'area')} (${kind})`);
     return [
-      `${kinds.join(', ')} from ${count(this.features)} ${this.features === 1 ? 'feature' : 'features'}.`,
+      `${kinds.join(', ')} from ${plural(this.features, 'feature')}.`,
       this.unnamed > 0 && `${count(this.unnamed)} had no name, and got that of their type.`,
       this.skipped.size > 0 && `Left out: ${this.describeSkipped()}.`,
     ]

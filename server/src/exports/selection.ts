@@ -5,7 +5,7 @@ import { type Area, findArea } from '../areas/lookup.ts';
 import type { Context } from '../context.ts';
 import type { Onlooker } from '../observations/visibility.ts';
 import type { Catalog } from '../species/catalog.ts';
-import { storedIds } from '../species-pages/stored-ids.ts';
+import { storedIds } from '../species/stored-ids.ts';
 
 /** Everyone gets a visitor's view or a manager's: owning or reviewing a find does not put its place in a file. */
 const ANY_MANAGER: Onlooker = { id: '', roles: ['manager'] };

@@ -1,7 +1,7 @@
 import type { Context } from '../context.ts';
 import { writeUntilDone } from '../database/batches.ts';
 import { noteBulkChange } from '../observations/changes.ts';
-import { storedIds } from '../species-pages/stored-ids.ts';
+import { storedIds } from '../species/stored-ids.ts';
 import { SENSITIVE_LIST_LOCK, sensitivityTest } from './sensitive-list.ts';
 
 const FINDS_PER_WRITE = 1000;

@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 import type { Trx } from '../database/database.ts';
 import type { ObservationRow } from '../observations/tables.ts';
 import type { Catalog } from '../species/catalog.ts';
-import { storedIds } from '../species-pages/stored-ids.ts';
+import { storedIds } from '../species/stored-ids.ts';
 import type { NoticeRow } from './tables.ts';
 
 type News = Pick<NoticeRow, 'kind'> &

@@ -3,8 +3,8 @@ import type { Context } from '../context.ts';
 import type { Db } from '../database/database.ts';
 import type { Viewer } from '../http/endpoint.ts';
 import { type Cursor, readCursor, toPage } from '../http/paging.ts';
+import { storedIds } from '../species/stored-ids.ts';
 import type { RankedSpecies } from '../species-pages/ranked-species.ts';
-import { storedIds } from '../species-pages/stored-ids.ts';
 import { type Tally, tallyNearbyFinds } from './tally.ts';
 
 const inListOrder = (a: Tally, b: Tally) => b.count - a.count || b.latest - a.latest || a.speciesId - b.speciesId;

@@ -3,7 +3,7 @@ import type { Doubt } from '@feltbog/core/plausibility/doubt';
 import type { Context } from '../context.ts';
 import { readFigure } from '../figures/cache.ts';
 import type { ObservationRow } from '../observations/tables.ts';
-import { storedIds } from '../species-pages/stored-ids.ts';
+import { storedIds } from '../species/stored-ids.ts';
 import { isUnusualCount } from './counts.ts';
 import { earlierReportId } from './duplicates.ts';
 import { isRare, type Profile, profileFigure } from './profiles.ts';

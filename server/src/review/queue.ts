@@ -3,7 +3,7 @@ import { MAX_COUNTED_FINDS, type QueueFilter, type QueueOrder } from '@feltbog/c
 import { type SqlBool, sql } from 'kysely';
 import type { Context } from '../context.ts';
 import { type Cursor, type PageQuery, readCursor, toPage } from '../http/paging.ts';
-import { storedIds } from '../species-pages/stored-ids.ts';
+import { storedIds } from '../species/stored-ids.ts';
 import { awaitsReview, findAssessed, MAX_DOUBT_LEVEL, withAssessments } from './queue-columns.ts';
 
 // The queue is indexed in lanes, one for each level of doubt with and without a photo, each in order of age. A page

@@ -5,11 +5,11 @@ import type { Db } from '../database/database.ts';
 import type { CatalogSpecies } from '../species/catalog.ts';
 import { selectCurrentSpecies } from '../species/generations.ts';
 import { toRecord } from '../species/record.ts';
+import { storedIds } from '../species/stored-ids.ts';
 import { describeSpecies } from './description.ts';
 import type { Figures } from './figures.ts';
 import { creditMembersPhotos } from './photos.ts';
 import { creditReferencePhotos } from './reference-photos.ts';
-import { storedIds } from './stored-ids.ts';
 
 export async function assemblePage(
   db: Db,

@@ -5,10 +5,10 @@ import type { Context } from '../context.ts';
 import { readFigure } from '../figures/cache.ts';
 import { handle } from '../http/endpoint.ts';
 import { pageOfLatestFinds } from '../nearby/latest-finds.ts';
+import { storedIds } from '../species/stored-ids.ts';
 import { distributionOf, selectListableFinds } from './distribution.ts';
 import { pageFigure } from './figures.ts';
 import { assemblePage } from './page.ts';
-import { storedIds } from './stored-ids.ts';
 
 export function speciesPagesRoutes(context: Context) {
   async function requireSpecies(id: string) {

@@ -2,9 +2,9 @@ import type { ListedSpecies } from '@feltbog/core/species/api';
 import { summarize } from '@feltbog/core/species/species';
 import type { Db } from '../database/database.ts';
 import type { CatalogSpecies } from '../species/catalog.ts';
+import { storedIds } from '../species/stored-ids.ts';
 import { selectApprovedPhotos } from './photos.ts';
 import type { Popularity } from './popularity.ts';
-import { storedIds } from './stored-ids.ts';
 
 const photoOf = (photos: Map<number, string>, species: CatalogSpecies) =>
   storedIds(species).flatMap((id) => photos.get(id) ?? [])[0];
