@@ -18,9 +18,10 @@ import { beginSession } from './signing.ts';
 export function SignInScreen() {
   const t = useMessages(accountMessages);
   const next = useReturnPath();
+  const user = useUser();
   const form = useForm({
     resolver: valibotResolver(SignIn),
-    defaultValues: { email: useUser()?.email ?? '', password: '' },
+    defaultValues: { email: user?.email ?? '', password: '' },
   });
   const submit = submitter(form, async (body) => {
     await beginSession(() => api(accountsApi.signIn, { body }));
@@ -40,6 +41,7 @@ export function SignInScreen() {
       <Button kind="main" label={t.signIn} busy={form.formState.isSubmitting} onPress={submit} />
       <Button kind="plain" label={t.forgotPassword} href="/forgot-password" />
       <Section title={t.newHere}>
+        {user && <Text color="muted">{t.accountGone}</Text>}
         <Button label={t.signUp} onPress={() => router.replace({ pathname: '/sign-up', params: { next } })} />
       </Section>
     </Screen>

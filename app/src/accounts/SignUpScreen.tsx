@@ -43,7 +43,7 @@ export function SignUpScreen() {
         hint={t.passwordHint}
         {...usePasswordInput('new-password')}
       />
-      <PhotoLicenseChoice {...useBinding(control, 'photoLicense')} />
+      <PhotoLicenseChoice hint={t.photoLicenseHint} {...useBinding(control, 'photoLicense')} />
       <Column gap="none">
         <Checkbox label={t.acceptTerms} hint={t.termsHint} {...useBinding(control, 'acceptTerms')} />
         <Row wrap style={{ justifyContent: 'center' }}>

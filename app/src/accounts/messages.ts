@@ -15,6 +15,7 @@ export const accountMessages = defineMessages({
     displayName: 'Display name',
     displayNameHint: 'Shown with your finds and comments.',
     photoLicense: 'Licence for your photos',
+    photoLicenseHint: 'With CC BY, anyone may use your photos if they name you.',
     allRightsReserved: 'All rights reserved',
     acceptTerms: 'I accept the terms',
     termsHint: 'My finds are shared under CC BY 4.0 and used in Danish nature management.',
@@ -22,6 +23,8 @@ export const accountMessages = defineMessages({
     forgotPassword: 'Forgotten your password?',
     whySignIn: 'Anyone can explore. Sign in to report finds and help others.',
     newHere: 'New to Feltbog?',
+    accountGone:
+      'If the server has lost your account, create it again with the same e-mail address. You can then send the finds that are on this device.',
     haveAccount: 'Already have an account?',
     signInEnded: 'Your sign-in has ended. Your finds are safe on this device, and are sent when you sign in again.',
     roles: { reviewer: 'Reviewer', manager: 'Nature manager', admin: 'Administrator' },
@@ -40,6 +43,7 @@ export const accountMessages = defineMessages({
     displayName: 'Vist navn',
     displayNameHint: 'Vises ved dine fund og kommentarer.',
     photoLicense: 'Licens til dine fotos',
+    photoLicenseHint: 'Med CC BY må alle bruge dine fotos, hvis de nævner dit navn.',
     allRightsReserved: 'Alle rettigheder forbeholdes',
     acceptTerms: 'Jeg accepterer vilkårene',
     termsHint: 'Mine fund deles under CC BY 4.0 og bruges i dansk naturforvaltning.',
@@ -47,6 +51,8 @@ export const accountMessages = defineMessages({
     forgotPassword: 'Glemt din adgangskode?',
     whySignIn: 'Alle kan gå på opdagelse. Log ind for at indberette fund og hjælpe andre.',
     newHere: 'Ny på Feltbog?',
+    accountGone:
+      'Har serveren mistet din konto, så opret den igen med samme e-mailadresse. Så kan du sende de fund, der ligger på enheden.',
     haveAccount: 'Har du allerede en konto?',
     signInEnded: 'Du er blevet logget ud. Dine fund ligger sikkert på enheden og sendes, når du logger ind igen.',
     roles: { reviewer: 'Kvalitetssikrer', manager: 'Naturforvalter', admin: 'Administrator' },

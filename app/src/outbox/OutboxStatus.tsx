@@ -11,6 +11,7 @@ import { LostFindsNotice } from './LostFindsNotice.tsx';
 import { outboxMessages } from './messages.ts';
 import { useOutbox } from './outbox-state.ts';
 import { syncStateOf } from './queued-find.ts';
+import { StrandedFindsNotice } from './StrandedFindsNotice.tsx';
 
 /** How the whole queue is doing. Above the list itself it needs no way there, and always says when all is sent. */
 export function OutboxStatus({ aboveList }: { aboveList?: boolean }) {
@@ -25,6 +26,7 @@ export function OutboxStatus({ aboveList }: { aboveList?: boolean }) {
 
   return (
     <>
+      <StrandedFindsNotice />
       <LostFindsNotice />
       {failed > 0 && (
         <Notice tone="danger" text={t.troubled(failed)}>

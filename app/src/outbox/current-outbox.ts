@@ -1,7 +1,10 @@
 import { accountScope, useSession } from '../accounts/session.ts';
+import { serverAddress } from '../api/server-address.ts';
+import { storage } from '../device/storage';
 import { openOutbox } from './open-outbox.ts';
 import type { Outbox } from './outbox.ts';
 import { EMPTY, useOutbox } from './outbox-state.ts';
+import { forgetIdleHolder, type Holder, noteHolder } from './stranded-finds.ts';
 
 export const useQueuedFinds = () => useOutbox(({ queued }) => queued);
 
@@ -20,7 +23,24 @@ export async function catchUpOutbox() {
   await opened?.refreshCopies();
 }
 
-export const clearOutboxCopies = async () => current?.outbox.clearCopies();
+export async function clearOutboxCopies() {
+  if (!current) return;
+  const { outbox, scope } = current;
+  await outbox.clearCopies();
+  await forgetIdleHolder(storage, scope);
+}
+
+export function currentHolder(): Holder | undefined {
+  const session = useSession.getState();
+  const scope = accountScope(session);
+  return scope && session.user ? { scope, email: session.user.email, serverAddress: serverAddress() } : undefined;
+}
+
+function noteCurrentHolder() {
+  const holder = currentHolder();
+  // A full device gets another try at the next start.
+  if (holder) noteHolder(storage, holder).catch(() => {});
+}
 
 function closeOutbox() {
   current?.close();
@@ -39,7 +59,9 @@ function followSession() {
 /** Keeps the outbox of whoever is signed in open. Gives the way to stop. */
 export async function startOutbox(): Promise<() => void> {
   followSession();
+  noteCurrentHolder();
   const unsubscribe = useSession.subscribe((session, previous) => {
+    if (session.signedInAt !== previous.signedInAt || session.user?.email !== previous.user?.email) noteCurrentHolder();
     if (session.signedInAt === previous.signedInAt) return;
     followSession();
     catchUpOutbox().catch(() => {});

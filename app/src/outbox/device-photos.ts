@@ -25,21 +25,28 @@ export interface Holdings {
 
 export type DevicePhotos = ReturnType<typeof openDevicePhotos>;
 
-const withThumbnails = (ids: string[]) => [...ids, ...ids.map(thumbnailId)];
+export const withThumbnails = (ids: string[]) => [...ids, ...ids.map(thumbnailId)];
 
 /** One account's photos on the device. Each is listed before it is written, so that none is ever forgotten there. */
 export function openDevicePhotos(storage: DeviceStorage, scope: string) {
   const prefix = `${scope}photos/`;
   const list = () => storage.list<Entry>(prefix);
 
+  const enlist = (id: string) => storage.update<Entry>(prefix + id, () => ({ id, storedAt: Date.now() }));
+  const unlist = (id: string) => storage.update(prefix + id, () => undefined);
+
   async function remove(id: string) {
     await storage.removePhoto(id);
-    await storage.update(prefix + id, () => undefined);
+    await unlist(id);
   }
 
   return {
+    enlist,
+    unlist,
+    remove,
+
     async put(id: string, jpeg: Uint8Array<ArrayBuffer>) {
-      await storage.update<Entry>(prefix + id, () => ({ id, storedAt: Date.now() }));
+      await enlist(id);
       await storage.putPhoto(id, jpeg).catch(async (error) => {
         await remove(id);
         throw error;

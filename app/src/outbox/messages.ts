@@ -40,6 +40,13 @@ export const outboxMessages = defineMessages({
     allSent: 'All is sent.',
     lost: (count: number) =>
       `The server lacks ${finds(count)} that you have sent. It may have been restored from an older backup.`,
+    stranded: (count: number) => `This device holds ${finds(count)} from your earlier account.`,
+    seeStranded: 'See the finds',
+    strandedTitle: 'From your earlier account',
+    strandedText:
+      'These were saved with the same e-mail address, and the server does not have them. It may have been set up anew. Hidden places stay hidden.',
+    adopt: 'Send to this account',
+    drafts: 'Drafts',
     forget: 'Forget them',
     forgetTitle: 'Forget these finds?',
     forgetText: 'This device may hold the only copy.',
@@ -85,6 +92,13 @@ export const outboxMessages = defineMessages({
     allSent: 'Alt er sendt.',
     lost: (count) =>
       `Serveren mangler ${count} fund, som du har sendt. Den kan være gendannet fra en ældre sikkerhedskopi.`,
+    stranded: (count) => `Enheden har ${count} fund fra din tidligere konto.`,
+    seeStranded: 'Se fundene',
+    strandedTitle: 'Fra din tidligere konto',
+    strandedText:
+      'De er gemt med samme e-mailadresse, og serveren har dem ikke. Den kan være sat op på ny. Skjulte steder forbliver skjulte.',
+    adopt: 'Send til denne konto',
+    drafts: 'Kladder',
     forget: 'Glem dem',
     forgetTitle: 'Glem disse fund?',
     forgetText: 'Denne enhed har måske den eneste kopi.',

@@ -91,6 +91,7 @@ export function createOutbox(dependencies: OutboxDependencies) {
     read,
     drafts,
     sendDue,
+    reportAnew,
 
     /** Sends at once, whatever is waiting. */
     send() {

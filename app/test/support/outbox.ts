@@ -37,10 +37,12 @@ async function deliver(address, headers, { method, url, json, upload }) {
 export function startOutbox({ address, member, storage, link = (_request, deliver) => deliver(), ...overrides }) {
   const app = { link, token: member.token, wakes: [] };
   const headers = () => ({ authorization: `Bearer ${app.token}`, [ACCOUNT_HEADER]: member.user.id });
+  const scope = `installation/${member.user.id}/`;
+  const api = createApiClient(async (request) => app.link(request, () => deliver(address, headers(), request)));
   const outbox = createOutbox({
     storage,
-    scope: `installation/${member.user.id}/`,
-    api: createApiClient(async (request) => app.link(request, () => deliver(address, headers(), request))),
+    scope,
+    api,
     newId: randomUUID,
     maySend: () => true,
     exclusively: (work) => work(),
@@ -56,6 +58,8 @@ export function startOutbox({ address, member, storage, link = (_request, delive
     ...overrides,
   });
   return Object.assign(app, outbox, {
+    scope,
+    api,
     /** The find as the app shows it without asking the server. */
     async shown(id) {
       const queued = (await outbox.read.queued()).find((find) => find.id === id);
