@@ -39,6 +39,7 @@ export default {
   android: {
     package: applicationId,
     adaptiveIcon: { foregroundImage: './assets/icon.png', backgroundColor: DEEP },
+    permissions: ['android.permission.ACCESS_MEDIA_LOCATION'],
     blockedPermissions: ['android.permission.SYSTEM_ALERT_WINDOW', 'android.permission.VIBRATE'],
   },
   web: { output: 'single', favicon: './assets/icon.png', themeColor: DEEP },

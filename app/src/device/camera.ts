@@ -2,6 +2,7 @@ import { Problem } from '@feltbog/core/api/problem';
 import { File } from 'expo-file-system';
 import { ImageManipulator, SaveFormat } from 'expo-image-manipulator';
 import * as ImagePicker from 'expo-image-picker';
+import { PermissionsAndroid, Platform } from 'react-native';
 import { JPEG_QUALITY, type PickedPhoto, type PickPhotos, uploadSize } from './camera-types.ts';
 
 async function toJpeg(uri: string) {
@@ -26,16 +27,24 @@ export async function takePendingPhotos(): Promise<PickedPhoto[]> {
   return result && 'assets' in result ? toPicked(result.assets) : [];
 }
 
+/**
+ * Android's photo picker takes the position out of every photo. The older picker can leave it in for an app that may
+ * read positions, and works without that permission too.
+ */
+async function openLibrary(limit: number) {
+  const isAndroid = Platform.OS === 'android';
+  if (isAndroid) await PermissionsAndroid.request('android.permission.ACCESS_MEDIA_LOCATION');
+  return ImagePicker.launchImageLibraryAsync({
+    mediaTypes: 'images',
+    allowsMultipleSelection: true,
+    selectionLimit: limit,
+    exif: true,
+    legacy: isAndroid,
+  });
+}
+
 export const pickPhotos: PickPhotos = async (source, limit) => {
-  if (source === 'camera' && !(await ImagePicker.requestCameraPermissionsAsync()).granted) return 'denied';
-  const { assets } =
-    source === 'camera'
-      ? await ImagePicker.launchCameraAsync({ mediaTypes: 'images' })
-      : await ImagePicker.launchImageLibraryAsync({
-          mediaTypes: 'images',
-          allowsMultipleSelection: true,
-          selectionLimit: limit,
-          exif: true,
-        });
-  return toPicked(assets);
+  if (source === 'library') return toPicked((await openLibrary(limit)).assets);
+  if (!(await ImagePicker.requestCameraPermissionsAsync()).granted) return 'denied';
+  return toPicked((await ImagePicker.launchCameraAsync({ mediaTypes: 'images' })).assets);
 };

@@ -8,6 +8,7 @@ export const device = {
   coords: { latitude: 56.1572, longitude: 10.2107, accuracy: 8 },
   locationAllowed: true,
   cameraAllowed: true,
+  mayReadPhotoPlaces: false,
   /** What the camera and the library give next. */
   pickedAssets: [],
   /** What the camera took while the app was ended. */

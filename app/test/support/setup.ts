@@ -47,8 +47,17 @@ jest.mock('expo-image-picker', () => ({
   requestCameraPermissionsAsync: async () => ({ granted: mockDevice.cameraAllowed }),
   getPendingResultAsync: async () => ({ assets: mockDevice.pendingAssets.splice(0) }),
   launchCameraAsync: async () => ({ assets: mockDevice.pickedAssets }),
-  launchImageLibraryAsync: async () => ({ assets: mockDevice.pickedAssets }),
+  async launchImageLibraryAsync({ legacy }) {
+    const hidesPlaces = require('react-native').Platform.OS === 'android' && !(legacy && mockDevice.mayReadPhotoPlaces);
+    const hidden = hidesPlaces ? { GPSLatitude: 0, GPSLongitude: 0 } : {};
+    return { assets: mockDevice.pickedAssets.map(({ uri, exif }) => ({ uri, exif: { ...exif, ...hidden } })) };
+  },
 }));
+
+require('react-native').PermissionsAndroid.request = async (permission) => {
+  mockDevice.mayReadPhotoPlaces ||= permission.endsWith('ACCESS_MEDIA_LOCATION');
+  return 'granted';
+};
 
 jest.mock('react-native-maps', () => {
   const { Component, createElement } = require('react');
