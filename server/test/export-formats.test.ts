@@ -38,6 +38,7 @@ describe('a Rødhals with an awkward note', () => {
     await replaceFinds(server, []);
     robin = await member.report({ speciesId: await member.speciesId('Rødhals'), note: NOTE, count: 2 });
     await server.context.db.updateTable('observations').set({ status: 'approved' }).execute();
+    await server.context.db.updateTable('species').set({ isProtected: 1, isInvasive: null }).execute();
   });
 
   test('CSV is one row that Danish Excel reads, with no formula', async () => {
@@ -48,6 +49,8 @@ describe('a Rødhals with an awkward note', () => {
       {
         occurrenceID: robin.id,
         vernacularName: 'Rødhals',
+        isProtected: '1',
+        isInvasive: '',
         occurrenceRemarks: `'${NOTE}`,
         decimalLatitude: '56,1572',
         decimalLongitude: '10,2107',
@@ -298,7 +301,7 @@ describe('feltbog export', () => {
     ]);
     expect(refusals).toMatchObject([
       { code: 1, stderr: expect.stringContaining('.gpkg') },
-      { code: 1, stderr: expect.stringContaining('--to: Give a real date') },
+      { code: 1, stderr: expect.stringContaining('--to: Give a date that exists') },
       { code: 1, stderr: expect.stringContaining('"Atlantis" is not the name') },
     ]);
     expect((await readdir(path(''))).filter((name) => name.startsWith('bad'))).toEqual([]);

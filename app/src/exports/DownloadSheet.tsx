@@ -52,7 +52,7 @@ export function DownloadSheet({ filter, onClose }: { filter: AddressFilter; onCl
         </Column>
       )}
       <Text variant="small" color="muted">
-        {exact ? t.credit : `${t.generalised} ${t.credit}`}
+        {exact ? t.credit : `${filter.areaId || filter.municipalityId ? t.hiddenLeftOut : t.generalised} ${t.credit}`}
       </Text>
     </Sheet>
   );

@@ -11,6 +11,7 @@ const integer = { type: 'integer', terms: 'dwc' } as const;
 const real = { type: 'real', terms: 'dwc' } as const;
 const dublinCore = { type: 'text', terms: 'dc' } as const;
 const ours = { type: 'text', terms: null } as const;
+const ourFlag = { type: 'integer', terms: null } as const;
 
 /** The columns of every format, in order. */
 export const COLUMNS = {
@@ -19,6 +20,8 @@ export const COLUMNS = {
   scientificName: text,
   speciesGroup: ours,
   redListCategory: ours,
+  isProtected: ourFlag,
+  isInvasive: ourFlag,
   eventDate: text,
   eventTime: text,
   individualCount: integer,

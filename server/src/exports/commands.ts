@@ -4,6 +4,13 @@ import { Option } from 'commander';
 import { type CommandGroups, requireInstallation, withContext } from '../cli/command.ts';
 import type { ExportOptions } from './command-options.ts';
 
+function hiddenFindsNote({ exactPlaces, area, municipality }: ExportOptions) {
+  if (exactPlaces) return 'Hidden places are exact, and the export is logged. Do not pass the file on.';
+  return area || municipality
+    ? 'Hidden finds are left out of an area, unless you give --exact-places.'
+    : 'Hidden finds are given by month and 10 km square.';
+}
+
 export function addExportsCommands({ program }: CommandGroups) {
   program
     .command('export')
@@ -25,12 +32,9 @@ export function addExportsCommands({ program }: CommandGroups) {
       withContext(async (context, file: string, options: ExportOptions) => {
         const { exportToFile } = await import('./export-to-file.ts');
         const count = await exportToFile(context, file, options);
-        const places = options.exactPlaces
-          ? 'Hidden places are exact, and the export is logged. Do not pass the file on.'
-          : 'Hidden finds are given by month and 10 km square.';
         const hint =
           options.status === 'approved' ? ' Only approved finds are included; --status all gives the rest too.' : '';
-        console.log(`Finds written to ${file}: ${count}. ${places}${hint}`);
+        console.log(`Finds written to ${file}: ${count}. ${hiddenFindsNote(options)}${hint}`);
       }),
     );
 }

@@ -75,6 +75,8 @@ export function toRecord(find: ExportedFind, view: Observation['view'], related:
     scientificName: taxonomy?.scientificName ?? null,
     speciesGroup: groupName(taxonomy?.groupId ?? find.groupId).da,
     redListCategory: taxonomy?.redList ?? null,
+    isProtected: taxonomy?.isProtected ?? null,
+    isInvasive: taxonomy?.isInvasive ?? null,
     eventDate: date,
     eventTime: open?.timePrecision === 'time' ? timeOfDay(open.observedAt) : null,
     individualCount: open?.count ?? null,

@@ -4,7 +4,7 @@ import { taxonAt } from '../species/classification.ts';
 import { selectCurrentSpecies } from '../species/generations.ts';
 import type { SpeciesRow } from '../species/tables.ts';
 
-const COLUMNS = ['scientificName', 'danishName', 'groupId', 'redList', 'rank'] as const;
+const COLUMNS = ['scientificName', 'danishName', 'groupId', 'redList', 'isProtected', 'isInvasive', 'rank'] as const;
 
 export interface Taxonomy extends Pick<SpeciesRow, (typeof COLUMNS)[number]> {
   kingdom: string | undefined;
