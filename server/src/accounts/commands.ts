@@ -15,7 +15,7 @@ export function addAccountsCommands({ user }: CommandGroups) {
       .command(name)
       .description(summary)
       .argument('<email>')
-      .addArgument(new Argument('<role>').choices(ROLES))
+      .addArgument(new Argument('<role>', 'reviewers and managers see hidden places').choices(ROLES))
       .action(
         withContext(async ({ db }, email: string, role: Role) => {
           const account = await requireUser(db, email);

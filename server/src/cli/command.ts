@@ -31,5 +31,6 @@ const isNew = ({ databaseUrl, dataDir }: Settings) => !databaseUrl && !existsSyn
 /** A `preAction` hook for a command whose result on a new, empty installation would pass for a real one. */
 export function requireInstallation(command: Command) {
   const settings = settingsOf(command);
-  if (isNew(settings)) throw new OperatorError(`${settings.dataDir} holds no Feltbog data.`);
+  if (isNew(settings))
+    throw new OperatorError(`${settings.dataDir} holds no Feltbog data. Name the folder with --data.`);
 }

@@ -11,6 +11,7 @@ import { OperatorError } from '../operator-error.ts';
 import { addProfileCommands } from '../profile/commands.ts';
 import { addRecognitionCommands } from '../recognition/commands.ts';
 import { addSpeciesCommands } from '../species/commands.ts';
+import { requireInstallation } from './command.ts';
 import { addServeCommand } from './serve.ts';
 
 const program = new Command('feltbog')
@@ -22,7 +23,7 @@ const program = new Command('feltbog')
 const groups = {
   program,
   imports: program.command('import').description('read a file into the database'),
-  user: program.command('user').description('manage accounts'),
+  user: program.command('user').description('manage accounts').hook('preAction', requireInstallation),
   species: program.command('species').description('manage the sensitive species'),
 };
 

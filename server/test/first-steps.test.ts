@@ -1,6 +1,10 @@
+import { randomUUID } from 'node:crypto';
+import { existsSync } from 'node:fs';
+import { tmpdir } from 'node:os';
+import { join } from 'node:path';
 import { expect, onTestFinished, test } from 'vitest';
 import { signUp } from './support/client.ts';
-import { serveInProcess } from './support/command-line.ts';
+import { feltbog, serveInProcess } from './support/command-line.ts';
 
 async function serve(options = {}) {
   const server = await serveInProcess(options);
@@ -21,4 +25,11 @@ test('says what to do about a port that is taken', async () => {
     code: 1,
     stderr: expect.stringMatching(/Port \d+ is in use.*--port/),
   });
+});
+
+test('an account command in the wrong folder says so, and sets nothing up', async () => {
+  const missing = join(tmpdir(), `feltbog-${randomUUID()}`);
+  const { stderr } = await feltbog({ FELTBOG_DATA: missing }, 'user', 'grant', 'anna@example.org', 'admin');
+  expect(stderr).toContain('holds no Feltbog data');
+  expect(existsSync(missing)).toBe(false);
 });
