@@ -22,6 +22,7 @@ test('acceptance check 3: a determination request appears in another member’s 
   otherPage,
 }) => {
   await link(page, 'Species determination').click();
+  await expect(button(page, 'Camera')).toBeInViewport();
   await button(page, 'Plants').click();
   await addPhoto(page);
   await confirmWild(page);
@@ -56,7 +57,9 @@ test('acceptance check 5: the owner hears of a suggestion, and accepts it', asyn
 }) => {
   const [find, helper] = [await ask(member), await signUp(server.address, 'Helper')];
   await signIn(otherPage, helper);
+  await otherPage.setViewportSize({ width: 1360, height: 700 });
   await otherPage.goto(`/observations/${find.id}`);
+  await expect(button(otherPage, 'Suggest a species')).toBeInViewport();
   await button(otherPage, 'Suggest a species').click();
   await button(otherPage, 'Send suggestion').click();
   await expect(text(otherPage, 'Choose a species.')).toBeVisible();
@@ -68,6 +71,7 @@ test('acceptance check 5: the owner hears of a suggestion, and accepts it', asyn
   await page.reload();
   await link(page, 'Inbox 1 unread').first().click();
   await page.getByRole('link', { name: /Helper suggests Blå Anemone.*<b>leaves/ }).click();
+  await expect(button(page, 'Accept Blå Anemone')).toBeInViewport();
   await button(page, 'Accept Blå Anemone').click();
   await expect(text(page, 'Identified')).toBeVisible();
   await expect(text(page, 'Blå Anemone')).toHaveCount(2);

@@ -113,5 +113,6 @@ test('search filters by group, hides empty sections, and still lists names offli
   await page.context().setOffline(true);
   await field(page, 'Name').fill('blaa anemone');
   await expect(text(page, 'Offline — try again')).toBeVisible();
-  await expect(speciesLink(page, 'Blå Anemone')).toBeVisible();
+  await speciesLink(page, 'Blå Anemone').click();
+  await expect(page.getByRole('heading', { name: 'Blå Anemone' })).toBeVisible();
 });

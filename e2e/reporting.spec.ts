@@ -55,8 +55,9 @@ test('acceptance check 1: a newcomer signs up and reports a species with a photo
 test('acceptance check 2: a date in the future blocks saving', async ({ page, member }) => {
   await startReport(page);
   await field(page, 'Date and time').fill(`${new Date().getFullYear() + 1}-06-01T12:00`);
+  await field(page, 'Note (optional)').fill('Far from the date');
   await button(page, 'Save').click();
-  await expect(text(page, 'The date cannot be in the future.')).toBeVisible();
+  await expect(text(page, 'The date cannot be in the future.')).toBeInViewport();
   expect(await stored(member)).toEqual([]);
 });
 

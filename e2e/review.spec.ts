@@ -94,8 +94,8 @@ test.describe('on a desk', () => {
 
     await signIn(otherPage, owner);
     await otherPage.goto(`/observations/${find.id}`);
-    await button(otherPage, 'Show the place').click();
-    await otherPage.getByRole('dialog').getByRole('button', { name: 'Show the place' }).click();
+    await button(otherPage, 'Make the place public').click();
+    await otherPage.getByRole('dialog').getByRole('button', { name: 'Make the place public' }).click();
     await expect(text(otherPage, 'Place: hidden → public')).toBeVisible();
   });
 });

@@ -75,6 +75,19 @@ test('an old fix is not used, better ones are, and the find stays where it was m
   expect(await saved(member)).toMatchObject({ lat: 56.1645, accuracyM: 6, positionSource: 'gps' });
 });
 
+test('a report turns into a request for help, and keeps its photo', async () => {
+  const member = await signedInMember(server);
+  await openApp('/report');
+  await addPhoto('Camera');
+  await press(/It is wild/);
+  await press('Save');
+  await see(/^Not saved/);
+  await press('I don’t know the species');
+  await press('Plants');
+  expect(screen.queryByText(/^Not saved/)).toBeNull();
+  expect(await saved(member)).toMatchObject({ status: 'pendingId', categoryGroupId: 'plants', photos: [{}] });
+});
+
 test('a device with only an old fix offers it', async () => {
   device.firstFixAgeMs = 600_000;
   const member = await startReport();

@@ -81,6 +81,8 @@ test('photos come from approved finds, and a hidden find’s names no author', a
   expect((await page(4)).photos).toMatchObject([{ id: photoId, author: 'Observer', license: 'CC BY 4.0' }]);
   const { scientificName } = await page(4);
   await eventually(async () => (await search(scientificName))[0].thumbnailId).toBe(photoId);
+  const recognised = (await server.visitor.get('/recognition')).body.species;
+  expect(recognised).toContainEqual(expect.objectContaining({ id: '4', thumbnailId: photoId }));
 
   const hidden = await member.patch(`/observations/${find.id}`, { version: approved.body.version, hidePlace: true });
   expect((await page(4)).photos).toMatchObject([{ id: photoId, author: null }]);

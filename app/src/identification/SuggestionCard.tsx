@@ -46,7 +46,7 @@ export function SuggestionCard({ suggestion, find, isOwn, onAccept }: Props) {
       </ListRow>
       <Byline
         name={
-          confidence === null ? (helper?.displayName ?? t.formerMember) : t.recognition(Math.round(confidence * 100))
+          confidence === null ? (helper?.displayName ?? t.formerMember) : t.recognition(Math.floor(confidence * 100))
         }
         time={suggestion.createdAt}
       />

@@ -48,8 +48,8 @@ const namesQuery = (installationId?: string) =>
   });
 
 /** The names on the device, read when a screen first needs them. The starter list stands in until then. */
-export function useDeviceNames(): DeviceNames {
-  return useQuery(namesQuery(useInstallation(({ known }) => known?.id))).data ?? starter();
+export function useDeviceNames(enabled = true): DeviceNames {
+  return useQuery({ ...namesQuery(useInstallation(({ known }) => known?.id)), enabled }).data ?? starter();
 }
 
 async function refreshNameList({ id, speciesList }: Installation) {

@@ -1,5 +1,7 @@
 import type { Observation } from '@feltbog/core/observations/observation';
-import { Column, Fact } from '../design/layout.tsx';
+import ExternalLink from 'lucide-react-native/icons/external-link';
+import { Button } from '../design/Button.tsx';
+import { Column, Fact, Row } from '../design/layout.tsx';
 import { formatDistance } from '../language/format.ts';
 import { useLanguage, useMessages } from '../language/messages.ts';
 import { formatPoint } from '../maps/CoordinateFields.tsx';
@@ -35,6 +37,11 @@ export function FindFacts({ find }: { find: Observation }) {
           </Fact>
         ) : null,
       )}
+      {details?.source?.link ? (
+        <Row>
+          <Button kind="plain" label={t.openSource} icon={ExternalLink} href={details.source.link} />
+        </Row>
+      ) : null}
     </Column>
   );
 }

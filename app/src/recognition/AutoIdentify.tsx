@@ -1,6 +1,7 @@
 import { type Focus, recognitionApi, SURE_CONFIDENCE } from '@feltbog/core/recognition/api';
+import type { ListedSpecies } from '@feltbog/core/species/api';
 import { allowsAutoId, type GroupId } from '@feltbog/core/species/groups';
-import type { SpeciesSummary } from '@feltbog/core/species/species';
+import { type SpeciesSummary, summarize } from '@feltbog/core/species/species';
 import { useQuery } from '@tanstack/react-query';
 import Crosshair from 'lucide-react-native/icons/crosshair';
 import ScanSearch from 'lucide-react-native/icons/scan-search';
@@ -9,13 +10,13 @@ import { useState } from 'react';
 import { QUIET, routeQuery } from '../api/queries.ts';
 import { Badge } from '../design/Badge.tsx';
 import { Button } from '../design/Button.tsx';
-import { ListRow } from '../design/ListRow.tsx';
 import { Column, Row, Section } from '../design/layout.tsx';
 import { Notice } from '../design/Notice.tsx';
 import { Text } from '../design/Text.tsx';
 import { codeText } from '../language/errors.ts';
 import { useLanguage, useMessages } from '../language/messages.ts';
-import { SpeciesName, speciesLabel } from '../species/SpeciesName.tsx';
+import { speciesLabel } from '../species/SpeciesName.tsx';
+import { SpeciesRow } from '../species-pages/SpeciesRow.tsx';
 import { identifyPhoto } from './identify-photo.ts';
 import { recognitionMessages } from './messages.ts';
 import { SpotPicker } from './SpotPicker.tsx';
@@ -31,24 +32,23 @@ function Match({
   species,
   confidence,
   onChoose,
-}: { species: SpeciesSummary; confidence: number } & Pick<Props, 'onChoose'>) {
+}: { species: ListedSpecies; confidence: number } & Pick<Props, 'onChoose'>) {
   const t = useMessages(recognitionMessages);
   const percent = confidence < 0.01 ? '< 1 %' : `${Math.floor(confidence * 100)} %`;
   const isSure = confidence >= SURE_CONFIDENCE;
   return (
     <Row>
       <Column grow>
-        <ListRow href={`/species/${species.id}`}>
-          <SpeciesName species={species} />
+        <SpeciesRow species={species}>
           <Row>
             <Badge label={isSure ? percent : `${percent} · ${t.uncertain}`} tone={isSure ? 'good' : 'warning'} />
           </Row>
-        </ListRow>
+        </SpeciesRow>
       </Column>
       <Button
         label={t.choose}
         aria-label={t.chooseSpecies(speciesLabel(species))}
-        onPress={() => onChoose(species, confidence)}
+        onPress={() => onChoose(summarize(species), confidence)}
       />
     </Row>
   );

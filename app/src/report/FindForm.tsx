@@ -4,6 +4,7 @@ import type { SpeciesSummary } from '@feltbog/core/species/species';
 import Check from 'lucide-react-native/icons/check';
 import { type ReactNode, useEffect, useState } from 'react';
 import { useForm } from 'react-hook-form';
+import { View } from 'react-native';
 import { Button } from '../design/Button.tsx';
 import { Checkbox } from '../design/Checkbox.tsx';
 import { Choice } from '../design/Choice.tsx';
@@ -12,6 +13,7 @@ import { FormText, useBinding } from '../design/form.tsx';
 import { Column, Row, SideBySide } from '../design/layout.tsx';
 import { Notice } from '../design/Notice.tsx';
 import { Screen } from '../design/Screen.tsx';
+import { space } from '../design/theme.ts';
 import { FirstReportNotice } from '../hiding/FirstReportNotice.tsx';
 import { codeText } from '../language/errors.ts';
 import { useLanguage, useMessages } from '../language/messages.ts';
@@ -28,6 +30,7 @@ import { reportMessages } from './messages.ts';
 import { PhotoOriginNotice } from './PhotoOriginNotice.tsx';
 import { PositionField } from './PositionField.tsx';
 import { useDraftKeeping } from './use-draft-keeping.ts';
+import { useFaultScrolling } from './use-fault-scrolling.ts';
 import { useGpsPosition } from './use-gps-position.ts';
 import { usePhotoOrigin } from './use-photo-origin.ts';
 import { useRunningClock } from './use-running-clock.ts';
@@ -49,6 +52,8 @@ interface Props {
   onSaved(): void;
   /** Adds the button Save and next. */
   onNext?(saved: FindFields): void;
+  /** Adds the way from a report to a request for help. */
+  onUnknown?(): void;
   /** Notices above the fields. */
   children?: ReactNode;
 }
@@ -78,6 +83,7 @@ export function FindForm(props: Props) {
     photos.onChange([...getValues('photoIds'), ...ids]);
   }
 
+  const { scrollRef, anchor, showFault } = useFaultScrolling();
   const saveAnd = (goOn: (saved: FindFields) => void) =>
     handleSubmit(async (fields) => {
       try {
@@ -87,10 +93,9 @@ export function FindForm(props: Props) {
       }
       await closeDraft();
       goOn(fields);
-    });
+    }, showFault);
   const save = saveAnd(onSaved);
   const busy = formState.isSubmitting || preparingPhotos;
-  // The field at fault may be out of view, so the first fault is repeated beside Save.
   const firstFault = Object.values(formState.errors)[0]?.message;
   const trouble = firstFault ? `${t.notSaved} ${codeText(firstFault, language)}` : notStored && t.notStored;
   const lifeStages = [
@@ -109,13 +114,17 @@ export function FindForm(props: Props) {
     </Column>
   );
   return (
-    <Screen title={title} width="wide" footer={footer}>
-      <FirstReportNotice />
+    <Screen title={title} width="wide" footer={footer} scrollRef={scrollRef}>
       {props.children}
       <SideBySide
         first={
           <>
-            <IdentityFields form={form} asksForHelp={asksForHelp} onAskMembers={() => save()}>
+            <IdentityFields
+              form={form}
+              asksForHelp={asksForHelp}
+              onAskMembers={() => save()}
+              onUnknown={props.onUnknown}
+            >
               <PhotosField
                 {...photos}
                 findId={findId}
@@ -126,23 +135,34 @@ export function FindForm(props: Props) {
               <PhotoOriginNotice {...photoOrigin} />
             </IdentityFields>
             <DraftDoubts findId={findId} draft={draft} />
-            <Checkbox label={t.wild} hint={t.wildHint} {...useBinding(control, 'wildConfirmed')} />
-            <CountField {...useBinding(control, 'count')} />
-            <DateTimeField label={t.dateTime} hint={t.danishTime} {...useBinding(control, 'observedAt')} />
+            <View ref={anchor('wildConfirmed')} style={{ gap: space.l }}>
+              <FirstReportNotice />
+              <Checkbox label={t.wild} hint={t.wildHint} {...useBinding(control, 'wildConfirmed')} />
+            </View>
+            <View ref={anchor('count')}>
+              <CountField {...useBinding(control, 'count')} />
+            </View>
+            <View ref={anchor('observedAt')}>
+              <DateTimeField label={t.dateTime} hint={t.danishTime} {...useBinding(control, 'observedAt')} />
+            </View>
             <Choice label={labels.lifeStage} options={lifeStages} {...useBinding(control, 'lifeStage')} />
           </>
         }
         second={
           <>
-            <PositionField {...useBinding(control, 'position')} gps={gps} />
+            <View ref={anchor('position')}>
+              <PositionField {...useBinding(control, 'position')} gps={gps} />
+            </View>
             <Checkbox label={t.hidePlace} hint={t.hidePlaceHint} {...useBinding(control, 'hidePlace')} />
-            <FormText
-              control={control}
-              name="note"
-              label={t.optionalNote}
-              hint={`${draft.note.length}/${MAX_NOTE_LENGTH}`}
-              multiline
-            />
+            <View ref={anchor('note')}>
+              <FormText
+                control={control}
+                name="note"
+                label={t.optionalNote}
+                hint={`${draft.note.length}/${MAX_NOTE_LENGTH}`}
+                multiline
+              />
+            </View>
           </>
         }
       />

@@ -15,12 +15,15 @@ interface Props {
   form: DraftForm;
   asksForHelp: boolean;
   onAskMembers(): void;
-  /** The photos, which come before recognition. */
+  /** Turns a report into a request for help. */
+  onUnknown?(): void;
+  /** The photos. In a request they come first, since the creature will not wait for a category to be chosen. */
   children: ReactNode;
 }
 
 /** What the find is: a species, or a category for others to help with. */
-export function IdentityFields({ form: { control, setValue, watch }, asksForHelp, onAskMembers, children }: Props) {
+export function IdentityFields({ form, asksForHelp, onAskMembers, onUnknown, children }: Props) {
+  const { control, setValue, watch, clearErrors } = form;
   const t = useMessages(reportMessages);
   const species = useBinding(control, 'species');
   const category = useBinding(control, 'categoryGroupId');
@@ -33,11 +36,23 @@ export function IdentityFields({ form: { control, setValue, watch }, asksForHelp
     species.onChange(chosen);
   }
 
+  function askForHelp() {
+    clearErrors('species');
+    onUnknown?.();
+  }
+
+  const picker = <SpeciesPicker {...species} onChange={choose} recent={recent} />;
   return (
     <>
-      {isUnknown && <CategoryPicker {...category} />}
-      {(!isUnknown || knowsSpecies) && <SpeciesPicker {...species} onChange={choose} recent={recent} />}
+      {!asksForHelp && picker}
       {children}
+      {!asksForHelp && !species.value && onUnknown && (
+        <Row>
+          <Button kind="plain" label={t.unknownSpecies} onPress={askForHelp} />
+        </Row>
+      )}
+      {isUnknown && <CategoryPicker {...category} />}
+      {asksForHelp && (!isUnknown || knowsSpecies) && picker}
       {isUnknown && category.value && (
         <AutoIdentify
           groupId={category.value}

@@ -27,7 +27,7 @@ const newReport = (speciesId?: string) => ({
   speciesId,
 });
 
-function Report({ title, asksForHelp }: { title: string; asksForHelp: boolean }) {
+function Report({ startsAsRequest }: { startsAsRequest: boolean }) {
   const t = useMessages(reportMessages);
   const language = useLanguage();
   const params = useLocalSearchParams<{ speciesId?: string; draft?: string }>();
@@ -35,6 +35,7 @@ function Report({ title, asksForHelp }: { title: string; asksForHelp: boolean })
     const kept = useOutbox.getState().drafts.find(({ findId }) => findId === params.draft);
     return kept ? { ...kept, isLive: false, speciesId: undefined } : newReport(params.speciesId);
   });
+  const [asksForHelp, setAsksForHelp] = useState(startsAsRequest);
   const [lastSaved, setLastSaved] = useState<string>();
   const names = useDeviceNames();
   const presetSpecies = useMemo(() => {
@@ -52,12 +53,13 @@ function Report({ title, asksForHelp }: { title: string; asksForHelp: boolean })
   function next({ identity: { species, categoryGroupId } }: FindFields) {
     setLastSaved(species ? speciesLabel(species) : groupName(categoryGroupId)[language]);
     setReport(newReport());
+    setAsksForHelp(startsAsRequest);
   }
 
   return (
     <FindForm
       key={findId}
-      title={title}
+      title={asksForHelp ? t.determination : t.report}
       findId={findId}
       asksForHelp={asksForHelp}
       initial={draft}
@@ -66,6 +68,7 @@ function Report({ title, asksForHelp }: { title: string; asksForHelp: boolean })
       store={store}
       onSaved={() => router.replace(`/observations/${findId}`)}
       onNext={next}
+      onUnknown={() => setAsksForHelp(true)}
     >
       {lastSaved ? <Notice tone="good" text={t.saved(lastSaved)} /> : null}
       <DraftOffers openFindId={findId} />
@@ -75,10 +78,9 @@ function Report({ title, asksForHelp }: { title: string; asksForHelp: boolean })
 
 export function ReportScreen({ asksForHelp = false }) {
   const t = useMessages(reportMessages);
-  const title = asksForHelp ? t.determination : t.report;
-  if (useOutbox(({ loaded }) => loaded)) return <Report title={title} asksForHelp={asksForHelp} />;
+  if (useOutbox(({ loaded }) => loaded)) return <Report startsAsRequest={asksForHelp} />;
   return (
-    <Screen title={title}>
+    <Screen title={asksForHelp ? t.determination : t.report}>
       <Loading />
     </Screen>
   );

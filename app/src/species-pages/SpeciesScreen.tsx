@@ -13,6 +13,7 @@ import { QueryView } from '../design/states.tsx';
 import { Text } from '../design/Text.tsx';
 import { useIsDesk } from '../design/theme.ts';
 import { useMessages } from '../language/messages.ts';
+import { useDeviceNames } from '../name-list/device-names.ts';
 import { speciesLabel } from '../species/SpeciesName.tsx';
 import { Classification } from './Classification.tsx';
 import { Description } from './Description.tsx';
@@ -59,10 +60,12 @@ export function SpeciesScreen() {
   const query = useQuery(routeQuery(speciesPagesApi.get, { params: { id } }));
   // Reporting works without signal, so the button stays when only the page is out of reach.
   const isUnknown = query.error instanceof Problem && query.error.status < 500;
+  const held = useDeviceNames(query.isError && !isUnknown).species.find((species) => species.id === id);
+  const named = query.data ?? held;
   const report = { pathname: '/report', params: { speciesId: query.data?.id ?? id } };
   return (
     <Screen
-      title={query.data ? speciesLabel(query.data) : t.species}
+      title={named ? speciesLabel(named) : t.species}
       width="wide"
       footer={!isUnknown && <Button grow kind="main" label={t.report} icon={Plus} href={report} />}
     >

@@ -1,7 +1,7 @@
 import * as v from 'valibot';
 import { route } from '../api/route.ts';
 import { numeric, Text } from '../api/schemas.ts';
-import { SpeciesSummary } from '../species/species.ts';
+import { ListedSpecies } from '../species/api.ts';
 
 export const RECOGNITION_TIMEOUT_MS = 20_000;
 export const MAX_SUGGESTIONS = 3;
@@ -28,7 +28,7 @@ export const recognitionApi = {
     path: '/recognition',
     summary: 'Whether recognition is ready, and the butterflies that it knows. A member’s call wakes the model',
     access: 'anyone',
-    response: v.object({ available: v.boolean(), species: v.array(SpeciesSummary) }),
+    response: v.object({ available: v.boolean(), species: v.array(ListedSpecies) }),
   }),
   recognize: route({
     method: 'POST',
