@@ -84,7 +84,7 @@ test('an admin sees what is loaded', async ({ page, server }) => {
   await server.cli('user', 'grant', admin.email, 'admin');
   await signIn(page, admin);
   await page.goto('/admin');
-  await link(page, 'Loaded data').click();
+  await text(page, 'Loaded data').click();
   await expect(text(page, 'starter list only', false)).toBeVisible();
   await expect(text(page, 'Never fetched')).toHaveCount(4);
 });

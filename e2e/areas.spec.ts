@@ -69,7 +69,7 @@ test('an admin adds a project, and Atlas opens it with the square', async ({ pag
   await server.cli('user', 'grant', member.email, 'admin');
   await page.reload();
   await link(page, 'Administration').first().click();
-  await link(page, 'Atlas projects').click();
+  await text(page, 'Atlas projects').click();
   await button(page, 'Add project').click();
   await field(page, 'Name').fill('Biatlas');
   await field(page, 'Website address').fill('biatlas');

@@ -14,6 +14,7 @@ const press =
   (...names: string[]): Act =>
   async (page) => {
     for (const name of names) {
+      await page.waitForFunction('!document.querySelector("[role=progressbar]")');
       const found = control(page, name.replace(/\?$/, ''));
       if (!name.endsWith('?') || (await found.count()) > 0) await found.last().click();
     }
@@ -53,6 +54,14 @@ export const everyScene = ({ speciesId, approvedId, rejectedId, requestId }: Lon
     ['species-page-long', `/species/${speciesId}`],
     ['where-area', '/where', press('Sydvestjyske')],
     ['where-choosing', '/where', press('Choose a place|Vælg et sted')],
+    [
+      'where-by-keys',
+      '/where',
+      async (page) => {
+        await press('Choose a place|Vælg et sted')(page);
+        await page.getByRole('dialog').getByRole('application').press('ArrowLeft');
+      },
+    ],
     ['finds', '/finds', press('Filters|Filtre?')],
     ['finds-empty', '/finds?from=1900-01-01&to=1900-01-02'],
     ['finds-areas', '/finds', press('Filters|Filtre?', 'Nature area|Naturområde')],
@@ -111,7 +120,7 @@ export const everyScene = ({ speciesId, approvedId, rejectedId, requestId }: Lon
   ]),
   ...scenesOf('reviewer', [
     ...plain('/review'),
-    ['review-long', '/review', press('List$|Liste$?', 'Nordlig sortplettet')],
+    ['review-long', '/review', press('List$|Liste$?', ' ?Nordlig sortplettet')],
     ['review-list', '/review', press('List$|Liste$?')],
     ['review-reject', '/review', press('Reject|Afvis')],
     ['review-keys', '/review', (page) => page.keyboard.press('?')],

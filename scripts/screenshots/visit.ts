@@ -54,6 +54,7 @@ export async function* visit({ browser, address, report }: Stage, look: string, 
     await context.addInitScript({ path: fromRoot('scripts/screenshots/in-page.js') });
     const page = await context.newPage();
     await (await context.newCDPSession(page)).send('Page.setFontSizes', { fontSizes: { standard: fontSize } });
+    page.setDefaultTimeout(10_000);
     let current: Scene | undefined;
     const complain = (text: string) => report(`${look} ${current?.name}: ${text}`);
     page.on('pageerror', (error) => complain(error.message));

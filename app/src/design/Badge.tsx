@@ -1,3 +1,4 @@
+import { useTextScale } from '../device/text-size';
 import { type Glyph, Icon } from './Icon.tsx';
 import { Row } from './layout.tsx';
 import { Text } from './Text.tsx';
@@ -10,7 +11,7 @@ export function Badge({ label, tone = 'neutral', icon }: { label: string; tone?:
       gap="xs"
       style={{
         backgroundColor: useColors()[band],
-        borderRadius: radius.pill,
+        borderRadius: radius.panel * useTextScale(),
         paddingHorizontal: 10,
         paddingVertical: 2,
         maxWidth: '100%',

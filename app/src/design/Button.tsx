@@ -34,7 +34,9 @@ export function Button({ label, kind = 'secondary', icon, iconOnly, busy, grow, 
       {...props}
       style={[
         { flexDirection: 'row', alignItems: 'center', justifyContent: 'center', gap: space.s, maxWidth: '100%' },
-        { borderRadius: radius.pill, backgroundColor: fill && colors[fill] },
+        { borderRadius: radius.control, backgroundColor: fill && colors[fill] },
+        // Without a fill, it is the words that line up with what is around them.
+        !fill && { marginLeft: -space.s },
         !iconOnly && { paddingHorizontal: fill ? 20 : space.s, paddingVertical: space.s },
         kind === 'main' && { minHeight: 56, paddingHorizontal: space.l },
         grow && { flexGrow: 1 },

@@ -1,55 +1,52 @@
-import { ScrollView } from 'react-native';
+import { focusChosenRadio, outOfTabOrder, radioGroupKeys } from '../device/focus';
+import { Chip } from './Chip.tsx';
 import { Field, type FieldProps } from './Field.tsx';
 import { Row } from './layout.tsx';
-import { Text } from './Text.tsx';
-import { Touchable } from './Touchable.tsx';
-import { radius, space, useColors } from './theme.ts';
 
-interface Props<Value> extends FieldProps {
+export interface ChoiceProps<Value> {
+  label: string;
   options: readonly { value: Value; label: string }[];
   value: Value;
   onChange(value: Value): void;
-  /** One line that scrolls sideways, for a long list on a phone. */
-  scroll?: boolean;
+}
+
+/** One stop for Tab. Where choosing closes a sheet, the arrow keys only move. */
+export function ChoiceChips<Value>({
+  label,
+  options,
+  value,
+  onChange,
+  inSheet,
+}: ChoiceProps<Value> & { inSheet?: boolean }) {
+  const tabStop = options.find((option) => option.value === value) ?? options[0];
+  return (
+    <Row
+      wrap
+      role="radiogroup"
+      aria-label={label}
+      ref={inSheet ? focusChosenRadio : undefined}
+      {...radioGroupKeys(inSheet ? 'move' : 'choose')}
+    >
+      {options.map((option) => (
+        <Chip
+          key={String(option.value)}
+          role="radio"
+          aria-checked={option.value === value}
+          label={option.label}
+          chosen={option.value === value}
+          onPress={() => onChange(option.value)}
+          {...(option !== tabStop && outOfTabOrder)}
+        />
+      ))}
+    </Row>
+  );
 }
 
 /** One of a few, as a row of pills. */
-export function Choice<Value>({ options, value, onChange, scroll, ...field }: Props<Value>) {
-  const colors = useColors();
-  const pills = (
-    <Row role="radiogroup" aria-label={field.label} wrap={!scroll}>
-      {options.map((option) => {
-        const chosen = option.value === value;
-        return (
-          <Touchable
-            key={String(option.value)}
-            role="radio"
-            aria-checked={chosen}
-            onPress={() => onChange(option.value)}
-            style={{
-              justifyContent: 'center',
-              paddingHorizontal: space.m,
-              borderRadius: radius.pill,
-              backgroundColor: chosen ? colors.ink : colors.band,
-            }}
-          >
-            <Text variant="label" color={chosen ? 'ground' : 'ink'} centred>
-              {option.label}
-            </Text>
-          </Touchable>
-        );
-      })}
-    </Row>
-  );
+export function Choice<Value>({ hint, error, ...choice }: ChoiceProps<Value> & FieldProps) {
   return (
-    <Field {...field}>
-      {scroll ? (
-        <ScrollView horizontal keyboardShouldPersistTaps="handled">
-          {pills}
-        </ScrollView>
-      ) : (
-        pills
-      )}
+    <Field label={choice.label} hint={hint} error={error}>
+      <ChoiceChips {...choice} />
     </Field>
   );
 }

@@ -1,5 +1,6 @@
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import type { ReactNode } from 'react';
+import { textSize, useTextScale } from '../device/text-size';
 import { codeText } from '../language/errors.ts';
 import { useLanguage } from '../language/messages.ts';
 import { Icon } from './Icon.tsx';
@@ -47,13 +48,13 @@ export function useInputStyle(error?: string) {
   const colors = useColors();
   return {
     fontFamily: typeScale.body.fontFamily,
-    fontSize: typeScale.body.fontSize,
+    fontSize: textSize(typeScale.body.fontSize),
     color: colors.ink,
     backgroundColor: colors.surface,
     borderColor: error ? colors.danger : colors.outline,
     borderWidth: error ? 2 : 1,
     borderRadius: radius.field,
-    minHeight: TARGET_SIZE,
+    minHeight: Math.max(TARGET_SIZE, (typeScale.body.lineHeight + space.s) * useTextScale()),
     minWidth: 0,
     paddingLeft: space.m,
     paddingRight: space.m,

@@ -1,9 +1,9 @@
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactNode } from 'react';
 import { Icon } from './Icon.tsx';
-import { Column } from './layout.tsx';
+import { Column, Row } from './layout.tsx';
 import { Touchable, type TouchableProps } from './Touchable.tsx';
-import { space, useColors } from './theme.ts';
+import { useColors, useIsCramped } from './theme.ts';
 
 interface Props extends Pick<TouchableProps, 'href' | 'onPress' | 'aria-label'> {
   leading?: ReactNode;
@@ -12,24 +12,26 @@ interface Props extends Pick<TouchableProps, 'href' | 'onPress' | 'aria-label'> 
 }
 
 export function ListRow({ leading, trailing, children, ...props }: Props) {
+  const isCramped = useIsCramped();
   return (
     <Touchable
       {...props}
       style={{
         flexDirection: 'row',
         alignItems: 'center',
-        gap: space.m,
+        gap: 12,
         paddingVertical: 10,
         borderBottomWidth: 1,
         borderColor: useColors().rule,
       }}
     >
-      {leading}
+      {!isCramped && leading}
       <Column gap="xs" grow>
+        {isCramped && leading ? <Row>{leading}</Row> : null}
         {children}
       </Column>
       {trailing}
-      {props.href ? <Icon glyph={ChevronRight} color="muted" /> : null}
+      {props.href && !isCramped ? <Icon glyph={ChevronRight} color="muted" /> : null}
     </Touchable>
   );
 }

@@ -11,15 +11,17 @@ import {
   View,
 } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { followNavigation, outOfTabOrder } from '../device/focus';
 import { describePage } from '../device/page';
+import { useTextScale } from '../device/text-size';
 import { DemoBanner } from '../installation/DemoBanner.tsx';
 import { useLanguage, useMessages } from '../language/messages.ts';
 import { Button } from './Button.tsx';
 import { Column, Row } from './layout.tsx';
 import { designMessages } from './messages.ts';
-import { Text } from './Text.tsx';
+import { MaxTextScale, Text } from './Text.tsx';
 import { TideLine } from './TideLine.tsx';
-import { space, useColors, useIsDesk } from './theme.ts';
+import { MAX_BAR_TEXT_SCALE, space, useColors, useIsDesk } from './theme.ts';
 
 const WIDTHS = { narrow: 560, medium: 820, wide: 1280 };
 
@@ -53,14 +55,16 @@ export function Screen({
   const language = useLanguage();
   const insets = useSafeAreaInsets();
   const isDesk = useIsDesk();
+  const textScale = useTextScale();
   const [refreshing, setRefreshing] = useState(false);
   useFocusEffect(useCallback(() => describePage(title, language), [title, language]));
+  useFocusEffect(followNavigation);
 
   const margin = isDesk ? space.xl : space.m;
   const sides = { paddingLeft: margin + insets.left, paddingRight: margin + insets.right };
   const measure = {
     width: '100%',
-    maxWidth: WIDTHS[width],
+    maxWidth: WIDTHS[width] * textScale,
     alignSelf: isDesk ? 'flex-start' : 'center',
     ...sides,
   } as const;
@@ -72,43 +76,48 @@ export function Screen({
 
   return (
     <KeyboardAvoidingView role="main" behavior="padding" style={{ flex: 1, backgroundColor: colors.ground }}>
-      <Column
-        gap="none"
-        style={{
-          backgroundColor: colors.deep,
-          paddingTop: insets.top + (tagline || isDesk ? space.m : space.s),
-          paddingBottom: space.s,
-          ...sides,
-        }}
-      >
-        <Row gap="m" style={{ minHeight: 48 }}>
-          {!tagline && <Button kind="onDeep" label={t.back} icon={ArrowLeft} iconOnly onPress={goBack} />}
-          <Text
-            variant={tagline ? 'hero' : 'title'}
-            color="onDeep"
-            headingLevel={1}
-            maxFontSizeMultiplier={1.4}
-            style={{ flex: 1 }}
-          >
-            {title}
-          </Text>
-          {onRefresh && !canPull && (
-            <Button
-              kind="onDeep"
-              label={t.refresh}
-              icon={RefreshCw}
-              iconOnly={!isDesk}
-              busy={refreshing}
-              onPress={refresh}
-            />
-          )}
-          {headerAction}
-        </Row>
-        {tagline ? <Text color="onDeepMuted">{tagline}</Text> : null}
-      </Column>
-      <DemoBanner />
+      <MaxTextScale value={MAX_BAR_TEXT_SCALE}>
+        <Column
+          gap="none"
+          style={{
+            backgroundColor: colors.deep,
+            paddingTop: insets.top + (tagline || isDesk ? space.m : space.s),
+            paddingBottom: space.s,
+            ...sides,
+          }}
+        >
+          <Row style={{ minHeight: 48, gap: 12 }}>
+            {!tagline && <Button kind="onDeep" label={t.back} icon={ArrowLeft} iconOnly onPress={goBack} />}
+            <Text
+              variant={tagline ? 'hero' : 'title'}
+              color="onDeep"
+              headingLevel={1}
+              numberOfLines={3}
+              {...outOfTabOrder}
+              style={{ flex: 1 }}
+            >
+              {title}
+            </Text>
+            {onRefresh && !canPull && (
+              <Button
+                kind="onDeep"
+                label={t.refresh}
+                icon={RefreshCw}
+                iconOnly={!isDesk}
+                busy={refreshing}
+                onPress={refresh}
+              />
+            )}
+            {headerAction}
+          </Row>
+          {tagline ? <Text color="onDeepMuted">{tagline}</Text> : null}
+          <DemoBanner />
+        </Column>
+      </MaxTextScale>
       <ScrollView
         ref={scrollRef}
+        role="region"
+        aria-label={title}
         tabIndex={0}
         keyboardShouldPersistTaps="handled"
         refreshControl={canPull ? <RefreshControl refreshing={refreshing} onRefresh={refresh} /> : undefined}
@@ -131,8 +140,8 @@ export function Screen({
             paddingBottom: space.s + insets.bottom,
           }}
         >
-          <Row wrap style={[measure, isDesk && { maxWidth: WIDTHS.narrow }]}>
-            {footer}
+          <Row wrap style={[measure, isDesk && { maxWidth: WIDTHS.narrow * textScale }]}>
+            <MaxTextScale value={MAX_BAR_TEXT_SCALE}>{footer}</MaxTextScale>
           </Row>
         </View>
       ) : null}

@@ -1,4 +1,6 @@
+import { createContext, use } from 'react';
 import { Text as NativeText, type TextProps } from 'react-native';
+import { textSize } from '../device/text-size';
 import { type Color, fonts, useColors } from './theme.ts';
 
 export const typeScale = {
@@ -12,6 +14,9 @@ export const typeScale = {
   label: { fontFamily: fonts.strong, fontSize: 15, lineHeight: 20 },
 };
 
+/** The most that the text within may be enlarged. */
+export const MaxTextScale = createContext<number | undefined>(undefined);
+
 interface Props extends TextProps {
   variant?: keyof typeof typeScale;
   color?: Color;
@@ -22,13 +27,16 @@ interface Props extends TextProps {
 
 export function Text({ variant = 'body', color = 'ink', italic, centred, headingLevel, style, ...props }: Props) {
   const colors = useColors();
+  const maxScale = use(MaxTextScale);
+  const { fontFamily, fontSize, lineHeight } = typeScale[variant];
   return (
     <NativeText
       {...(headingLevel && { role: 'heading', 'aria-level': headingLevel })}
+      maxFontSizeMultiplier={maxScale}
       {...props}
       style={[
-        typeScale[variant],
-        { color: colors[color], flexShrink: 1 },
+        { fontFamily, fontSize: textSize(fontSize, maxScale), lineHeight: textSize(lineHeight, maxScale) },
+        { color: colors[color], flexShrink: 1, minWidth: 0, maxWidth: '100%' },
         italic && { fontFamily: fonts.italic },
         centred && { textAlign: 'center' },
         style,

@@ -23,7 +23,8 @@ export function TextField({ label, hint, error, before, after, ...input }: TextF
           style={[
             style,
             { flex: 1 },
-            input.multiline && { minHeight: 96, paddingVertical: 12, textAlignVertical: 'top' },
+            Boolean(before && after) && { textAlign: 'center' },
+            input.multiline && { minHeight: 2 * style.minHeight, paddingVertical: 12, textAlignVertical: 'top' },
           ]}
         />
         {after}

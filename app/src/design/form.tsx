@@ -1,5 +1,6 @@
 import { Problem } from '@feltbog/core/api/problem';
 import { type Control, type FieldValues, type Path, type UseFormReturn, useController } from 'react-hook-form';
+import { focusFault } from '../device/focus';
 import { toastError } from '../language/errors.ts';
 import { TextField, type TextFieldProps } from './TextField.tsx';
 
@@ -38,7 +39,8 @@ export function submitter<Values extends FieldValues, Output>(
         error instanceof Problem ? error.errors.filter(({ field }) => field && field in form.getValues()) : [];
       for (const { field, code } of atFields) form.setError(field as Path<Values>, { message: code });
       if (atFields.length === 0) toastError(error);
+      else focusFault();
     }
-  });
+  }, focusFault);
   return () => void submit();
 }

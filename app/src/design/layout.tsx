@@ -1,12 +1,14 @@
-import type { ReactNode } from 'react';
-import { View, type ViewProps } from 'react-native';
+import type { ReactNode, Ref } from 'react';
+import { Platform, ScrollView, View, type ViewInstance, type ViewProps, type ViewStyle } from 'react-native';
+import { useTextScale } from '../device/text-size';
 import { Text } from './Text.tsx';
-import { radius, type Space, space, useColors, useIsDesk } from './theme.ts';
+import { radius, type Space, space, useColors, useIsCramped, useIsDesk } from './theme.ts';
 
 interface Props extends ViewProps {
   gap?: Space;
   /** Takes the room that its siblings leave. */
   grow?: boolean;
+  ref?: Ref<ViewInstance>;
 }
 
 export function Column({ gap = 'm', grow, style, ...props }: Props) {
@@ -19,6 +21,23 @@ export function Row({ gap = 's', wrap, style, ...props }: Props & { wrap?: boole
       gap={gap}
       {...props}
       style={[{ flexDirection: 'row', alignItems: 'center' }, wrap && { flexWrap: 'wrap' }, style]}
+    />
+  );
+}
+
+/** Shares a wrapping row, and takes a line of its own rather than be narrower than `least` points of normal text. */
+export function Flexible({ least, style, ...props }: Props & { least: number }) {
+  return <Column {...props} style={[{ flexGrow: 1, flexShrink: 1, flexBasis: least * useTextScale() }, style]} />;
+}
+
+/** One line that scrolls sideways. It reaches into the margin, which shows that there is more and leaves room for focus rings. */
+export function Strip(props: ViewProps) {
+  return (
+    <ScrollView
+      horizontal
+      {...props}
+      style={{ marginHorizontal: -space.m, marginVertical: -6 }}
+      contentContainerStyle={{ gap: space.s, paddingHorizontal: space.m, paddingVertical: 6 }}
     />
   );
 }
@@ -46,6 +65,11 @@ export function Panel({ style, ...props }: Props) {
   return <Column gap="s" {...props} style={[frame, style]} />;
 }
 
+const stayInView = Platform.OS === 'web' && ({ position: 'sticky', top: space.m } as unknown as ViewStyle);
+
+/** For a map in the second column, which stays while the list beside it scrolls. */
+export const StayInView = (props: ViewProps) => <View {...props} style={stayInView} />;
+
 /** Two columns on a desk; on a phone the second follows the first. */
 export function SideBySide({ first, second }: { first: ReactNode; second: ReactNode }) {
   const isDesk = useIsDesk();
@@ -63,17 +87,21 @@ export function SideBySide({ first, second }: { first: ReactNode; second: ReactN
 
 /** A label with its value, as one ruled line of a table. */
 export function Fact({ label, children }: { label: string; children: ReactNode }) {
+  const isStacked = useIsCramped();
   return (
-    <Row
-      gap="m"
-      style={{ alignItems: 'baseline', paddingVertical: space.s, borderBottomWidth: 1, borderColor: useColors().rule }}
+    <Column
+      gap={isStacked ? 'none' : 'm'}
+      style={[
+        { paddingVertical: space.s, borderBottomWidth: 1, borderColor: useColors().rule },
+        !isStacked && { flexDirection: 'row', alignItems: 'baseline' },
+      ]}
     >
-      <Text variant="label" color="muted" style={{ minWidth: '32%', maxWidth: '70%' }}>
+      <Text variant="label" color="muted" style={!isStacked && { minWidth: '32%', maxWidth: '70%' }}>
         {label}
       </Text>
-      <Text selectable style={{ flex: 1 }}>
+      <Text selectable style={!isStacked && { flex: 1 }}>
         {children}
       </Text>
-    </Row>
+    </Column>
   );
 }

@@ -10,6 +10,7 @@ export const designMessages = defineMessages({
     offline: 'Offline — try again',
     refresh: 'Refresh',
     showMore: 'Show more',
+    skip: 'Skip to the content',
   },
   da: {
     back: 'Tilbage',
@@ -20,5 +21,6 @@ export const designMessages = defineMessages({
     offline: 'Offline — prøv igen',
     refresh: 'Opdater',
     showMore: 'Vis flere',
+    skip: 'Gå til indholdet',
   },
 });

@@ -1,4 +1,5 @@
 import { useColorScheme, useWindowDimensions } from 'react-native';
+import { useTextScale } from '../device/text-size';
 import { usePreferences } from '../settings/preferences.ts';
 
 const light = {
@@ -76,10 +77,14 @@ export const tones: Record<Tone, { text: Color; band: Color }> = {
 export const space = { none: 0, xs: 4, s: 8, m: 16, l: 24, xl: 32 };
 export type Space = keyof typeof space;
 
-export const radius = { panel: 14, field: 24, pill: 999 };
+/** A control is a pill until its text takes several lines. */
+export const radius = { panel: 14, field: 24, control: 38, pill: 999 };
 
 export const TARGET_SIZE = 48;
 export const PRESSED_OPACITY = 0.65;
+
+/** Text in the bars that never scroll away grows no more than this, or it would leave no room between them. */
+export const MAX_BAR_TEXT_SCALE = 1.4;
 
 export const fonts = {
   display: 'Lexend',
@@ -96,5 +101,11 @@ export function useAppearance(): 'light' | 'dark' {
 
 export const useColors = () => (useAppearance() === 'dark' ? dark : light);
 
+/** The window's width as its text finds it: large text makes a window narrower. */
+const useWidthForText = () => useWindowDimensions().width / Math.max(1, useTextScale());
+
 /** Wide enough for side navigation and two columns. */
-export const useIsDesk = () => useWindowDimensions().width >= 900;
+export const useIsDesk = () => useWidthForText() >= 900;
+
+/** So narrow, as a phone is with large text, that text needs the whole width. */
+export const useIsCramped = () => useWidthForText() < 290;

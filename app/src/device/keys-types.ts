@@ -7,3 +7,10 @@ export interface KeyPress {
 
 /** Tells whether it has dealt with the key. */
 export type KeyHandler = (press: KeyPress) => boolean;
+
+export const ARROW_DIRECTIONS: Record<string, [right: number, down: number]> = {
+  ArrowLeft: [-1, 0],
+  ArrowRight: [1, 0],
+  ArrowUp: [0, -1],
+  ArrowDown: [0, 1],
+};

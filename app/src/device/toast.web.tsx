@@ -1,8 +1,23 @@
 import { toast } from 'burnt';
 import { Toaster } from 'burnt/web';
+import { typeScale } from '../design/Text.tsx';
+import { radius, useColors } from '../design/theme.ts';
+import { textSize } from './text-size';
 
 export function showToast(title: string, kind: 'done' | 'error') {
   toast({ title, preset: kind });
 }
 
-export const Toasts = () => <Toaster position="top-center" />;
+export function Toasts() {
+  const { surface, ink, rule } = useColors();
+  const { fontFamily, fontSize } = typeScale.small;
+  const style = {
+    fontFamily,
+    fontSize: textSize(fontSize),
+    color: ink,
+    background: surface,
+    borderColor: rule,
+    borderRadius: radius.panel,
+  };
+  return <Toaster position="top-center" toastOptions={{ style }} />;
+}

@@ -3,6 +3,7 @@ import { areaKindNames } from '@feltbog/core/areas/kinds';
 import { keepPreviousData, useQuery } from '@tanstack/react-query';
 import { useState } from 'react';
 import { routeQuery } from '../api/queries.ts';
+import { Filter } from '../design/Filter.tsx';
 import { ListRow } from '../design/ListRow.tsx';
 import { Column } from '../design/layout.tsx';
 import { QueryView } from '../design/states.tsx';
@@ -10,7 +11,6 @@ import { Text } from '../design/Text.tsx';
 import { TextField } from '../design/TextField.tsx';
 import { space } from '../design/theme.ts';
 import { useLanguage, useMessages } from '../language/messages.ts';
-import { FilterButton } from './FilterButton.tsx';
 import { findsMessages } from './messages.ts';
 import { useAreaOutline } from './queries.ts';
 
@@ -67,7 +67,7 @@ export function AreaChoice({ field, value, onChange }: Props) {
   const { label, any } = useMessages(findsMessages)[field];
   const name = useAreaOutline(value)?.name;
   return (
-    <FilterButton label={label} chosen={value ? (name ?? '…') : any}>
+    <Filter isSet={Boolean(value)} label={label} chosen={value ? (name ?? '…') : any}>
       {(close) => (
         <AreaSearch
           field={field}
@@ -77,6 +77,6 @@ export function AreaChoice({ field, value, onChange }: Props) {
           }}
         />
       )}
-    </FilterButton>
+    </Filter>
   );
 }

@@ -2,7 +2,7 @@ import { STATUS_FILTERS } from '@feltbog/core/exports/filter';
 import type { SpeciesSummary } from '@feltbog/core/species/species';
 import { useState } from 'react';
 import { Choice } from '../design/Choice.tsx';
-import { Column, Row } from '../design/layout.tsx';
+import { Column, Flexible, Row } from '../design/layout.tsx';
 import { useMessages } from '../language/messages.ts';
 import { observationMessages } from '../observations/messages.ts';
 import { GroupChoice } from '../species/GroupChoice.tsx';
@@ -13,8 +13,6 @@ import { findsMessages } from './messages.ts';
 import { RedListChoice } from './RedListChoice.tsx';
 import { SquareField } from './SquareField.tsx';
 import type { AddressFilter, FilterChange } from './use-address-filter.ts';
-
-const SHORT_FIELD = { flexGrow: 1, flexBasis: 160 };
 
 interface Props {
   filter: AddressFilter;
@@ -46,20 +44,20 @@ export function FilterForm({ filter, species, onChange }: Props) {
         ))}
       </Row>
       <Row wrap style={{ alignItems: 'flex-start' }}>
-        <Column style={SHORT_FIELD}>
+        <Flexible least={160}>
           <DayField label={t.from} value={filter.from} onChange={(from) => onChange({ from })} />
-        </Column>
-        <Column style={SHORT_FIELD}>
+        </Flexible>
+        <Flexible least={160}>
           <DayField
             label={t.to}
             value={filter.to}
             error={isReversed ? 'dates_reversed' : undefined}
             onChange={(to) => onChange({ to })}
           />
-        </Column>
-        <Column style={{ ...SHORT_FIELD, flexBasis: 130 }}>
+        </Flexible>
+        <Flexible least={130}>
           <SquareField value={filter.atlasSquare} onChange={(atlasSquare) => onChange({ atlasSquare })} />
-        </Column>
+        </Flexible>
       </Row>
       <Choice
         label={t.status}

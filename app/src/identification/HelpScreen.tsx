@@ -6,7 +6,7 @@ import { useState } from 'react';
 import { SignInEndedNotice } from '../accounts/SignInEndedNotice.tsx';
 import { pagedQuery } from '../api/queries.ts';
 import { useLive } from '../api/use-live.ts';
-import { Choice } from '../design/Choice.tsx';
+import { ChoiceFilter } from '../design/Filter.tsx';
 import { Row } from '../design/layout.tsx';
 import { PagedList } from '../design/PagedList.tsx';
 import { Screen } from '../design/Screen.tsx';
@@ -32,8 +32,8 @@ export function HelpScreen() {
   return (
     <Screen title={t.helpOthers} width="wide" onRefresh={query.refetch}>
       <SignInEndedNotice />
-      <Row wrap gap="m" style={{ alignItems: 'flex-end', justifyContent: 'space-between' }}>
-        <Choice
+      <Row wrap>
+        <ChoiceFilter
           label={t.order}
           options={REQUEST_ORDERS.map((value) => ({ value, label: t.orders[value] }))}
           value={order}

@@ -6,7 +6,7 @@ import { Badge } from '../design/Badge.tsx';
 import { Column, Row } from '../design/layout.tsx';
 import { Text } from '../design/Text.tsx';
 import { Touchable } from '../design/Touchable.tsx';
-import { space, useIsDesk } from '../design/theme.ts';
+import { space, useIsCramped, useIsDesk } from '../design/theme.ts';
 import { useLanguage, useMessages } from '../language/messages.ts';
 import { formatFindDate } from '../observations/find-date.ts';
 import { PhotoImage } from '../photos/PhotoImage.tsx';
@@ -15,11 +15,13 @@ import { identificationMessages } from './messages.ts';
 export function RequestTile({ request: { find, suggestionCount } }: { request: OpenRequest }) {
   const t = useMessages(identificationMessages);
   const language = useLanguage();
+  const [isDesk, isCramped] = [useIsDesk(), useIsCramped()];
+  const columns = isDesk ? 4 : isCramped ? 1 : 2;
   const [photoId] = find.photoIds;
   return (
     <Touchable
       href={`/observations/${find.id}`}
-      style={{ width: useIsDesk() ? '25%' : '50%', padding: space.s, gap: space.xs }}
+      style={{ width: `${100 / columns}%`, padding: space.s, gap: space.xs }}
     >
       {photoId ? <PhotoImage id={photoId} size="thumb" label="" style={{ width: '100%', aspectRatio: 1 }} /> : null}
       <Column gap="none">

@@ -3,7 +3,7 @@ import { useMemo, useState } from 'react';
 import Supercluster from 'supercluster';
 import { formatNumber } from '../language/format.ts';
 import { defineMessages, useLanguage, useMessages } from '../language/messages.ts';
-import { boundsAround, toPoint } from './geometry.ts';
+import { boundsAround, toPoint, widened } from './geometry.ts';
 import { MapView, type MapViewProps } from './MapView.tsx';
 import type { Bounds, MapMarker, MapViewport } from './map-types.ts';
 
@@ -13,6 +13,8 @@ const messages = defineMessages({
 });
 
 const MAX_ZOOM = 20;
+/** Keeps the markers at the frame's edge whole. */
+const MARKER_ROOM = 0.05;
 const SAME_PLACE_DEGREES = 0.0003;
 
 export interface MapPoint extends Point {
@@ -97,7 +99,7 @@ export function ClusteredMap<Item extends MapPoint>({ points, onOpen, frame, onV
   return (
     <MapView
       {...map}
-      frame={zoomed?.from === frameKey ? zoomed.to : frame}
+      frame={zoomed?.from === frameKey ? zoomed.to : widened(frame, MARKER_ROOM)}
       markers={markers}
       onViewportChange={follow}
     />

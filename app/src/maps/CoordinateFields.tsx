@@ -1,6 +1,6 @@
 import type { Point } from '@feltbog/core/observations/position';
 import { useState } from 'react';
-import { Column, Row } from '../design/layout.tsx';
+import { Flexible, Row } from '../design/layout.tsx';
 import { TextField } from '../design/TextField.tsx';
 import { parseNumber } from '../language/format.ts';
 import { defineMessages, useMessages } from '../language/messages.ts';
@@ -28,9 +28,9 @@ export function CoordinateFields({ value, onChange }: { value: Point | null; onC
   }
 
   return (
-    <Row>
+    <Row wrap>
       {(['lat', 'lon'] as const).map((axis) => (
-        <Column key={axis} grow>
+        <Flexible key={axis} least={120}>
           <TextField
             label={t[axis]}
             placeholder={EXAMPLES[axis]}
@@ -38,7 +38,7 @@ export function CoordinateFields({ value, onChange }: { value: Point | null; onC
             value={texts[axis]}
             onChangeText={(text) => type({ ...texts, [axis]: text })}
           />
-        </Column>
+        </Flexible>
       ))}
     </Row>
   );

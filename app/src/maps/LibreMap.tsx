@@ -1,3 +1,5 @@
+import { toPoint } from './geometry.ts';
+import { KeyboardAim } from './KeyboardAim.tsx';
 import 'maplibre-gl/dist/maplibre-gl.css';
 import * as maplibre from 'maplibre-gl';
 import { useEffect, useEffectEvent, useRef, useState } from 'react';
@@ -66,6 +68,8 @@ export default function LibreMap({
   useEffect(() => {
     const created = createMap();
     created.touchZoomRotate.disableRotation();
+    created.keyboard.disableRotation();
+    created.getCanvas().tabIndex = -1;
     created.on('click', (event) => onClick(event));
     created.on('moveend', () => onMoveEnd(created));
     created.on('styledata', () => onStyleLoad(created));
@@ -96,6 +100,15 @@ export default function LibreMap({
             <PinMark />
           </View>
         </LibreMarker>
+      )}
+      {map && (
+        <KeyboardAim
+          markers={markers}
+          onPinChange={onPinChange}
+          centre={() => toPoint(map.getCenter().toArray())}
+          onPan={(right, down) => map.panBy([right, down], { animate: false })}
+          onZoom={(steps) => map.setZoom(map.getZoom() + steps)}
+        />
       )}
       <ZoomButtons onZoom={(steps) => map?.zoomTo(map.getZoom() + steps)} />
     </View>

@@ -3,8 +3,10 @@ import { useEffect, useEffectEvent, useRef, useState } from 'react';
 import { type GestureResponderEvent, StyleSheet, View } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
 import { mapColors } from '../design/theme.ts';
+import { hasKeys } from '../device/keys';
 import { denmarkOutline } from './denmark.ts';
 import { partsOf, toPoint, zoomOf } from './geometry.ts';
+import { KeyboardAim } from './KeyboardAim.tsx';
 import type { MapProps } from './map-types.ts';
 import { MARKER_TARGET, MarkerButton, PIN_SIZE, PinMark, ZoomButtons } from './marks.tsx';
 import { type Camera, cameraFor, fromScreen, toScreen, visibleBounds } from './outline-camera.ts';
@@ -18,6 +20,9 @@ export function OutlineMap({ label, frame, pin, onPinChange, shapes = [], marker
   const [moved, setMoved] = useState<{ frameKey: string; camera: Camera }>();
   const camera = moved?.frameKey === frameKey ? moved.camera : cameraFor(frame, size);
   const moveTo = (camera: Camera) => setMoved({ frameKey, camera });
+  const pan = (from: Camera, right: number, down: number) =>
+    moveTo({ ...from, ...fromScreen(from, size, size.width / 2 + right, size.height / 2 + down) });
+  const zoom = (steps: number) => moveTo({ ...camera, pointsPerDegree: camera.pointsPerDegree * 2 ** steps });
   const pinAt = pin && toScreen(camera, size, pin);
   const gesture = useRef({ pageX: 0, pageY: 0, x: 0, y: 0, camera, dragsPin: false, travelled: false });
 
@@ -54,7 +59,7 @@ export function OutlineMap({ label, frame, pin, onPinChange, shapes = [], marker
     from.travelled ||= Math.hypot(dx, dy) > TAP_TOLERANCE;
     if (!from.travelled) return;
     if (from.dragsPin) onPinChange?.(fromScreen(camera, size, from.x + dx, from.y + dy));
-    else moveTo({ ...from.camera, ...fromScreen(from.camera, size, size.width / 2 - dx, size.height / 2 - dy) });
+    else pan(from.camera, -dx, -dy);
   }
 
   function release() {
@@ -116,7 +121,16 @@ export function OutlineMap({ label, frame, pin, onPinChange, shapes = [], marker
           </View>
         );
       })}
-      <ZoomButtons onZoom={(steps) => moveTo({ ...camera, pointsPerDegree: camera.pointsPerDegree * 2 ** steps })} />
+      {hasKeys && (
+        <KeyboardAim
+          markers={markers}
+          onPinChange={onPinChange}
+          centre={() => ({ lat: camera.lat, lon: camera.lon })}
+          onPan={(right, down) => pan(camera, right, down)}
+          onZoom={zoom}
+        />
+      )}
+      <ZoomButtons onZoom={zoom} />
     </View>
   );
 }

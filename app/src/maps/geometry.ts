@@ -22,6 +22,12 @@ export function boundsAround(points: Point[], marginM: number): Bounds {
   return { south, west, north, east };
 }
 
+/** Grown on every side by a share of their size. */
+export function widened({ south, north, west, east }: Bounds, share: number): Bounds {
+  const [lat, lon] = [(north - south) * share, (east - west) * share];
+  return { south: south - lat, north: north + lat, west: west - lon, east: east + lon };
+}
+
 const polygonOf = (ring: Point[]): Polygon => ({
   type: 'Polygon',
   coordinates: [ring.map(({ lat, lon }) => [lon, lat])],

@@ -4,9 +4,10 @@ import { View } from 'react-native';
 import Svg, { Circle, Path } from 'react-native-svg';
 import { Button } from '../design/Button.tsx';
 import { Column } from '../design/layout.tsx';
-import { Text } from '../design/Text.tsx';
+import { MaxTextScale, Text } from '../design/Text.tsx';
 import { Touchable } from '../design/Touchable.tsx';
 import { mapColors, radius, space } from '../design/theme.ts';
+import { outOfTabOrder } from '../device/focus';
 import { useMessages } from '../language/messages.ts';
 import type { MapMarker } from './map-types.ts';
 import { mapMessages } from './messages.ts';
@@ -44,9 +45,11 @@ export function DotMark({ text }: Pick<MapMarker, 'text'>) {
       }}
     >
       {text ? (
-        <Text variant="label" centred allowFontScaling={false} style={{ color: mapColors.onMarker }}>
-          {text}
-        </Text>
+        <MaxTextScale value={1}>
+          <Text variant="label" centred style={{ color: mapColors.onMarker }}>
+            {text}
+          </Text>
+        </MaxTextScale>
       ) : null}
     </View>
   );
@@ -68,7 +71,7 @@ export function MarkerButton({ marker: { label, text, onPress } }: { marker: Map
       </View>
     );
   return (
-    <Touchable aria-label={label} onPress={onPress} style={style}>
+    <Touchable aria-label={label} onPress={onPress} {...outOfTabOrder} style={style}>
       <DotMark text={text} />
     </Touchable>
   );

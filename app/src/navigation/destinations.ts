@@ -25,6 +25,8 @@ export interface Destination extends Localized {
   section: 'main' | 'record' | 'explore' | 'more';
   /** Who is shown the way there. Visitors see some members' screens too, and are asked to sign in. */
   shownTo: Access;
+  /** What Home says of a screen whose name does not say it all. */
+  purpose?: Localized;
   Badge?: ComponentType;
 }
 
@@ -46,7 +48,15 @@ const destinations: Destination[] = [
     en: 'My observations',
     da: 'Mine observationer',
   },
-  { href: '/species', icon: Search, section: 'explore', shownTo: 'anyone', en: 'Search species', da: 'Søg art' },
+  {
+    href: '/species',
+    icon: Search,
+    section: 'explore',
+    shownTo: 'anyone',
+    en: 'Search species',
+    da: 'Søg art',
+    purpose: { en: 'Photos, maps and seasons', da: 'Fotos, kort og årstider' },
+  },
   {
     href: '/nearby',
     icon: Binoculars,
@@ -54,9 +64,26 @@ const destinations: Destination[] = [
     shownTo: 'anyone',
     en: 'What can I see here?',
     da: 'Hvad kan jeg se her?',
+    purpose: { en: 'Species near you', da: 'Arter nær dig' },
   },
-  { href: '/where', icon: MapPin, section: 'explore', shownTo: 'anyone', en: 'Where am I?', da: 'Hvor er jeg?' },
-  { href: '/atlas', icon: Grid3x3, section: 'explore', shownTo: 'anyone', en: 'Atlas', da: 'Atlas' },
+  {
+    href: '/where',
+    icon: MapPin,
+    section: 'explore',
+    shownTo: 'anyone',
+    en: 'Where am I?',
+    da: 'Hvor er jeg?',
+    purpose: { en: 'Protected nature around you', da: 'Beskyttet natur omkring dig' },
+  },
+  {
+    href: '/atlas',
+    icon: Grid3x3,
+    section: 'explore',
+    shownTo: 'anyone',
+    en: 'Atlas',
+    da: 'Atlas',
+    purpose: { en: 'Seen and missing in your square', da: 'Set og savnet i dit kvadrat' },
+  },
   { href: '/help', icon: HandHelping, section: 'more', shownTo: 'anyone', en: 'Help others', da: 'Hjælp andre' },
   { href: '/inbox', icon: Inbox, section: 'more', shownTo: 'member', en: 'Inbox', da: 'Indbakke', Badge: InboxBadge },
   { href: '/review', icon: BadgeCheck, section: 'more', shownTo: 'reviewer', en: 'Review', da: 'Kvalitetssikring' },

@@ -1,9 +1,8 @@
 import { danishDate } from '@feltbog/core/calendar/danish-time';
-import Calendar from 'lucide-react-native/icons/calendar';
 import { useState } from 'react';
 import { Button } from '../design/Button.tsx';
 import { DateTimeField } from '../design/DateTimeField';
-import { Sheet } from '../design/Sheet.tsx';
+import { Filter } from '../design/Filter.tsx';
 import { formatDate } from '../language/format.ts';
 import { useLanguage, useMessages } from '../language/messages.ts';
 import { nearbyMessages } from './messages.ts';
@@ -14,38 +13,38 @@ interface Props {
   onChange(date: string | undefined): void;
 }
 
-function DateSheet({ value, onChange, onClose }: Props & { onClose(): void }) {
+function DateForm({ value, onChange }: Props) {
   const t = useMessages(nearbyMessages);
   const [instant, setInstant] = useState(`${value ?? danishDate(Date.now())}T12:00:00Z`);
 
-  function choose(date: string | undefined) {
-    onClose();
-    onChange(date);
-  }
-
   return (
-    <Sheet title={t.date} onClose={onClose}>
+    <>
       <DateTimeField dateOnly label={t.date} hint={t.dateHint} value={instant} onChange={setInstant} />
       <Button
         kind="main"
         label={t.useDate}
         disabled={!instant}
-        onPress={() => choose(danishDate(Date.parse(instant)))}
+        onPress={() => onChange(danishDate(Date.parse(instant)))}
       />
-      {value ? <Button label={t.today} onPress={() => choose(undefined)} /> : null}
-    </Sheet>
+      {value ? <Button label={t.today} onPress={() => onChange(undefined)} /> : null}
+    </>
   );
 }
 
-export function DateChoice(props: Props) {
+export function DateChoice({ value, onChange }: Props) {
   const t = useMessages(nearbyMessages);
   const language = useLanguage();
-  const [open, setOpen] = useState(false);
-  const label = props.value ? formatDate(props.value, language) : t.today;
   return (
-    <>
-      <Button label={label} aria-label={`${t.date}: ${label}`} icon={Calendar} onPress={() => setOpen(true)} />
-      {open && <DateSheet {...props} onClose={() => setOpen(false)} />}
-    </>
+    <Filter label={t.date} chosen={value ? formatDate(value, language) : t.today} isSet={Boolean(value)}>
+      {(close) => (
+        <DateForm
+          value={value}
+          onChange={(date) => {
+            close();
+            onChange(date);
+          }}
+        />
+      )}
+    </Filter>
   );
 }

@@ -2,13 +2,12 @@ import { danishDate } from '@feltbog/core/calendar/danish-time';
 import { nearbyApi, nearbyFilters } from '@feltbog/core/nearby/api';
 import List from 'lucide-react-native/icons/list';
 import MapIcon from 'lucide-react-native/icons/map';
-import { Platform, View, type ViewStyle } from 'react-native';
 import * as v from 'valibot';
 import { refreshRoutes } from '../api/queries.ts';
 import { Button } from '../design/Button.tsx';
-import { Column, SideBySide } from '../design/layout.tsx';
+import { Column, SideBySide, StayInView } from '../design/layout.tsx';
 import { Screen } from '../design/Screen.tsx';
-import { space, useIsDesk } from '../design/theme.ts';
+import { useIsDesk } from '../design/theme.ts';
 import { useMessages } from '../language/messages.ts';
 import { PlaceChooser } from '../maps/PlaceChooser.tsx';
 import { usePlace } from '../maps/use-place.ts';
@@ -19,8 +18,6 @@ import { NearbyMap } from './NearbyMap.tsx';
 import { NearbyResults } from './NearbyResults.tsx';
 
 const addressEntries = { ...nearbyFilters, view: v.optional(v.literal('map')) };
-
-const stayInView = Platform.OS === 'web' && ({ position: 'sticky', top: space.m } as unknown as ViewStyle);
 
 export function NearbyScreen() {
   const t = useMessages(nearbyMessages);
@@ -56,9 +53,9 @@ export function NearbyScreen() {
         second={
           query &&
           isDesk && (
-            <View style={stayInView}>
+            <StayInView>
               <NearbyMap query={query} />
-            </View>
+            </StayInView>
           )
         }
       />

@@ -4,7 +4,7 @@ import { useState } from 'react';
 import { SignInEndedNotice } from '../accounts/SignInEndedNotice.tsx';
 import { Button } from '../design/Button.tsx';
 import { Choice } from '../design/Choice.tsx';
-import { Column, Row, SideBySide } from '../design/layout.tsx';
+import { Column, Row, SideBySide, StayInView } from '../design/layout.tsx';
 import { Screen } from '../design/Screen.tsx';
 import { useIsDesk } from '../design/theme.ts';
 import { useMessages } from '../language/messages.ts';
@@ -44,7 +44,7 @@ export function MyObservationsScreen() {
   const content = (
     <>
       {hasFinds && (
-        <Column gap="s">
+        <Column>
           <Row wrap style={{ alignItems: 'flex-end', justifyContent: 'space-between' }}>
             <Choice
               label={t.views.label}
@@ -69,7 +69,7 @@ export function MyObservationsScreen() {
     <Screen title={t.mine} width={isDesk ? 'wide' : 'medium'} onRefresh={refresh}>
       <SignInEndedNotice />
       <OutboxStatus aboveList />
-      {isDesk && hasFinds ? <SideBySide first={content} second={map} /> : content}
+      {isDesk && hasFinds ? <SideBySide first={content} second={<StayInView>{map}</StayInView>} /> : content}
     </Screen>
   );
 }

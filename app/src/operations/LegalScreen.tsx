@@ -6,8 +6,10 @@ import { Column } from '../design/layout.tsx';
 import { Screen } from '../design/Screen.tsx';
 import { QueryView } from '../design/states.tsx';
 import { Text } from '../design/Text.tsx';
+import { space } from '../design/theme.ts';
 import { useLanguage, useMessages } from '../language/messages.ts';
 
+const HEADING_SPACE = { marginTop: space.s, marginBottom: -space.s };
 const HEADING_MARK = /^#+ /;
 
 /** Headings and paragraphs, each with its place in the text as its key. */
@@ -29,7 +31,11 @@ function LegalScreen({ name }: { name: LegalPage }) {
         {({ text }) => (
           <Column>
             {blocksOf(text).map(({ key, isHeading, words }) => (
-              <Text key={key} selectable {...(isHeading && { variant: 'heading', headingLevel: 2 })}>
+              <Text
+                key={key}
+                selectable
+                {...(isHeading && { variant: 'heading', headingLevel: 2, style: HEADING_SPACE })}
+              >
                 {words}
               </Text>
             ))}

@@ -4,7 +4,7 @@ import { api } from '../api/client.ts';
 import { QUIET, refreshRoutes, routeQuery } from '../api/queries.ts';
 import { Badge } from '../design/Badge.tsx';
 import { Button } from '../design/Button.tsx';
-import { Column, Panel, Row, Section } from '../design/layout.tsx';
+import { Flexible, Panel, Row, Section } from '../design/layout.tsx';
 import { QueryView } from '../design/states.tsx';
 import { Text } from '../design/Text.tsx';
 import { formatInstant } from '../language/format.ts';
@@ -20,15 +20,15 @@ function SignInRow({ id, device, current, lastUsedAt }: SignInSummary) {
   const ending = useEnding(() => api(profileApi.endSignIn, { params: { id } }));
   const name = device ?? t.unknownDevice;
   return (
-    <Row>
-      <Column gap="none" grow>
+    <Row wrap>
+      <Flexible gap="none" least={140}>
         <Text variant="strong">{name}</Text>
         {!current && (
           <Text variant="small" color="muted">
             {t.lastUsed(when)}
           </Text>
         )}
-      </Column>
+      </Flexible>
       {current ? (
         <Badge tone="good" label={t.thisDevice} />
       ) : (

@@ -14,6 +14,7 @@ export const recognitionMessages = defineMessages({
     askMembers: 'Ask the members instead',
     point: 'Point at the butterfly',
     pointHint: 'Is the butterfly small in the photo? Tap it, and Feltbog looks closer.',
+    pointByKeys: 'Or aim with the arrow keys and press Enter.',
   },
   da: {
     autoIdentify: 'Bestem automatisk',
@@ -28,5 +29,6 @@ export const recognitionMessages = defineMessages({
     askMembers: 'Spørg medlemmerne i stedet',
     point: 'Peg på sommerfuglen',
     pointHint: 'Er sommerfuglen lille på fotoet? Tryk på den, så kigger Feltbog nærmere.',
+    pointByKeys: 'Eller sigt med piletasterne, og tryk Enter.',
   },
 });

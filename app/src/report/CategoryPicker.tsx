@@ -1,10 +1,11 @@
 import { CATEGORY_IDS, type GroupId, groupName } from '@feltbog/core/species/groups';
 import { Button } from '../design/Button.tsx';
 import { Field, FieldError } from '../design/Field.tsx';
-import { Column, Row } from '../design/layout.tsx';
+import { Flexible, Row } from '../design/layout.tsx';
 import { Text } from '../design/Text.tsx';
 import { Touchable } from '../design/Touchable.tsx';
-import { space } from '../design/theme.ts';
+import { radius, space } from '../design/theme.ts';
+import { useTextScale } from '../device/text-size';
 import { defineMessages, useLanguage, useMessages } from '../language/messages.ts';
 import { GroupIcon } from '../species/GroupIcon.tsx';
 
@@ -24,15 +25,16 @@ export function CategoryPicker({
 }) {
   const t = useMessages(messages);
   const language = useLanguage();
+  const textScale = useTextScale();
   return (
     <Field label={t.category}>
       <FieldError code={error} />
       {value ? (
-        <Row gap="m">
+        <Row wrap gap="m">
           <GroupIcon groupId={value} size={48} />
-          <Column grow>
+          <Flexible least={120}>
             <Text variant="strong">{groupName(value)[language]}</Text>
-          </Column>
+          </Flexible>
           <Button label={t.change} aria-label={t.changeCategory} onPress={() => onChange(null)} />
         </Row>
       ) : (
@@ -41,7 +43,15 @@ export function CategoryPicker({
             <Touchable
               key={id}
               onPress={() => onChange(id)}
-              style={{ flexDirection: 'row', alignItems: 'center', gap: space.s, flexBasis: 170, flexGrow: 1 }}
+              style={{
+                flexDirection: 'row',
+                alignItems: 'center',
+                gap: space.s,
+                flexBasis: 170 * textScale,
+                flexGrow: 1,
+                flexShrink: 1,
+                borderRadius: radius.panel,
+              }}
             >
               <GroupIcon groupId={id} size={48} />
               <Text variant="label">{groupName(id)[language]}</Text>

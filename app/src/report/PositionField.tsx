@@ -6,7 +6,7 @@ import { useState } from 'react';
 import { Button } from '../design/Button.tsx';
 import { Choice } from '../design/Choice.tsx';
 import { Field } from '../design/Field.tsx';
-import { Row } from '../design/layout.tsx';
+import { Column, Row } from '../design/layout.tsx';
 import { Notice } from '../design/Notice.tsx';
 import { Text } from '../design/Text.tsx';
 import type { Fix } from '../device/location-types.ts';
@@ -68,11 +68,7 @@ export function PositionField({ value, onChange, error, gps }: Props) {
     isInDenmark(value) && atlasSquare(value),
   ];
   return (
-    <Field
-      label={labels.position}
-      hint={value ? t.dragHint : undefined}
-      error={value && !isInDenmark(value) ? 'outside_denmark' : error}
-    >
+    <Field label={labels.position} error={value && !isInDenmark(value) ? 'outside_denmark' : error}>
       <MapView
         label={t.map}
         frame={boundsAround(centre ? [centre] : [], useStreetMarginM())}
@@ -80,7 +76,14 @@ export function PositionField({ value, onChange, error, gps }: Props) {
         onPinChange={place}
         shapes={value ? [circleShape(value, value.accuracyM)] : []}
       />
-      {summary && <Text variant="strong">{summary.filter(Boolean).join(' · ')}</Text>}
+      {summary && (
+        <Column gap="none">
+          <Text variant="strong">{summary.filter(Boolean).join(' · ')}</Text>
+          <Text variant="small" color="muted">
+            {t.dragHint}
+          </Text>
+        </Column>
+      )}
       {gps.status && (
         <Notice tone={gps.status === 'locating' ? 'neutral' : 'warning'} text={t[gps.status]}>
           {oldFix && <Button label={t.useOldFix} onPress={() => takeOldFix(oldFix)} />}

@@ -1,5 +1,6 @@
 import { MAX_COUNTED_FINDS } from '@feltbog/core/review/queue';
 import { Text } from '../design/Text.tsx';
+import { useTextScale } from '../device/text-size';
 import { formatNumber } from '../language/format.ts';
 import { useLanguage, useMessages } from '../language/messages.ts';
 import type { DeskState, Report } from './desk-state.ts';
@@ -14,7 +15,7 @@ export function DeskStatus({ waiting, report }: Pick<DeskState, 'waiting' | 'rep
     ...Object.entries(report).map(([kind, finds]) => finds > 0 && t.reports[kind as keyof Report](finds)),
   ];
   return (
-    <Text role="status" variant="label" color="muted" style={{ flex: 1 }}>
+    <Text role="status" variant="label" color="muted" style={{ flexGrow: 1, flexBasis: 80 * useTextScale() }}>
       {parts.filter(Boolean).join(' · ')}
     </Text>
   );

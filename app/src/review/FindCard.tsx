@@ -1,7 +1,7 @@
 import EyeOff from 'lucide-react-native/icons/eye-off';
 import { Badge } from '../design/Badge.tsx';
 import { Button } from '../design/Button.tsx';
-import { Column, Panel, Row } from '../design/layout.tsx';
+import { Column, Flexible, Panel, Row } from '../design/layout.tsx';
 import { Notice } from '../design/Notice.tsx';
 import { Text } from '../design/Text.tsx';
 import { useLanguage, useMessages } from '../language/messages.ts';
@@ -33,8 +33,6 @@ function EarlierDecision({ card }: { card: DeskCard }) {
   );
 }
 
-const HALF = { flexGrow: 1, flexShrink: 1, flexBasis: 290 };
-
 export function FindCard({ card, onConfirmChange }: { card: DeskCard; onConfirmChange(): void }) {
   const t = useMessages(reviewMessages);
   const { hidden, count } = useMessages(observationMessages);
@@ -46,7 +44,7 @@ export function FindCard({ card, onConfirmChange }: { card: DeskCard; onConfirmC
           <FindName find={card} large />
           <Text variant="label">{`${formatFindDate(card, language)} · ${count} ${card.count}`}</Text>
         </Column>
-        <Row wrap>
+        <Row wrap style={{ flexShrink: 1 }}>
           {card.hidden && <Badge label={hidden} icon={EyeOff} />}
           {card.photoIds.length === 0 && <Badge label={t.noPhoto} />}
           <Button kind="plain" label={t.open} href={`/observations/${card.id}`} />
@@ -63,13 +61,13 @@ export function FindCard({ card, onConfirmChange }: { card: DeskCard; onConfirmC
       <DoubtList doubts={card.doubts} />
       <EarlierDecision card={card} />
       <Row wrap gap="m" style={{ alignItems: 'flex-start' }}>
-        <Column gap="s" style={HALF}>
+        <Flexible gap="s" least={290}>
           <PhotoGallery key={card.id} photoIds={card.photoIds} />
           <FindFacts find={card} />
-        </Column>
-        <Column style={HALF}>
+        </Flexible>
+        <Flexible least={290}>
           <FindMap find={card} />
-        </Column>
+        </Flexible>
       </Row>
     </Column>
   );

@@ -2,6 +2,8 @@ import { Checkbox } from '../design/Checkbox.tsx';
 import { Column, Row } from '../design/layout.tsx';
 import { Sheet } from '../design/Sheet.tsx';
 import { Text } from '../design/Text.tsx';
+import { useIsCramped } from '../design/theme.ts';
+import { useTextScale } from '../device/text-size';
 import { useMessages } from '../language/messages.ts';
 import { KeyCap } from './KeyCap.tsx';
 import { reviewMessages } from './messages.ts';
@@ -22,13 +24,15 @@ const KEYS = [
 
 export function KeysSheet({ onClose }: { onClose(): void }) {
   const t = useMessages(reviewMessages);
+  const textScale = useTextScale();
+  const isCramped = useIsCramped();
   const { on } = useKeySetting();
   return (
     <Sheet title={t.keys} onClose={onClose}>
       <Column gap="s">
         {KEYS.map(([action, names]) => (
-          <Row key={action}>
-            <Row gap="xs" style={{ width: 92 }}>
+          <Row key={action} wrap={isCramped}>
+            <Row gap="xs" style={{ width: 92 * textScale }}>
               {names.map((name) => (
                 <KeyCap key={name} name={name} />
               ))}

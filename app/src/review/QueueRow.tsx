@@ -7,7 +7,7 @@ import { Icon } from '../design/Icon.tsx';
 import { Column, Row } from '../design/layout.tsx';
 import { Text } from '../design/Text.tsx';
 import { Touchable } from '../design/Touchable.tsx';
-import { space, useColors } from '../design/theme.ts';
+import { space, useColors, useIsCramped } from '../design/theme.ts';
 import { formatDate } from '../language/format.ts';
 import { useLanguage, useMessages } from '../language/messages.ts';
 import { PhotoImage } from '../photos/PhotoImage.tsx';
@@ -32,6 +32,7 @@ export const QueueRow = memo(function QueueRow({ card, isCurrent, isSelected, on
   const { labels } = useMessages(plausibilityMessages);
   const language = useLanguage();
   const colors = useColors();
+  const isCramped = useIsCramped();
   const name = card.species ? speciesLabel(card.species) : '';
   const [photoId] = card.photoIds;
   const isChanged = Boolean(card.earlierDecision ?? card.changedFrom);
@@ -61,7 +62,7 @@ export const QueueRow = memo(function QueueRow({ card, isCurrent, isSelected, on
         onPress={() => onShow(card.id)}
         style={{ flex: 1, flexDirection: 'row', alignItems: 'center', gap: 12, paddingVertical: space.s }}
       >
-        {photoId ? (
+        {isCramped ? null : photoId ? (
           <PhotoImage id={photoId} size="thumb" label="" style={{ width: THUMBNAIL_SIZE, height: THUMBNAIL_SIZE }} />
         ) : (
           <GroupIcon groupId={card.categoryGroupId} size={THUMBNAIL_SIZE} />

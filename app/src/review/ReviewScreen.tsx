@@ -95,7 +95,7 @@ export function ReviewScreen() {
       <SignInEndedNotice />
       <Column gap="s">
         <QueueFilters query={query} onChange={desk.restart} />
-        <Row>
+        <Row wrap>
           <DeskStatus waiting={waiting} report={report} />
           {card && !isDesk && (
             <>

@@ -1,6 +1,10 @@
+import { accountMessages } from '../accounts/messages.ts';
 import { hasServerSetting } from '../api/server-address.ts';
 import { Choice } from '../design/Choice.tsx';
+import { ListRow } from '../design/ListRow.tsx';
+import { Column } from '../design/layout.tsx';
 import { Screen } from '../design/Screen.tsx';
+import { Text } from '../design/Text.tsx';
 import { useMessages } from '../language/messages.ts';
 import { settingsMessages } from './messages.ts';
 import { usePreferences } from './preferences.ts';
@@ -8,6 +12,7 @@ import { ServerSetting } from './ServerSetting.tsx';
 
 export function SettingsScreen() {
   const t = useMessages(settingsMessages);
+  const { pages } = useMessages(accountMessages);
   const { language, appearance } = usePreferences();
   const languages = [
     { value: 'device', label: t.device },
@@ -30,6 +35,13 @@ export function SettingsScreen() {
         onChange={(appearance) => usePreferences.save({ appearance })}
       />
       {hasServerSetting && <ServerSetting />}
+      <Column gap="none">
+        {(['terms', 'privacy'] as const).map((name) => (
+          <ListRow key={name} href={`/${name}`}>
+            <Text variant="strong">{pages[name]}</Text>
+          </ListRow>
+        ))}
+      </Column>
     </Screen>
   );
 }

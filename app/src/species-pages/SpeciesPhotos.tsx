@@ -1,10 +1,11 @@
 import type { CreditedPhoto } from '@feltbog/core/species-pages/species-page';
 import { useState } from 'react';
-import { ScrollView, useWindowDimensions } from 'react-native';
-import { Column } from '../design/layout.tsx';
+import { useWindowDimensions } from 'react-native';
+import { Column, Strip } from '../design/layout.tsx';
 import { Sheet } from '../design/Sheet.tsx';
 import { Touchable } from '../design/Touchable.tsx';
-import { space, useColors } from '../design/theme.ts';
+import { useColors } from '../design/theme.ts';
+import { outOfTabOrder, radioGroupKeys } from '../device/focus';
 import { useMessages } from '../language/messages.ts';
 import { photoMessages } from '../photos/messages.ts';
 import { PhotoImage } from '../photos/PhotoImage.tsx';
@@ -41,7 +42,7 @@ export function SpeciesPhotos({ photos }: { photos: CreditedPhoto[] }) {
       </Touchable>
       <Credit photo={chosen} />
       {photos.length > 1 && (
-        <ScrollView horizontal role="radiogroup" contentContainerStyle={{ gap: space.s }}>
+        <Strip role="radiogroup" {...radioGroupKeys('choose')}>
           {photos.map((photo) => (
             <Touchable
               key={photo.id}
@@ -49,6 +50,7 @@ export function SpeciesPhotos({ photos }: { photos: CreditedPhoto[] }) {
               aria-label={labelOf(photo)}
               aria-checked={photo === chosen}
               onPress={() => setChosenId(photo.id)}
+              {...(photo !== chosen && outOfTabOrder)}
             >
               <PhotoImage
                 id={photo.id}
@@ -58,10 +60,10 @@ export function SpeciesPhotos({ photos }: { photos: CreditedPhoto[] }) {
               />
             </Touchable>
           ))}
-        </ScrollView>
+        </Strip>
       )}
       {enlarged && (
-        <Sheet wide title={labelOf(chosen)} onClose={() => setEnlarged(false)}>
+        <Sheet wide closesOutside title={labelOf(chosen)} onClose={() => setEnlarged(false)}>
           <PhotoImage
             id={chosen.id}
             size="full"

@@ -5,7 +5,7 @@ import { PhotoImage } from '../photos/PhotoImage.tsx';
 import { GroupIcon } from '../species/GroupIcon.tsx';
 import { SpeciesName } from '../species/SpeciesName.tsx';
 
-const THUMBNAIL_SIZE = 64;
+const THUMBNAIL_SIZE = 56;
 
 /** Opens the species' page. Its children go below the names. */
 export function SpeciesRow({ species, children }: { species: ListedSpecies; children?: ReactNode }) {

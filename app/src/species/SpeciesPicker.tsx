@@ -3,9 +3,10 @@ import { foldNames } from '@feltbog/core/species/name-folding';
 import type { SpeciesSummary } from '@feltbog/core/species/species';
 import { useState } from 'react';
 import { Button } from '../design/Button.tsx';
+import { Chip } from '../design/Chip.tsx';
 import { Field } from '../design/Field.tsx';
 import { ListRow } from '../design/ListRow.tsx';
-import { Column, Row } from '../design/layout.tsx';
+import { Column, Flexible, Row } from '../design/layout.tsx';
 import { Notice } from '../design/Notice.tsx';
 import { Text } from '../design/Text.tsx';
 import { TextField } from '../design/TextField.tsx';
@@ -49,6 +50,7 @@ interface Props {
 export function SpeciesPicker({ value, onChange, error, recent = [] }: Props) {
   const t = useMessages(messages);
   const [text, setText] = useState('');
+  const [isChanging, setIsChanging] = useState(false);
   const found = useSpeciesSearch(text, SHOWN_MATCHES);
   const isRecent = ({ id }: SpeciesSummary) => recent.some((species) => species.id === id);
   // A name typed in full stays first, so that Enter never picks another species.
@@ -59,18 +61,24 @@ export function SpeciesPicker({ value, onChange, error, recent = [] }: Props) {
 
   function choose(species: SpeciesSummary) {
     setText('');
+    setIsChanging(false);
     onChange(species);
+  }
+
+  function change() {
+    setIsChanging(true);
+    onChange(null);
   }
 
   if (value) {
     return (
       <Field label={t.species} error={error}>
-        <Row gap="m">
+        <Row wrap gap="m">
           <GroupIcon groupId={value.groupId} size={48} />
-          <Column grow>
+          <Flexible least={120}>
             <SpeciesName species={value} />
-          </Column>
-          <Button label={t.change} aria-label={t.changeSpecies} onPress={() => onChange(null)} />
+          </Flexible>
+          <Button label={t.change} aria-label={t.changeSpecies} onPress={change} />
         </Row>
       </Field>
     );
@@ -85,6 +93,7 @@ export function SpeciesPicker({ value, onChange, error, recent = [] }: Props) {
         onChangeText={setText}
         onSubmitEditing={() => matches[0] && choose(matches[0])}
         maxLength={MAX_SEARCH_LENGTH}
+        autoFocus={isChanging}
         autoCapitalize="none"
         autoComplete="off"
         autoCorrect={false}
@@ -92,7 +101,7 @@ export function SpeciesPicker({ value, onChange, error, recent = [] }: Props) {
       {text.trim() === '' && recent.length > 0 && (
         <Row wrap role="group" aria-label={t.recent}>
           {recent.map((species) => (
-            <Button key={species.id} label={speciesLabel(species)} onPress={() => choose(species)} />
+            <Chip key={species.id} label={speciesLabel(species)} onPress={() => choose(species)} />
           ))}
         </Row>
       )}
