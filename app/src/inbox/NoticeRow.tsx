@@ -1,6 +1,5 @@
 import type { Notice } from '@feltbog/core/inbox/notice';
 import { FLAG_REASONS } from '@feltbog/core/moderation/flag';
-import { groupName } from '@feltbog/core/species/groups';
 import { Badge } from '../design/Badge.tsx';
 import { ListRow } from '../design/ListRow.tsx';
 import { Row } from '../design/layout.tsx';
@@ -10,8 +9,8 @@ import { identificationMessages } from '../identification/messages.ts';
 import { formatInstant } from '../language/format.ts';
 import { useLanguage, useMessages } from '../language/messages.ts';
 import { moderationMessages } from '../moderation/messages.ts';
-import { PhotoImage } from '../photos/PhotoImage.tsx';
-import { GroupIcon } from '../species/GroupIcon.tsx';
+import { Thumbnail } from '../photos/Thumbnail.tsx';
+import { identityLabel } from '../species/identity-label.ts';
 import { speciesLabel } from '../species/SpeciesName.tsx';
 import { inboxMessages } from './messages.ts';
 
@@ -32,12 +31,8 @@ export function NoticeRow({ notice, isNew }: { notice: Notice; isNew: boolean })
   }
 
   const [photoId] = find.photoIds;
-  const thumbnail = photoId ? (
-    <PhotoImage id={photoId} size="thumb" label="" style={{ width: THUMBNAIL_SIZE, height: THUMBNAIL_SIZE }} />
-  ) : (
-    <GroupIcon groupId={find.categoryGroupId} size={THUMBNAIL_SIZE} />
-  );
-  const name = find.species ? speciesLabel(find.species) : groupName(find.categoryGroupId)[language];
+  const thumbnail = <Thumbnail photoId={photoId} groupId={find.categoryGroupId} size={THUMBNAIL_SIZE} />;
+  const name = identityLabel(find, language);
   return (
     <ListRow href={`/observations/${find.id}`} leading={thumbnail}>
       <Text variant="strong">{headline}</Text>

@@ -1,3 +1,4 @@
+import type { Bounds } from '@feltbog/core/nearby/spots';
 import type { Point } from '@feltbog/core/observations/position';
 import { useMemo, useState } from 'react';
 import Supercluster from 'supercluster';
@@ -5,7 +6,7 @@ import { formatNumber } from '../language/format.ts';
 import { defineMessages, useLanguage, useMessages } from '../language/messages.ts';
 import { boundsAround, toPoint, widened } from './geometry.ts';
 import { MapView, type MapViewProps } from './MapView.tsx';
-import type { Bounds, MapMarker, MapViewport } from './map-types.ts';
+import type { MapMarker, MapViewport } from './map-types.ts';
 
 const messages = defineMessages({
   en: { finds: (count: string) => (count === '1' ? '1 find' : `${count} finds`) },

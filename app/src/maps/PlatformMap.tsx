@@ -1,3 +1,4 @@
+import type { Bounds } from '@feltbog/core/nearby/spots';
 import type { Point } from '@feltbog/core/observations/position';
 import Constants from 'expo-constants';
 import { useEffect, useRef, useState } from 'react';
@@ -8,7 +9,7 @@ import { mapColors } from '../design/theme.ts';
 import { useMessages } from '../language/messages.ts';
 import { denmarkOutline } from './denmark.ts';
 import { partsOf, toPoint, zoomOf } from './geometry.ts';
-import type { Bounds, MapProps } from './map-types.ts';
+import type { MapProps } from './map-types.ts';
 import { DotMark } from './marks.tsx';
 import { mapMessages } from './messages.ts';
 import { OutlineMap } from './OutlineMap.tsx';

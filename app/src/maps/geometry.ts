@@ -1,7 +1,7 @@
 import { squareOutline } from '@feltbog/core/atlas/grid';
+import type { Bounds } from '@feltbog/core/nearby/spots';
 import { DENMARK, EARTH_RADIUS_M, type Point } from '@feltbog/core/observations/position';
 import type { MultiPolygon, Polygon, Position } from 'geojson';
-import type { Bounds } from './map-types.ts';
 
 const RADIANS = Math.PI / 180;
 const CIRCLE_STEPS = 48;

@@ -1,7 +1,6 @@
-import type { DENMARK, Point } from '@feltbog/core/observations/position';
+import type { Bounds } from '@feltbog/core/nearby/spots';
+import type { Point } from '@feltbog/core/observations/position';
 import type { MultiPolygon, Polygon } from 'geojson';
-
-export type Bounds = typeof DENMARK;
 
 export interface MapMarker extends Point {
   id: string;

@@ -1,5 +1,5 @@
+import type { Bounds } from '@feltbog/core/nearby/spots';
 import type { Point } from '@feltbog/core/observations/position';
-import type { Bounds } from './map-types.ts';
 
 export interface Size {
   width: number;

@@ -1,5 +1,4 @@
 import type { Language } from '@feltbog/core/language';
-import { groupName } from '@feltbog/core/species/groups';
 import { ListRow } from '../design/ListRow.tsx';
 import { Panel, Section } from '../design/layout.tsx';
 import { Notice } from '../design/Notice.tsx';
@@ -9,7 +8,7 @@ import { formatDistance, formatInstant } from '../language/format.ts';
 import { useLanguage } from '../language/messages.ts';
 import { formatPoint } from '../maps/CoordinateFields.tsx';
 import { observationMessages } from '../observations/messages.ts';
-import { speciesLabel } from '../species/SpeciesName.tsx';
+import { identityLabel } from '../species/identity-label.ts';
 import { outbox } from './current-outbox.ts';
 import { type FindFields, fieldsOf, type WholeField } from './find-fields.ts';
 import { outboxMessages } from './messages.ts';
@@ -19,10 +18,7 @@ function describe(fields: FindFields, language: Language): Record<WholeField, [l
   const t = { ...observationMessages[language], ...outboxMessages[language] };
   const { identity, position, lifeStage } = fields;
   return {
-    identity: [
-      t.species,
-      identity.species ? speciesLabel(identity.species) : groupName(identity.categoryGroupId)[language],
-    ],
+    identity: [t.species, identityLabel(identity, language)],
     observedAt: [t.date, formatInstant(fields.observedAt, language)],
     position: [t.position, `${formatPoint(position)} ± ${formatDistance(position.accuracyM, language)}`],
     count: [t.count, String(fields.count)],

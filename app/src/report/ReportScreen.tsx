@@ -1,4 +1,3 @@
-import { groupName } from '@feltbog/core/species/groups';
 import { summarize } from '@feltbog/core/species/species';
 import { router, useLocalSearchParams } from 'expo-router';
 import { useMemo, useState } from 'react';
@@ -12,7 +11,7 @@ import { useDeviceNames } from '../name-list/device-names.ts';
 import { outbox } from '../outbox/current-outbox.ts';
 import type { FindFields } from '../outbox/find-fields.ts';
 import { useOutbox } from '../outbox/outbox-state.ts';
-import { speciesLabel } from '../species/SpeciesName.tsx';
+import { identityLabel } from '../species/identity-label.ts';
 import { DraftOffers } from './DraftOffers.tsx';
 import { emptyDraft } from './draft.ts';
 import { FindForm } from './FindForm.tsx';
@@ -50,8 +49,8 @@ function Report({ startsAsRequest }: { startsAsRequest: boolean }) {
     protectStorage();
   }
 
-  function next({ identity: { species, categoryGroupId } }: FindFields) {
-    setLastSaved(species ? speciesLabel(species) : groupName(categoryGroupId)[language]);
+  function next({ identity }: FindFields) {
+    setLastSaved(identityLabel(identity, language));
     setReport(newReport());
     setAsksForHelp(startsAsRequest);
   }

@@ -1,13 +1,12 @@
 import type { Language } from '@feltbog/core/language';
 import { distanceM } from '@feltbog/core/observations/position';
 import { type ChangedField, changedFields, type FindState } from '@feltbog/core/review/history';
-import { groupName } from '@feltbog/core/species/groups';
 import { Column } from '../design/layout.tsx';
 import { Text } from '../design/Text.tsx';
 import { formatDistance, formatInstant } from '../language/format.ts';
 import { useLanguage } from '../language/messages.ts';
 import { observationMessages } from '../observations/messages.ts';
-import { speciesLabel } from '../species/SpeciesName.tsx';
+import { identityLabel } from '../species/identity-label.ts';
 import { historyMessages } from './history-messages.ts';
 
 interface Props {
@@ -24,9 +23,7 @@ function changeText(field: ChangedField, { before, after }: Props, language: Lan
 
   switch (field) {
     case 'species':
-      return fromTo(({ species, categoryGroupId }) =>
-        species ? speciesLabel(species) : groupName(categoryGroupId)[language],
-      );
+      return fromTo((state) => identityLabel(state, language));
     case 'date':
       return fromTo(({ observedAt }) => formatInstant(observedAt, language));
     case 'position':

@@ -10,9 +10,8 @@ import { Touchable } from '../design/Touchable.tsx';
 import { space, useColors, useIsCramped } from '../design/theme.ts';
 import { formatDate } from '../language/format.ts';
 import { useLanguage, useMessages } from '../language/messages.ts';
-import { PhotoImage } from '../photos/PhotoImage.tsx';
+import { Thumbnail } from '../photos/Thumbnail.tsx';
 import { plausibilityMessages } from '../plausibility/messages.ts';
-import { GroupIcon } from '../species/GroupIcon.tsx';
 import { speciesLabel } from '../species/SpeciesName.tsx';
 import type { DeskCard } from './desk-state.ts';
 import { reviewMessages } from './messages.ts';
@@ -62,11 +61,7 @@ export const QueueRow = memo(function QueueRow({ card, isCurrent, isSelected, on
         onPress={() => onShow(card.id)}
         style={{ flex: 1, flexDirection: 'row', alignItems: 'center', gap: 12, paddingVertical: space.s }}
       >
-        {isCramped ? null : photoId ? (
-          <PhotoImage id={photoId} size="thumb" label="" style={{ width: THUMBNAIL_SIZE, height: THUMBNAIL_SIZE }} />
-        ) : (
-          <GroupIcon groupId={card.categoryGroupId} size={THUMBNAIL_SIZE} />
-        )}
+        {!isCramped && <Thumbnail photoId={photoId} groupId={card.categoryGroupId} size={THUMBNAIL_SIZE} />}
         <Column gap="none" grow>
           <Text variant="label">{name}</Text>
           <Text variant="small" color="muted">
