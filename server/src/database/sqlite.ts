@@ -84,7 +84,9 @@ export function openSqlite(file: string): Database {
     filename: new URL('./sqlite-reader-worker.ts', import.meta.url).href,
     workerData: file,
     minThreads: 0,
-    maxThreads: 3,
+    // Three background counts can run at once.
+    maxThreads: 4,
+    resourceLimits: { maxYoungGenerationSizeMb: 8 },
     idleTimeout: 60_000,
   });
   return {
