@@ -69,7 +69,8 @@ test('acceptance check 5: the owner hears of a suggestion, and accepts it', asyn
   await expect(button(otherPage, 'Withdraw')).toBeVisible();
 
   await page.reload();
-  await link(page, 'Inbox 1 unread').first().click();
+  await expect(link(page, 'Inbox 1 unread').first()).toBeVisible();
+  await link(page, '1 new').click();
   await page.getByRole('link', { name: /Helper suggests Blå Anemone.*<b>leaves/ }).click();
   await expect(button(page, 'Accept Blå Anemone')).toBeInViewport();
   await button(page, 'Accept Blå Anemone').click();

@@ -141,10 +141,10 @@ test('a full device says so and keeps the form, and a killed app offers the draf
 
 test('My observations is searched, and has a life list', async () => {
   const member = await signedInMember(server);
-  await member.report();
+  await member.report({ count: 12, hidePlace: true });
   await member.report({ speciesId: await member.speciesId('Gøg') });
   await openApp('/observations');
-  await see('Dagpåfugleøje');
+  await screen.findByRole('link', { name: /Dagpåfugleøje.*Count 12.*Hidden/ });
   await press('Search and filter');
   await type('Search your finds', 'gøg');
   expect(screen.queryByText('Dagpåfugleøje')).toBeNull();

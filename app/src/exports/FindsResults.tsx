@@ -6,7 +6,7 @@ import type { InfiniteData, UseInfiniteQueryResult } from '@tanstack/react-query
 import Binoculars from 'lucide-react-native/icons/binoculars';
 import { useUser } from '../accounts/session.ts';
 import { Button } from '../design/Button.tsx';
-import { Column } from '../design/layout.tsx';
+import { Column, Row } from '../design/layout.tsx';
 import { Notice } from '../design/Notice.tsx';
 import { PagedList } from '../design/PagedList.tsx';
 import { EmptyState } from '../design/states.tsx';
@@ -44,14 +44,22 @@ interface Props {
 export function FindsResults({ filter, list, overview, onChange }: Props) {
   const t = useMessages(findsMessages);
   const isManager = hasRole(useUser(), 'manager');
+  const showAll = filter.status === 'approved' && (
+    <Button kind="plain" label={t.showAllStatuses} onPress={() => onChange({ status: 'all' })} />
+  );
   const empty = (
     <EmptyState icon={Binoculars} title={t.none} text={t.noneHint}>
-      {filter.status === 'approved' && <Button label={t.showAllStatuses} onPress={() => onChange({ status: 'all' })} />}
+      {showAll}
     </EmptyState>
   );
   return (
     <Column gap="s">
-      {overview && overview.count > 0 && <Count overview={overview} />}
+      {overview && overview.count > 0 && (
+        <Row wrap gap="m">
+          <Count overview={overview} />
+          {list.data?.pages[0]?.items[0] && showAll}
+        </Row>
+      )}
       {(filter.areaId || filter.municipalityId) && <Notice text={isManager ? t.vagueLeftOut : t.hiddenLeftOut} />}
       <PagedList query={list} empty={empty}>
         {(finds) => <FindsTable finds={finds} />}

@@ -10,9 +10,9 @@ import { useLanguage, useMessages } from '../language/messages.ts';
 import { FindName } from '../observations/FindName.tsx';
 import { FindRow } from '../observations/FindRow.tsx';
 import { formatFindDate } from '../observations/find-date.ts';
+import { HiddenBadge } from '../observations/HiddenBadge.tsx';
 import { observationMessages } from '../observations/messages.ts';
 import { StatusBadge } from '../observations/StatusBadge.tsx';
-import { HiddenBadge } from './HiddenBadge.tsx';
 import { findsMessages } from './messages.ts';
 
 const WIDTHS = { species: 7, date: 4.3, count: 1.5, accuracy: 2.7, square: 2.8, observer: 4.3, status: 4.2 };
@@ -83,9 +83,7 @@ export function FindsTable({ finds }: { finds: Observation[] }) {
   ) : (
     <Column gap="none">
       {finds.map((find) => (
-        <FindRow key={find.id} find={find}>
-          <HiddenBadge find={find} />
-        </FindRow>
+        <FindRow key={find.id} find={find} />
       ))}
     </Column>
   );

@@ -9,6 +9,7 @@ import { Column, Panel, Row, Section, SideBySide } from '../design/layout.tsx';
 import { Screen } from '../design/Screen.tsx';
 import { Text } from '../design/Text.tsx';
 import { useIsDesk } from '../design/theme.ts';
+import { NewsButton } from '../inbox/NewsButton.tsx';
 import { NewVersionNotice } from '../installation/NewVersionNotice.tsx';
 import { defineMessages, useLanguage, useMessages } from '../language/messages.ts';
 import { destinationsFor } from '../navigation/destinations.ts';
@@ -43,7 +44,7 @@ export function HomeScreen() {
       title="Feltbog"
       tagline={t.tagline}
       width="wide"
-      headerAction={!user && <Button kind="onDeep" label={signIn} href="/sign-in" />}
+      headerAction={user ? <NewsButton /> : <Button kind="onDeep" label={signIn} href="/sign-in" />}
     >
       <SideBySide
         first={

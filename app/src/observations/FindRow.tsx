@@ -3,17 +3,21 @@ import type { ReactNode } from 'react';
 import { ListRow } from '../design/ListRow.tsx';
 import { Row } from '../design/layout.tsx';
 import { Text } from '../design/Text.tsx';
-import { useLanguage } from '../language/messages.ts';
+import { useLanguage, useMessages } from '../language/messages.ts';
 import { PhotoImage } from '../photos/PhotoImage.tsx';
 import { GroupIcon } from '../species/GroupIcon.tsx';
 import { FindName } from './FindName.tsx';
 import { formatFindDate } from './find-date.ts';
+import { HiddenBadge } from './HiddenBadge.tsx';
+import { observationMessages } from './messages.ts';
 import { StatusBadge } from './StatusBadge.tsx';
 
 const THUMBNAIL_SIZE = 84;
 
 /** Its children are further badges. */
 export function FindRow({ find, children }: { find: Observation; children?: ReactNode }) {
+  const t = useMessages(observationMessages);
+  const count = find.view === 'generalised' ? null : find.count;
   const [photoId] = find.photoIds;
   const thumbnail = photoId ? (
     <PhotoImage id={photoId} size="thumb" label="" style={{ width: THUMBNAIL_SIZE, height: THUMBNAIL_SIZE }} />
@@ -24,10 +28,11 @@ export function FindRow({ find, children }: { find: Observation; children?: Reac
     <ListRow href={`/observations/${find.id}`} leading={thumbnail}>
       <FindName find={find} />
       <Text variant="small" color="muted">
-        {formatFindDate(find, useLanguage())}
+        {formatFindDate(find, useLanguage()) + (count && count > 1 ? ` · ${t.count} ${count}` : '')}
       </Text>
       <Row wrap>
         <StatusBadge status={find.status} />
+        <HiddenBadge find={find} />
         {children}
         <Text variant="small" color="muted">
           {find.atlasSquare}

@@ -10,7 +10,6 @@ import { useUser } from '../accounts/session.ts';
 import { QUIET, routeQuery } from '../api/queries.ts';
 import { useLive } from '../api/use-live.ts';
 import { PlaceName } from '../areas/PlaceName.tsx';
-import { Badge } from '../design/Badge.tsx';
 import { Button } from '../design/Button.tsx';
 import { ListRow } from '../design/ListRow.tsx';
 import { Column, Row, SideBySide } from '../design/layout.tsx';
@@ -33,6 +32,7 @@ import { ReviewSection } from '../review/ReviewSection.tsx';
 import { FindFacts } from './FindFacts.tsx';
 import { FindMap } from './FindMap.tsx';
 import { FindName } from './FindName.tsx';
+import { HiddenBadge } from './HiddenBadge.tsx';
 import { observationMessages } from './messages.ts';
 import { OwnerActions } from './OwnerActions.tsx';
 import { StatusBadge } from './StatusBadge.tsx';
@@ -82,7 +82,7 @@ function Detail({ find, own, queued }: { find: Observation; own?: ExactObservati
             )}
             <Row wrap>
               <StatusBadge status={find.status} />
-              {find.hidden && <Badge label={t.hidden} icon={EyeOff} />}
+              <HiddenBadge find={find} />
               {own && <SyncBadge state={queued ? syncStateOf(queued) : 'synced'} />}
             </Row>
             {rejectReason ? <Notice tone="danger" text={t.rejectedBecause(rejectReason)} /> : null}

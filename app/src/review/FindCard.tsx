@@ -1,4 +1,3 @@
-import EyeOff from 'lucide-react-native/icons/eye-off';
 import { Badge } from '../design/Badge.tsx';
 import { Button } from '../design/Button.tsx';
 import { Column, Flexible, Panel, Row } from '../design/layout.tsx';
@@ -9,6 +8,7 @@ import { FindFacts } from '../observations/FindFacts.tsx';
 import { FindMap } from '../observations/FindMap.tsx';
 import { FindName } from '../observations/FindName.tsx';
 import { formatFindDate } from '../observations/find-date.ts';
+import { HiddenBadge } from '../observations/HiddenBadge.tsx';
 import { observationMessages } from '../observations/messages.ts';
 import { PhotoGallery } from '../photos/PhotoGallery.tsx';
 import { DoubtList } from '../plausibility/DoubtList.tsx';
@@ -35,7 +35,7 @@ function EarlierDecision({ card }: { card: DeskCard }) {
 
 export function FindCard({ card, onConfirmChange }: { card: DeskCard; onConfirmChange(): void }) {
   const t = useMessages(reviewMessages);
-  const { hidden, count } = useMessages(observationMessages);
+  const { count } = useMessages(observationMessages);
   const language = useLanguage();
   return (
     <Column role="region" aria-label={card.species?.scientificName}>
@@ -45,7 +45,7 @@ export function FindCard({ card, onConfirmChange }: { card: DeskCard; onConfirmC
           <Text variant="label">{`${formatFindDate(card, language)} · ${count} ${card.count}`}</Text>
         </Column>
         <Row wrap style={{ flexShrink: 1 }}>
-          {card.hidden && <Badge label={hidden} icon={EyeOff} />}
+          <HiddenBadge find={card} />
           {card.photoIds.length === 0 && <Badge label={t.noPhoto} />}
           <Button kind="plain" label={t.open} href={`/observations/${card.id}`} />
         </Row>
