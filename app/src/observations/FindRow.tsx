@@ -4,8 +4,7 @@ import { ListRow } from '../design/ListRow.tsx';
 import { Row } from '../design/layout.tsx';
 import { Text } from '../design/Text.tsx';
 import { useLanguage, useMessages } from '../language/messages.ts';
-import { PhotoImage } from '../photos/PhotoImage.tsx';
-import { GroupIcon } from '../species/GroupIcon.tsx';
+import { Thumbnail } from '../photos/Thumbnail.tsx';
 import { FindName } from './FindName.tsx';
 import { formatFindDate } from './find-date.ts';
 import { HiddenBadge } from './HiddenBadge.tsx';
@@ -19,11 +18,7 @@ export function FindRow({ find, children }: { find: Observation; children?: Reac
   const t = useMessages(observationMessages);
   const count = find.view === 'generalised' ? null : find.count;
   const [photoId] = find.photoIds;
-  const thumbnail = photoId ? (
-    <PhotoImage id={photoId} size="thumb" label="" style={{ width: THUMBNAIL_SIZE, height: THUMBNAIL_SIZE }} />
-  ) : (
-    <GroupIcon groupId={find.categoryGroupId} size={THUMBNAIL_SIZE} />
-  );
+  const thumbnail = <Thumbnail photoId={photoId} groupId={find.categoryGroupId} size={THUMBNAIL_SIZE} />;
   return (
     <ListRow href={`/observations/${find.id}`} leading={thumbnail}>
       <FindName find={find} />
