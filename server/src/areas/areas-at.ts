@@ -14,9 +14,9 @@ import { municipalityAt } from './lookup.ts';
 
 const danishOrder = new Intl.Collator('da').compare;
 
-function toNatureArea({ areaId, name, ...part }: Part): NatureArea {
+function toNatureArea(part: Part): NatureArea {
   const kind = part.kind as NatureKind;
-  return { id: areaId, type: typeOfKind(kind), kind, name };
+  return { id: part.areaId, type: typeOfKind(kind), kind, name: part.name };
 }
 
 function firstOfEach<Area extends NatureArea>(areas: Area[]): Area[] {
@@ -36,7 +36,9 @@ async function areasAround(index: AreaIndex, point: Point, inside: NatureArea[])
     .namedAreasNear(point, NEARBY_AREAS_M)
     .filter(({ areaId }) => !inside.some(({ id }) => id === areaId));
   const areas = (await index.withRegions(others))
-    .map(({ part, region }) => ({ ...toNatureArea(part), distanceM: Math.round(region.distanceToEdgeM(point)) }))
+    .map(({ part, region }) =>
+      Object.assign(toNatureArea(part), { distanceM: Math.round(region.distanceToEdgeM(point)) }),
+    )
     .filter(({ distanceM }) => distanceM <= NEARBY_AREAS_M);
   return firstOfEach(areas.sort((a, b) => a.distanceM - b.distanceM || danishOrder(a.name, b.name)));
 }

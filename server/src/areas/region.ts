@@ -5,7 +5,11 @@ import { boundsOfRings, extentOf, type Ring, type Shape, UNITS_PER_DEGREE } from
 // is in flat arrays: as objects, the stretches would take as much memory as the borders.
 
 const NUMBERS_PER_STRETCH = 64;
-const [WEST, SOUTH, EAST, NORTH, BOX_LENGTH] = [0, 1, 2, 3, 4];
+const WEST = 0;
+const SOUTH = 1;
+const EAST = 2;
+const NORTH = 3;
+const BOX_LENGTH = 4;
 const BYTES_BESIDE_RING = 1000;
 
 interface IndexedRing {
@@ -53,47 +57,71 @@ function encloses({ ring, boxes }: IndexedRing, x: number, y: number): boolean {
   return inside;
 }
 
-/** Searches on a plane with the point at its origin, in units of latitude. */
+/** A search for the nearest spot of a border, on a plane with the point at its origin, in units of latitude. */
+interface Search {
+  x: number;
+  y: number;
+  narrowing: number;
+  nearestX: number;
+  nearestY: number;
+  squared: number;
+}
+
+const gapBetween = (value: number, low: number, high: number) =>
+  value < low ? low - value : value > high ? value - high : 0;
+
+function squaredGap({ x, y, narrowing }: Search, boxes: Int32Array, box: number) {
+  const gapX = gapBetween(x, boxes[box + WEST] as number, boxes[box + EAST] as number) * narrowing;
+  const gapY = gapBetween(y, boxes[box + SOUTH] as number, boxes[box + NORTH] as number);
+  return gapX * gapX + gapY * gapY;
+}
+
+function searchStretch(search: Search, ring: Ring, box: number) {
+  const { x, y, narrowing } = search;
+  for (let index = firstOf(box), last = lastOf(box, ring); index < last; index += 2) {
+    const fromX = ((ring[index] as number) - x) * narrowing;
+    const fromY = (ring[index + 1] as number) - y;
+    const stepX = ((ring[index + 2] as number) - x) * narrowing - fromX;
+    const stepY = (ring[index + 3] as number) - y - fromY;
+    const toward = -(fromX * stepX + fromY * stepY);
+    const along = toward > 0 ? Math.min(1, toward / (stepX * stepX + stepY * stepY)) : 0;
+    const atX = fromX + along * stepX;
+    const atY = fromY + along * stepY;
+    if (atX * atX + atY * atY >= search.squared) continue;
+    search.nearestX = atX;
+    search.nearestY = atY;
+    search.squared = atX * atX + atY * atY;
+  }
+}
+
+function searchRing(search: Search, { ring, boxes }: IndexedRing) {
+  // The stretch with the nearest bounds is a good first guess, and rules most of the others out.
+  let guess = 0;
+  let guessGap = Infinity;
+  for (let box = 0; box < boxes.length; box += BOX_LENGTH) {
+    const gap = squaredGap(search, boxes, box);
+    if (gap >= guessGap) continue;
+    guess = box;
+    guessGap = gap;
+  }
+  if (guessGap >= search.squared) return;
+  searchStretch(search, ring, guess);
+  for (let box = 0; box < boxes.length; box += BOX_LENGTH)
+    if (box !== guess && squaredGap(search, boxes, box) < search.squared) searchStretch(search, ring, box);
+}
+
 function nearestOnBorder(border: IndexedRing[], { lat, lon }: Point): Point {
-  const [x, y, narrowing] = [lon * UNITS_PER_DEGREE, lat * UNITS_PER_DEGREE, Math.cos((lat * Math.PI) / 180)];
-  const nearest = { x: Infinity, y: Infinity, squared: Infinity };
-
-  function squaredGap(boxes: Int32Array, box: number) {
-    const gapX = Math.max((boxes[box + WEST] as number) - x, 0, x - (boxes[box + EAST] as number)) * narrowing;
-    const gapY = Math.max((boxes[box + SOUTH] as number) - y, 0, y - (boxes[box + NORTH] as number));
-    return gapX * gapX + gapY * gapY;
-  }
-
-  function search(ring: Ring, box: number) {
-    for (let index = firstOf(box), last = lastOf(box, ring); index < last; index += 2) {
-      const fromX = ((ring[index] as number) - x) * narrowing;
-      const fromY = (ring[index + 1] as number) - y;
-      const stepX = ((ring[index + 2] as number) - x) * narrowing - fromX;
-      const stepY = (ring[index + 3] as number) - y - fromY;
-      const along = Math.min(1, Math.max(0, -(fromX * stepX + fromY * stepY) / (stepX * stepX + stepY * stepY) || 0));
-      const [atX, atY] = [fromX + along * stepX, fromY + along * stepY];
-      if (atX * atX + atY * atY >= nearest.squared) continue;
-      nearest.x = atX;
-      nearest.y = atY;
-      nearest.squared = atX * atX + atY * atY;
-    }
-  }
-
-  for (const { ring, boxes } of border) {
-    // The stretch with the nearest bounds is a good first guess, and rules most of the others out.
-    let [guess, guessGap] = [0, Infinity];
-    for (let box = 0; box < boxes.length; box += BOX_LENGTH) {
-      const gap = squaredGap(boxes, box);
-      if (gap >= guessGap) continue;
-      guess = box;
-      guessGap = gap;
-    }
-    if (guessGap >= nearest.squared) continue;
-    search(ring, guess);
-    for (let box = 0; box < boxes.length; box += BOX_LENGTH)
-      if (box !== guess && squaredGap(boxes, box) < nearest.squared) search(ring, box);
-  }
-  return { lat: lat + nearest.y / UNITS_PER_DEGREE, lon: lon + nearest.x / narrowing / UNITS_PER_DEGREE };
+  const narrowing = Math.cos((lat * Math.PI) / 180);
+  const search = {
+    x: lon * UNITS_PER_DEGREE,
+    y: lat * UNITS_PER_DEGREE,
+    narrowing,
+    nearestX: Infinity,
+    nearestY: Infinity,
+    squared: Infinity,
+  };
+  for (const ring of border) searchRing(search, ring);
+  return { lat: lat + search.nearestY / UNITS_PER_DEGREE, lon: lon + search.nearestX / narrowing / UNITS_PER_DEGREE };
 }
 
 export function toRegion(shape: Shape): Region {

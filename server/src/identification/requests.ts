@@ -34,7 +34,8 @@ function selectRequests(db: Db, helper: User, { groupId, order, cursor, limit }:
     .selectAll()
     .select(listedAt.as('listedAt'))
     .where('status', '=', sql.lit('pendingId'))
-    .where('ownerId', '<>', helper.id)
+    // Tested as it stands, the owner makes PostgreSQL expect few requests, and sort them all instead of using the index.
+    .where(sql`coalesce("ownerId", ${helper.id})`, '<>', helper.id)
     .where(({ eb, or }) => or([eb('hidden', '=', 1), eb('ownerId', 'not in', idsBlockedBy(db, helper.id))]));
   if (groupId) query = query.where('groupId', '=', groupId);
   if (order === 'unanswered') query = query.where(isUnanswered);
