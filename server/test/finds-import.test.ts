@@ -235,7 +235,7 @@ test("an id tells no more than a find's year and square, and a corrected row doe
 test('an import that is cut off is finished by the next', async () => {
   const rows = [row({ gbifID: '4714' })];
   const cutOff = (step) => {
-    if (step === 'Storing identifiers') throw new Error('Cut off');
+    if (step === 'Storing finds') throw new Error('Cut off');
   };
   await expect(importFinds(server.context, await server.file('cut.csv', tableOf(rows)), {}, cutOff)).rejects.toThrow();
   expect(await importRows([row({ occurrenceID: '', gbifID: '4714', eventDate: '2019' })])).toMatchObject({ added: 1 });

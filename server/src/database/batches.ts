@@ -19,16 +19,3 @@ export async function writeUntilDone(write: () => Promise<number | bigint>): Pro
   }
   return total;
 }
-
-/** Works on several batches at a time. After a failure no more are begun, and those in hand are waited for. */
-export async function inParallel<Batch>(
-  count: number,
-  batches: AsyncGenerator<Batch>,
-  work: (batch: Batch) => Promise<void>,
-) {
-  const workers = Array.from({ length: count }, async () => {
-    for await (const batch of batches) await work(batch);
-  });
-  const failure = (await Promise.allSettled(workers)).find((outcome) => outcome.status === 'rejected');
-  if (failure) throw failure.reason;
-}

@@ -15,7 +15,11 @@ export type Trx = Transaction<Schema>;
 export interface BulkMode extends AsyncDisposable {
   /** How many transactions are worth having open at once. */
   writers: number;
-  afterWrite(): Promise<void>;
+  /** The most batches that are worth putting in one transaction. */
+  maxBatches: number;
+  /** Gives a function that tells whether the open transaction keeps another writer waiting. */
+  watchForWriters(): () => boolean;
+  afterCommit(): Promise<void>;
 }
 
 /** Both databases behind one interface. Only bulk reading and writing needs to ask for the `engine`. */

@@ -27,7 +27,13 @@ export function openPostgres(url: string): Database {
       const take = sql.raw(mode === 'shared' ? 'pg_advisory_xact_lock_shared' : 'pg_advisory_xact_lock');
       await sql`select ${take}(hashtextextended(${name}, 0))`.execute(trx);
     },
-    enterBulkMode: async () => ({ writers: 3, async afterWrite() {}, async [Symbol.asyncDispose]() {} }),
+    enterBulkMode: async () => ({
+      writers: 4,
+      maxBatches: 1,
+      watchForWriters: () => () => false,
+      async afterCommit() {},
+      async [Symbol.asyncDispose]() {},
+    }),
     async close() {
       await Promise.all([db.destroy(), reader.destroy()]);
     },

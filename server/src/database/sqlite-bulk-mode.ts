@@ -1,6 +1,7 @@
 import { sql } from 'kysely';
 import { Piscina } from 'piscina';
 import type { BulkMode, Db } from './database.ts';
+import { watchForWaiters } from './sqlite-waiting.ts';
 
 const MAX_LOG_PAGES = 30_000;
 
@@ -9,7 +10,7 @@ const BULK_SETTINGS = {
   synchronous: 1,
   wal_autocheckpoint: 0,
   journal_size_limit: -1,
-  cache_size: -32_768,
+  cache_size: -65_536,
   // A mapped file would count as the command's memory.
   mmap_size: 0,
 };
@@ -40,7 +41,9 @@ export async function enterBulkMode(db: Db, file: string): Promise<BulkMode> {
   let copying: Promise<void> | undefined;
   return {
     writers: 1,
-    async afterWrite() {
+    maxBatches: 20,
+    watchForWriters: () => watchForWaiters(file),
+    async afterCommit() {
       const { log = 0 } = (await pragma(db, 'wal_checkpoint(noop)')) ?? {};
       // The log starts over only when all of it has been copied, so now and then the writer has to wait.
       if (log > MAX_LOG_PAGES) return worker.run(undefined);

@@ -1,5 +1,3 @@
-import { setTimeout } from 'node:timers/promises';
-import Sqlite from 'better-sqlite3';
 import {
   CompiledQuery,
   type DatabaseConnection,
@@ -7,6 +5,7 @@ import {
   Kysely,
   SqliteAdapter,
   SqliteDialect,
+  type SqliteDialectConfig,
   SqliteDriver,
   SqliteIntrospector,
   SqliteQueryCompiler,
@@ -15,29 +14,23 @@ import { Piscina } from 'piscina';
 import type { Database } from './database.ts';
 import type { Schema } from './schema.ts';
 import { enterBulkMode } from './sqlite-bulk-mode.ts';
-import { connectSqlite, LOCK_TIMEOUT_MS } from './sqlite-connection.ts';
-
-/** SQLite's own waiting blocks the event loop, and sleeps through the short gaps that bulk writers leave. */
-async function whenUnlocked<Result>(execute: () => Promise<Result>): Promise<Result> {
-  const deadline = performance.now() + LOCK_TIMEOUT_MS;
-  for (;;) {
-    try {
-      return await execute();
-    } catch (error) {
-      const isLocked = error instanceof Sqlite.SqliteError && error.code.startsWith('SQLITE_BUSY');
-      if (!isLocked || performance.now() > deadline) throw error;
-      await setTimeout(1);
-    }
-  }
-}
+import { connectSqlite } from './sqlite-connection.ts';
+import { whenUnlocked } from './sqlite-waiting.ts';
 
 class WriterDriver extends SqliteDriver {
+  readonly #file: string;
+
+  constructor(config: SqliteDialectConfig, file: string) {
+    super(config);
+    this.#file = file;
+  }
+
   override async init() {
     await super.init();
     const connection = await this.acquireConnection();
     const execute = connection.executeQuery.bind(connection);
     await execute(CompiledQuery.raw('pragma busy_timeout = 0'));
-    connection.executeQuery = (query) => whenUnlocked(() => execute(query));
+    connection.executeQuery = (query) => whenUnlocked(this.#file, () => execute(query));
   }
 
   /** Takes the write lock at once: a transaction that asks for it later can find its reads outdated. */
@@ -49,7 +42,7 @@ class WriterDriver extends SqliteDriver {
 function openWriter(file: string) {
   const config = { database: connectSqlite(file) };
   const dialect = new SqliteDialect(config);
-  dialect.createDriver = () => new WriterDriver(config);
+  dialect.createDriver = () => new WriterDriver(config, file);
   return new Kysely<Schema>({ dialect });
 }
 

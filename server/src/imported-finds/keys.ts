@@ -1,12 +1,10 @@
-import { inParallel } from '../database/batches.ts';
 import { insertNewRows } from '../database/bulk-insert.ts';
+import { writeInBulk } from '../database/bulk-writes.ts';
 import type { BulkMode, Database, Db } from '../database/database.ts';
-import { paceWrites } from '../database/paced-writes.ts';
 import type { Progress } from '../importing/progress.ts';
 import type { Mention, Staging } from './staging.ts';
 
-const KEYS_PER_READ = 1000;
-const MAX_KEYS_PER_WRITE = 20_000;
+const KEYS_PER_BATCH = 2000;
 
 /** Those of the ids that a find has, or had until it was deleted. */
 export async function takenIds(db: Db, ids: string[]): Promise<Set<string>> {
@@ -22,7 +20,7 @@ export async function takenIds(db: Db, ids: string[]): Promise<Set<string>> {
 /** Notes the ids that staged finds have from an earlier import, or as members' finds. Gives the number of new keys. */
 export async function recogniseFinds(db: Db, staging: Staging, progress: Progress): Promise<number> {
   let [checked, known] = [0, 0];
-  for await (const mentions of staging.mentions('keys', KEYS_PER_READ)) {
+  for await (const mentions of staging.mentions('keys', KEYS_PER_BATCH)) {
     const keys = mentions.map(([, key]) => key);
     const stored = await db.selectFrom('importedFindKeys').selectAll().where('key', 'in', keys).execute();
     const idByKey = new Map(stored.map(({ key, findId }) => [key, findId]));
@@ -34,7 +32,7 @@ export async function recogniseFinds(db: Db, staging: Staging, progress: Progres
     known += earlierIds.length;
     progress('Looking for doubles', checked);
   }
-  for await (const mentions of staging.mentions('ownIds', KEYS_PER_READ)) {
+  for await (const mentions of staging.mentions('ownIds', KEYS_PER_BATCH)) {
     const ids = mentions.map(([, id]) => id);
     const taken = await takenIds(db, ids);
     await staging.addEarlierIds(mentions.filter(([, id]) => taken.has(id)));
@@ -44,10 +42,9 @@ export async function recogniseFinds(db: Db, staging: Staging, progress: Progres
 
 /** Keys are stored before their finds, so that whichever import comes after an interruption uses the same ids. */
 export async function storeKeys({ db, engine }: Database, mode: BulkMode, staging: Staging, progress: Progress) {
-  const writes = paceWrites(db, mode, MAX_KEYS_PER_WRITE);
   let stored = 0;
-  await inParallel(mode.writers, staging.keysWithIds(writes.batchSize), async (keys) => {
-    const added = await writes.write(keys.length, (trx) => insertNewRows(trx, engine, 'importedFindKeys', keys));
+  await writeInBulk(db, mode, staging.keysWithIds(KEYS_PER_BATCH), async () => async (trx, keys) => {
+    const added = await insertNewRows(trx, engine, 'importedFindKeys', keys);
     stored += added;
     progress('Storing identifiers', stored);
   });

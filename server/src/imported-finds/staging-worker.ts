@@ -28,5 +28,3 @@ export function close() {
   for (const cursor of cursors.values()) cursor.return?.();
   scratch.close();
 }
-
-export default execute;

@@ -78,6 +78,7 @@ function insertInto(table: string, rows: unknown[][]) {
 export function openStaging() {
   const worker = new Piscina({
     filename: new URL('./staging-worker.ts', import.meta.url).href,
+    name: 'execute',
     minThreads: 1,
     maxThreads: 1,
     resourceLimits: { maxYoungGenerationSizeMb: 4, maxOldGenerationSizeMb: 128 },
@@ -95,8 +96,8 @@ export function openStaging() {
     return { result };
   }
 
-  async function* read<Row>(query: string, size: () => number): AsyncGenerator<Row[]> {
-    const ask = () => send('read', { query, size: size() });
+  async function* read<Row>(query: string, size: number): AsyncGenerator<Row[]> {
+    const ask = () => send('read', { query, size });
     for (let asked = await ask(); ; ) {
       const json = await asked.result;
       if (json === '[]') return;
@@ -123,11 +124,11 @@ export function openStaging() {
     /** Of the rows with one main key, an obscured one is kept, and otherwise the first. It gets the others' keys. */
     dropRepeats: () => send('execute', DROP_REPEATS),
     mentions: (table: 'keys' | 'ownIds', size: number) =>
-      read<Mention>(`select json_array(number, key) from ${table} order by key`, () => size),
+      read<Mention>(`select json_array(number, key) from ${table} order by key`, size),
     addEarlierIds: (ids: Mention[]) => ids.length > 0 && send('insert', insertInto('earlierIds', ids)),
     /** Each key with the id that its find has or is to get. */
-    keysWithIds: (size: () => number) => read<{ key: string; findId: string }>(KEYS_WITH_IDS, size),
-    async *finds(size: () => number): AsyncGenerator<StagedFind[]> {
+    keysWithIds: (size: number) => read<{ key: string; findId: string }>(KEYS_WITH_IDS, size),
+    async *finds(size: number): AsyncGenerator<StagedFind[]> {
       for await (const rows of read<[unknown[], string[]]>(FINDS_IN_TURN, size))
         yield rows.map(([values, earlierIds]) => ({ find: unpack(values), earlierIds: earlierIds.sort() }));
     },

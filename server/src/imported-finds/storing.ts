@@ -1,18 +1,19 @@
 import type { Context } from '../context.ts';
-import { inParallel } from '../database/batches.ts';
 import { insertNewRows } from '../database/bulk-insert.ts';
-import type { BulkMode, Db } from '../database/database.ts';
-import { paceWrites } from '../database/paced-writes.ts';
+import { writeInBulk } from '../database/bulk-writes.ts';
+import type { Db } from '../database/database.ts';
 import { hideFindsOfSensitiveSpecies } from '../hiding/hide-species.ts';
 import { SENSITIVE_LIST_LOCK, watchSensitiveIds } from '../hiding/sensitive-list.ts';
 import type { Progress } from '../importing/progress.ts';
 import { noteBulkChange } from '../observations/changes.ts';
 import type { ObservationRow } from '../observations/tables.ts';
-import type { CatalogSpecies } from '../species/catalog.ts';
+import type { Catalog, CatalogSpecies } from '../species/catalog.ts';
 import { recogniseFinds, storeKeys, takenIds } from './keys.ts';
 import type { StagedFind, Staging } from './staging.ts';
 
-const MAX_FINDS_PER_WRITE = 4000;
+const FINDS_PER_BATCH = 500;
+
+type SpeciesOf = (id: number | null) => CatalogSpecies;
 
 export interface Stored {
   added: number;
@@ -76,61 +77,62 @@ async function hideObscured(db: Db, known: StagedFind[]) {
   if (numUpdatedRows > 0) await noteBulkChange(db);
 }
 
-async function storeNewFinds(
-  context: Context,
-  mode: BulkMode,
-  { staging, total, dryRun, standIns, progress }: Storing,
-) {
+/** Parts a batch into the rows to add and the finds that are here already. */
+async function sortOut(db: Db, finds: StagedFind[], speciesOf: SpeciesOf, sensitiveIds: Set<number | null>) {
+  const earlierIds = finds.flatMap(({ earlierIds }) => earlierIds);
+  const taken = await takenIds(db, earlierIds);
+  const { fresh = [], known = [] } = Object.groupBy(finds, ({ earlierIds }) =>
+    earlierIds.some((id) => taken.has(id)) ? 'known' : 'fresh',
+  );
+  const now = Date.now();
+  const rows = fresh.map((staged) => toRow(staged, speciesOf(staged.find.speciesId), now));
+  for (const row of rows) if (sensitiveIds.has(row.speciesId)) row.hidden = 1;
+  return { rows, known };
+}
+
+/** Stores the staged finds that are new, in short transactions. If it is cut off, the same import finishes the job. */
+export async function storeFinds(context: Context, { staging, total, dryRun, standIns, progress }: Storing) {
   const { db, engine, lock } = context;
   const stored: Stored = { added: 0, hidden: 0, known: 0 };
-  const writes = paceWrites(db, mode, MAX_FINDS_PER_WRITE);
   const sensitiveIdsOf = watchSensitiveIds([...standIns.values()]);
 
-  await inParallel(mode.writers, staging.finds(writes.batchSize), async (finds) => {
-    const earlierIds = finds.flatMap(({ earlierIds }) => earlierIds);
-    const [catalog, taken] = await Promise.all([context.catalog(), takenIds(db, earlierIds)]);
-    const { fresh = [], known = [] } = Object.groupBy(finds, ({ earlierIds }) =>
-      earlierIds.some((id) => taken.has(id)) ? 'known' : 'fresh',
-    );
-    const speciesOf = (id: number | null) => (catalog.byId(id) ?? standIns.get(Number(id))) as CatalogSpecies;
-    const now = Date.now();
-    const rows = fresh.map((staged) => toRow(staged, speciesOf(staged.find.speciesId), now));
-    const hideSensitive = async (db: Db) => {
-      const sensitiveIds = await sensitiveIdsOf(db, catalog);
-      for (const row of rows) if (sensitiveIds.has(row.speciesId)) row.hidden = 1;
-    };
+  async function sortOutBy(catalog: Catalog, db: Db, finds: StagedFind[]) {
+    const speciesOf: SpeciesOf = (id) => (catalog.byId(id) ?? standIns.get(Number(id))) as CatalogSpecies;
+    return sortOut(db, finds, speciesOf, await sensitiveIdsOf(db, catalog));
+  }
 
-    let added = rows.length;
-    if (dryRun) await hideSensitive(db);
-    else if (rows.length > 0 || known.some(({ find }) => find.hidePlace)) {
-      added = await writes.write(finds.length, async (trx) => {
-        await lock(trx, SENSITIVE_LIST_LOCK, 'shared');
-        await hideSensitive(trx);
-        await hideObscured(trx, known);
-        return insertNewRows(trx, engine, 'observations', rows);
-      });
-    }
+  function count(finds: StagedFind[], rows: ObservationRow[], added = rows.length) {
     stored.added += added;
     stored.known += finds.length - added;
     stored.hidden += rows.filter(({ hidden }) => hidden).length;
     progress('Storing finds', stored.added + stored.known, total);
-  });
-  return stored;
-}
+  }
 
-async function storeInBulk(context: Context, storing: Storing) {
-  const { staging, dryRun, progress } = storing;
+  async function rehearse() {
+    await recogniseFinds(db, staging, progress);
+    const catalog = await context.catalog();
+    for await (const finds of staging.finds(FINDS_PER_BATCH)) count(finds, (await sortOutBy(catalog, db, finds)).rows);
+  }
+
+  async function store() {
+    await using mode = await context.enterBulkMode();
+    if ((await recogniseFinds(db, staging, progress)) > 0) await storeKeys(context, mode, staging, progress);
+    await writeInBulk(db, mode, staging.finds(FINDS_PER_BATCH), async () => {
+      const catalog = await context.catalog();
+      return async (trx, finds) => {
+        await lock(trx, SENSITIVE_LIST_LOCK, 'shared');
+        const { rows, known } = await sortOutBy(catalog, trx, finds);
+        await hideObscured(trx, known);
+        count(finds, rows, await insertNewRows(trx, engine, 'observations', rows));
+      };
+    });
+  }
+
   await staging.dropRepeats();
-  await using mode = await context.enterBulkMode();
-  const newKeys = await recogniseFinds(context.db, staging, progress);
-  if (newKeys > 0 && !dryRun) await storeKeys(context, mode, staging, progress);
-  return await storeNewFinds(context, mode, storing);
-}
-
-/** Stores the staged finds that are new, in short transactions. If it is cut off, the same import finishes the job. */
-export async function storeFinds(context: Context, storing: Storing): Promise<Stored> {
-  if (storing.dryRun) return storeInBulk(context, storing);
-  const stored = await storeInBulk(context, storing).finally(() => noteBulkChange(context.db));
-  await hideFindsOfSensitiveSpecies(context);
+  if (dryRun) await rehearse();
+  else {
+    await store().finally(() => noteBulkChange(db));
+    await hideFindsOfSensitiveSpecies(context);
+  }
   return stored;
 }
