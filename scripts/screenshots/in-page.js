@@ -9,7 +9,7 @@
   const shown = (selector) => [...front().querySelectorAll(selector)].filter((element) => element.checkVisibility());
   const nameOf = (element) => `"${(element.ariaLabel || element.textContent || element.tagName).slice(0, 40)}"`;
   const isOnMap = (element) => element.closest('.maplibregl-map');
-  const scrollers = () => shown('div').filter((element) => getComputedStyle(element).overflowY === 'auto');
+  const scrollers = () => shown('div, section').filter((element) => getComputedStyle(element).overflowY === 'auto');
   const mainScroller = () => scrollers().find((element) => !element.closest('nav'));
 
   function* ancestors(element) {

@@ -6,6 +6,8 @@ const MAX_TAB_STOPS = 200;
 
 /** Presses Tab until the focus has come round. */
 async function tabThrough(page: Page) {
+  // A toast hands the focus back for as long as it shows.
+  await page.locator('[data-sonner-toaster]').waitFor({ state: 'detached' });
   for (let stops = 0; stops < MAX_TAB_STOPS; stops++) {
     await page.keyboard.press('Tab');
     if (await page.evaluate('inspector.noteFocus()')) return page.evaluate<string[]>('inspector.focusFaults()');

@@ -1,6 +1,6 @@
 import type { Page } from '@playwright/test';
 import { LONG_ACCOUNT, type LongNames } from './long-names.ts';
-import type { Scene } from './visit.ts';
+import { loaded, type Scene } from './visit.ts';
 
 type Act = NonNullable<Scene['act']>;
 
@@ -14,7 +14,7 @@ const press =
   (...names: string[]): Act =>
   async (page) => {
     for (const name of names) {
-      await page.waitForFunction('!document.querySelector("[role=progressbar]")');
+      await loaded(page);
       const found = control(page, name.replace(/\?$/, ''));
       if (!name.endsWith('?') || (await found.count()) > 0) await found.last().click();
     }

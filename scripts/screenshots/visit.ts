@@ -32,11 +32,14 @@ async function signIn(page: Page, account: string) {
   await page.waitForURL('/');
 }
 
+export const loaded = (page: Page) => page.locator('[role=progressbar]').first().waitFor({ state: 'detached' });
+
 async function settle(page: Page) {
   await page.getByRole('heading').first().waitFor();
   await page.waitForTimeout(300);
-  await page.waitForFunction('!document.querySelector("[role=progressbar]")');
-  if ((await page.locator('canvas').count()) > 0) await page.waitForTimeout(900);
+  await loaded(page);
+  await page.mouse.move(0, 0);
+  if ((await page.locator('canvas').count()) > 0) await page.waitForTimeout(1500);
 }
 
 /** Shows each scene in turn. Errors in the console are reported, but for the requests that a scene makes fail. */

@@ -21,7 +21,7 @@ import { Column, Row } from './layout.tsx';
 import { designMessages } from './messages.ts';
 import { MaxTextScale, Text } from './Text.tsx';
 import { TideLine } from './TideLine.tsx';
-import { MAX_BAR_TEXT_SCALE, space, useColors, useIsDesk } from './theme.ts';
+import { MAX_BAR_TEXT_SCALE, space, useColors, useIsDesk, useWidthForText } from './theme.ts';
 
 const WIDTHS = { narrow: 560, medium: 820, wide: 1280 };
 
@@ -56,6 +56,7 @@ export function Screen({
   const insets = useSafeAreaInsets();
   const isDesk = useIsDesk();
   const textScale = useTextScale();
+  const isSmall = useWidthForText() < 380;
   const [refreshing, setRefreshing] = useState(false);
   useFocusEffect(useCallback(() => describePage(title, language), [title, language]));
   useFocusEffect(followNavigation);
@@ -89,7 +90,7 @@ export function Screen({
           <Row style={{ minHeight: 48, gap: 12 }}>
             {!tagline && <Button kind="onDeep" label={t.back} icon={ArrowLeft} iconOnly onPress={goBack} />}
             <Text
-              variant={tagline ? 'hero' : 'title'}
+              variant={tagline ? 'hero' : isSmall ? 'heading' : 'title'}
               color="onDeep"
               headingLevel={1}
               numberOfLines={3}

@@ -9,7 +9,7 @@ import { Button } from './Button.tsx';
 import { Column, Row } from './layout.tsx';
 import { designMessages } from './messages.ts';
 import { MaxTextScale, Text } from './Text.tsx';
-import { MAX_BAR_TEXT_SCALE, radius, space, useColors } from './theme.ts';
+import { radius, space, useColors } from './theme.ts';
 
 interface Props {
   title: string;
@@ -57,11 +57,10 @@ export function Sheet({ title, onClose, wide, closesOutside, children }: Props) 
               ]}
             >
               <Row style={{ padding: space.m, paddingBottom: space.s }}>
-                <MaxTextScale value={MAX_BAR_TEXT_SCALE}>
-                  <Text variant="heading" headingLevel={2} style={{ flex: 1 }}>
-                    {title}
-                  </Text>
-                </MaxTextScale>
+                <Text variant="heading" headingLevel={2} style={{ flex: 1 }}>
+                  {title}
+                </Text>
+
                 <Button label={t.close} icon={X} iconOnly onPress={onClose} />
               </Row>
               <ScrollView

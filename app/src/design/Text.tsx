@@ -14,6 +14,9 @@ export const typeScale = {
   label: { fontFamily: fonts.strong, fontSize: 15, lineHeight: 20 },
 };
 
+/** What is large already grows less, so that long words stay whole. */
+const MAX_SCALES: Partial<Record<keyof typeof typeScale, number>> = { hero: 1.5, title: 1.75 };
+
 /** The most that the text within may be enlarged. */
 export const MaxTextScale = createContext<number | undefined>(undefined);
 
@@ -27,7 +30,7 @@ interface Props extends TextProps {
 
 export function Text({ variant = 'body', color = 'ink', italic, centred, headingLevel, style, ...props }: Props) {
   const colors = useColors();
-  const maxScale = use(MaxTextScale);
+  const maxScale = use(MaxTextScale) ?? MAX_SCALES[variant];
   const { fontFamily, fontSize, lineHeight } = typeScale[variant];
   return (
     <NativeText

@@ -1,5 +1,6 @@
 import type { ReactNode, Ref } from 'react';
 import { Platform, ScrollView, View, type ViewInstance, type ViewProps, type ViewStyle } from 'react-native';
+import { revealsFocused } from '../device/focus';
 import { useTextScale } from '../device/text-size';
 import { Text } from './Text.tsx';
 import { radius, type Space, space, useColors, useIsCramped, useIsDesk } from './theme.ts';
@@ -36,6 +37,7 @@ export function Strip(props: ViewProps) {
     <ScrollView
       horizontal
       {...props}
+      {...revealsFocused}
       style={{ marginHorizontal: -space.m, marginVertical: -6 }}
       contentContainerStyle={{ gap: space.s, paddingHorizontal: space.m, paddingVertical: 6 }}
     />

@@ -102,7 +102,7 @@ export function useAppearance(): 'light' | 'dark' {
 export const useColors = () => (useAppearance() === 'dark' ? dark : light);
 
 /** The window's width as its text finds it: large text makes a window narrower. */
-const useWidthForText = () => useWindowDimensions().width / Math.max(1, useTextScale());
+export const useWidthForText = () => useWindowDimensions().width / Math.max(1, useTextScale());
 
 /** Wide enough for side navigation and two columns. */
 export const useIsDesk = () => useWidthForText() >= 900;

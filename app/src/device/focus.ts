@@ -13,3 +13,5 @@ export const rememberFocus = () => () => {};
 export const radioGroupKeys = (_arrows: 'choose' | 'move') => ({});
 
 export const outOfTabOrder = {};
+
+export const revealsFocused = {};

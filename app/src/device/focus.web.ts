@@ -61,3 +61,10 @@ export const radioGroupKeys = (arrows: 'choose' | 'move') => ({
 });
 
 export const outOfTabOrder = { tabIndex: -1 };
+
+/** A browser does not scroll sideways to a control that is partly in view. */
+export const revealsFocused = {
+  onFocus({ target }: { target: HTMLElement }) {
+    if (target.matches(':focus-visible')) target.scrollIntoView({ block: 'nearest', inline: 'nearest' });
+  },
+};

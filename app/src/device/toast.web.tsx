@@ -1,7 +1,7 @@
 import { toast } from 'burnt';
 import { Toaster } from 'burnt/web';
 import { typeScale } from '../design/Text.tsx';
-import { radius, useColors } from '../design/theme.ts';
+import { MAX_BAR_TEXT_SCALE, radius, useColors } from '../design/theme.ts';
 import { textSize } from './text-size';
 
 export function showToast(title: string, kind: 'done' | 'error') {
@@ -13,7 +13,7 @@ export function Toasts() {
   const { fontFamily, fontSize } = typeScale.small;
   const style = {
     fontFamily,
-    fontSize: textSize(fontSize),
+    fontSize: textSize(fontSize, MAX_BAR_TEXT_SCALE),
     color: ink,
     background: surface,
     borderColor: rule,

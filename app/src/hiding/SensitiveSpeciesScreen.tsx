@@ -5,7 +5,7 @@ import { api } from '../api/client.ts';
 import { refreshRoutes, routeQuery } from '../api/queries.ts';
 import { Badge } from '../design/Badge.tsx';
 import { ConfirmButton } from '../design/ConfirmButton.tsx';
-import { Column, Row, Section, SideBySide } from '../design/layout.tsx';
+import { Column, Flexible, Row, Section, SideBySide } from '../design/layout.tsx';
 import { Screen } from '../design/Screen.tsx';
 import { EmptyState, QueryView } from '../design/states.tsx';
 import { Text } from '../design/Text.tsx';
@@ -23,12 +23,14 @@ function ListedSpecies({ scientificName, species, seeded }: SensitiveSpecies) {
   });
   const removeLabel = t.removeNamed(species ? speciesLabel(species) : scientificName);
   return (
-    <Row role="listitem" style={{ paddingVertical: space.s, borderBottomWidth: 1, borderColor: useColors().rule }}>
-      <Row wrap grow style={{ justifyContent: 'space-between' }}>
-        {species ? <SpeciesName species={species} /> : <Text italic>{scientificName}</Text>}
-        {!species && <Badge tone="warning" label={t.notLoaded} />}
-        {seeded && <Badge label={t.ourChoice} />}
-      </Row>
+    <Row wrap role="listitem" style={{ paddingVertical: space.s, borderBottomWidth: 1, borderColor: useColors().rule }}>
+      <Flexible least={160}>
+        <Row wrap style={{ justifyContent: 'space-between' }}>
+          {species ? <SpeciesName species={species} /> : <Text italic>{scientificName}</Text>}
+          {!species && <Badge tone="warning" label={t.notLoaded} />}
+          {seeded && <Badge label={t.ourChoice} />}
+        </Row>
+      </Flexible>
       <ConfirmButton
         kind="plain"
         label={t.remove}

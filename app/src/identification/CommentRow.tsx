@@ -5,7 +5,7 @@ import { useUser } from '../accounts/session.ts';
 import { api } from '../api/client.ts';
 import { Badge } from '../design/Badge.tsx';
 import { ConfirmButton } from '../design/ConfirmButton.tsx';
-import { Column, Row } from '../design/layout.tsx';
+import { Column, Flexible, Row } from '../design/layout.tsx';
 import { Text } from '../design/Text.tsx';
 import { space, TARGET_SIZE, useColors } from '../design/theme.ts';
 import { useMessages } from '../language/messages.ts';
@@ -25,11 +25,13 @@ export function CommentRow({ comment, findId }: { comment: Comment; findId: stri
   });
   return (
     <Column gap="none" style={{ paddingBottom: space.s, borderBottomWidth: 1, borderColor: useColors().rule }}>
-      <Row style={{ justifyContent: 'space-between', minHeight: TARGET_SIZE }}>
-        <Byline name={author?.displayName ?? t.observer} time={comment.createdAt}>
-          {comment.byOwner && author && <Badge label={t.observerBadge} />}
-          {to && <Badge label={t.to(to.displayName)} />}
-        </Byline>
+      <Row wrap style={{ minHeight: TARGET_SIZE }}>
+        <Flexible least={160}>
+          <Byline name={author?.displayName ?? t.observer} time={comment.createdAt}>
+            {comment.byOwner && author && <Badge label={t.observerBadge} />}
+            {to && <Badge label={t.to(to.displayName)} />}
+          </Byline>
+        </Flexible>
         {isMine && (
           <ConfirmButton
             kind="plain"

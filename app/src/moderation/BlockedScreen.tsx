@@ -3,7 +3,7 @@ import { useQuery } from '@tanstack/react-query';
 import Ban from 'lucide-react-native/icons/ban';
 import { routeQuery } from '../api/queries.ts';
 import { Button } from '../design/Button.tsx';
-import { Row } from '../design/layout.tsx';
+import { Flexible, Row } from '../design/layout.tsx';
 import { Screen } from '../design/Screen.tsx';
 import { EmptyState, QueryView } from '../design/states.tsx';
 import { Text } from '../design/Text.tsx';
@@ -23,8 +23,10 @@ export function BlockedScreen() {
             <EmptyState icon={Ban} title={t.nobodyBlocked} text={t.nobodyBlockedHint} />
           ) : (
             items.map(({ id, displayName }) => (
-              <Row key={id} style={{ justifyContent: 'space-between' }}>
-                <Text variant="strong">{displayName}</Text>
+              <Row key={id} wrap>
+                <Flexible least={140}>
+                  <Text variant="strong">{displayName}</Text>
+                </Flexible>
                 <Button
                   label={t.unblock}
                   aria-label={`${t.unblock} ${displayName}`}
