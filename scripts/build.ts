@@ -9,7 +9,7 @@ const STAMP = fromRoot('app/dist/.source-hash');
 const SOURCES = [
   'core/src/**',
   'app/{src,public,assets,service-worker}/**',
-  'app/app.config.ts',
+  'app/*.{ts,js}',
   'scripts/*',
   'package-lock.json',
 ];
