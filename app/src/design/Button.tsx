@@ -33,10 +33,10 @@ export function Button({ label, kind = 'secondary', icon, iconOnly, busy, grow, 
       disabled={disabled || busy}
       {...props}
       style={[
-        { flexDirection: 'row', alignItems: 'center', justifyContent: 'center', gap: space.s, maxWidth: '100%' },
+        { flexDirection: 'row', alignItems: 'center', justifyContent: 'center', gap: space.s },
         { borderRadius: radius.control, backgroundColor: fill && colors[fill] },
         // Without a fill, it is the words that line up with what is around them.
-        !fill && { marginLeft: -space.s },
+        fill ? { maxWidth: '100%' } : { marginLeft: -space.s, flexShrink: 1 },
         !iconOnly && { paddingHorizontal: fill ? 20 : space.s, paddingVertical: space.s },
         kind === 'main' && { minHeight: 56, paddingHorizontal: space.l },
         grow && { flexGrow: 1 },

@@ -18,6 +18,7 @@ export function Checkbox({
       <Touchable
         role="checkbox"
         aria-checked={value}
+        aria-invalid={Boolean(error)}
         onPress={() => onChange(!value)}
         style={{ flexDirection: 'row', alignItems: 'center', gap: 12 }}
       >

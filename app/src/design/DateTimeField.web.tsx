@@ -1,8 +1,10 @@
 import { danishClock, instantOfDanishClock } from '@feltbog/core/calendar/danish-time';
 import { useState } from 'react';
+import { textSize } from '../device/text-size';
 import type { DateTimeFieldProps } from './DateTimeField.tsx';
 import { Field, useInputStyle } from './Field.tsx';
-import { useAppearance } from './theme.ts';
+import { typeScale } from './Text.tsx';
+import { useAppearance, useIsCramped } from './theme.ts';
 
 export function DateTimeField({ value, onChange, dateOnly, ...field }: DateTimeFieldProps) {
   // What is being typed stays as typed, though it may not be a date yet.
@@ -27,6 +29,8 @@ export function DateTimeField({ value, onChange, dateOnly, ...field }: DateTimeF
         onChange={(event) => enter(event.target.value)}
         style={{
           ...useInputStyle(field.error),
+          // The browser cuts off what does not fit on one line.
+          fontSize: textSize(typeScale.body.fontSize, useIsCramped() ? 1.5 : undefined),
           borderStyle: 'solid',
           boxSizing: 'border-box',
           width: '100%',

@@ -1,5 +1,5 @@
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
-import type { ReactNode } from 'react';
+import { isValidElement, type ReactNode } from 'react';
 import { Icon } from './Icon.tsx';
 import { Column, Row } from './layout.tsx';
 import { Touchable, type TouchableProps } from './Touchable.tsx';
@@ -13,6 +13,7 @@ interface Props extends Pick<TouchableProps, 'href' | 'onPress' | 'aria-label'> 
 
 export function ListRow({ leading, trailing, children, ...props }: Props) {
   const isCramped = useIsCramped();
+  const hasPictureAbove = isCramped && isValidElement(leading) && leading.type !== Icon;
   return (
     <Touchable
       {...props}
@@ -25,9 +26,9 @@ export function ListRow({ leading, trailing, children, ...props }: Props) {
         borderColor: useColors().rule,
       }}
     >
-      {!isCramped && leading}
+      {!hasPictureAbove && leading}
       <Column gap="xs" grow>
-        {isCramped && leading ? <Row>{leading}</Row> : null}
+        {hasPictureAbove && <Row>{leading}</Row>}
         {children}
       </Column>
       {trailing}

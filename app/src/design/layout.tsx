@@ -33,6 +33,7 @@ export function Flexible({ least, style, ...props }: Props & { least: number }) 
 
 /** One line that scrolls sideways. It reaches into the margin, which shows that there is more and leaves room for focus rings. */
 export function Strip(props: ViewProps) {
+  if (useIsCramped()) return <Row wrap {...props} />;
   return (
     <ScrollView
       horizontal
@@ -87,9 +88,11 @@ export function SideBySide({ first, second }: { first: ReactNode; second: ReactN
   );
 }
 
+const LONG_FACT = 80;
+
 /** A label with its value, as one ruled line of a table. */
 export function Fact({ label, children }: { label: string; children: ReactNode }) {
-  const isStacked = useIsCramped();
+  const isStacked = useIsCramped() || (typeof children === 'string' && children.length > LONG_FACT);
   return (
     <Column
       gap={isStacked ? 'none' : 'm'}

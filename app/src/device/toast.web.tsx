@@ -4,6 +4,8 @@ import { typeScale } from '../design/Text.tsx';
 import { MAX_BAR_TEXT_SCALE, radius, useColors } from '../design/theme.ts';
 import { textSize } from './text-size';
 
+const BELOW_HEADER = { top: 72 };
+
 export function showToast(title: string, kind: 'done' | 'error') {
   toast({ title, preset: kind });
 }
@@ -19,5 +21,13 @@ export function Toasts() {
     borderColor: rule,
     borderRadius: radius.panel,
   };
-  return <Toaster position="top-center" toastOptions={{ style }} />;
+  return (
+    <Toaster
+      position="top-center"
+      visibleToasts={1}
+      offset={BELOW_HEADER}
+      mobileOffset={BELOW_HEADER}
+      toastOptions={{ style }}
+    />
+  );
 }

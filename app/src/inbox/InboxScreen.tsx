@@ -50,7 +50,7 @@ export function InboxScreen() {
           </Column>
         )}
       </PagedList>
-      <Row>
+      <Row style={{ justifyContent: 'center' }}>
         <Button kind="plain" label={useMessages(moderationMessages).blockedMembers} href="/blocked" />
       </Row>
     </Screen>

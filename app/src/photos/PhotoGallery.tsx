@@ -14,7 +14,7 @@ const TURNS: Record<string, number> = { arrowleft: -1, arrowright: 1 };
 /** The first photo large and the rest small. Each opens at full size. */
 export function PhotoGallery({ photoIds }: { photoIds: string[] }) {
   const t = useMessages(photoMessages);
-  const { width, height } = useWindowDimensions();
+  const { height } = useWindowDimensions();
   const [opened, setOpened] = useState(-1);
   const openedId = photoIds[opened];
   const turn = (by: number) => setOpened((opened + photoIds.length + by) % photoIds.length);
@@ -49,7 +49,7 @@ export function PhotoGallery({ photoIds }: { photoIds: string[] }) {
             size="full"
             label={t.photo(opened + 1, photoIds.length)}
             contain
-            style={{ width: '100%', height: Math.min(height * 0.7, width) }}
+            style={{ width: '100%', height: height * 0.7 }}
           />
           {rest.length > 0 && (
             <Row wrap>

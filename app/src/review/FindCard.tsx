@@ -3,6 +3,7 @@ import { Button } from '../design/Button.tsx';
 import { Column, Flexible, Panel, Row } from '../design/layout.tsx';
 import { Notice } from '../design/Notice.tsx';
 import { Text } from '../design/Text.tsx';
+import { space } from '../design/theme.ts';
 import { useLanguage, useMessages } from '../language/messages.ts';
 import { FindFacts } from '../observations/FindFacts.tsx';
 import { FindMap } from '../observations/FindMap.tsx';
@@ -52,7 +53,7 @@ export function FindCard({ card, onConfirmChange }: { card: DeskCard; onConfirmC
       </Row>
       {card.changedFrom && (
         <Notice tone={card.hasUnseenChange ? 'danger' : 'neutral'} text={t.justChanged}>
-          <Column gap="s" grow style={{ alignItems: 'flex-start' }}>
+          <Column gap="s" style={{ alignItems: 'flex-start', flexShrink: 1, paddingBottom: space.xs }}>
             <Changes before={card.changedFrom} after={card} />
             {card.hasUnseenChange && <Button label={t.seenChange} onPress={onConfirmChange} />}
           </Column>

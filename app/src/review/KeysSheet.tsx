@@ -32,7 +32,7 @@ export function KeysSheet({ onClose }: { onClose(): void }) {
       <Column gap="s">
         {KEYS.map(([action, names]) => (
           <Row key={action} wrap={isCramped}>
-            <Row gap="xs" style={{ width: 92 * textScale }}>
+            <Row gap="xs" style={{ width: isCramped ? '100%' : 92 * textScale }}>
               {names.map((name) => (
                 <KeyCap key={name} name={name} />
               ))}
