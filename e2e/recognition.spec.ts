@@ -59,6 +59,10 @@ test('an answer from outside the list is refused, and the members can be asked, 
   await button(page, 'Point at the butterfly').click();
   await button(page.getByRole('dialog'), 'Point at the butterfly').click({ position: { x: 34, y: 20 } });
   await expect.poll(() => sent).toMatch(/name="focusX"\s+0\.(09|10)/);
+  await button(page, 'Point at the butterfly').click();
+  for (const key of ['ArrowRight', 'Enter'])
+    await button(page.getByRole('dialog'), 'Point at the butterfly').press(key);
+  await expect.poll(() => sent).toMatch(/name="focusX"\s+0\.55/);
   await button(page, 'Choose Dagpåfugleøje').click();
   await expect.poll(async () => (await member.get('/observations/mine')).body.items[0].status).toBe('identified');
 });

@@ -4,7 +4,7 @@ import { View } from 'react-native';
 import { Column, Row } from '../design/layout.tsx';
 import { Text } from '../design/Text.tsx';
 import { Touchable } from '../design/Touchable.tsx';
-import { space, useColors, useIsDesk } from '../design/theme.ts';
+import { space, useColors, useWidthForText } from '../design/theme.ts';
 import { formatDistance } from '../language/format.ts';
 import { useLanguage, useMessages } from '../language/messages.ts';
 import { FindName } from '../observations/FindName.tsx';
@@ -16,6 +16,8 @@ import { StatusBadge } from '../observations/StatusBadge.tsx';
 import { findsMessages } from './messages.ts';
 
 const WIDTHS = { species: 7, date: 4.3, count: 1.5, accuracy: 2.7, square: 2.8, observer: 4.3, status: 4.2 };
+const MIN_WIDTH_FOR_TABLE = 1240;
+
 type Cells = Record<keyof typeof WIDTHS, ReactNode>;
 
 function TableRow({ cells, isHeader }: { cells: Cells; isHeader?: boolean }) {
@@ -60,7 +62,7 @@ function FindCells({ find }: { find: Observation }) {
   return <TableRow cells={cells} />;
 }
 
-/** A table on a desk, and a list on a phone. */
+/** A table where its columns fit, and otherwise a list. */
 export function FindsTable({ finds }: { finds: Observation[] }) {
   const t = useMessages(findsMessages);
   const { date, count, accuracy, atlasSquare } = useMessages(observationMessages);
@@ -73,7 +75,7 @@ export function FindsTable({ finds }: { finds: Observation[] }) {
     observer: t.observerOrSource,
     status: t.status,
   };
-  return useIsDesk() ? (
+  return useWidthForText() >= MIN_WIDTH_FOR_TABLE ? (
     <Column gap="none" role="table" aria-label={t.finds}>
       <TableRow isHeader cells={headings} />
       {finds.map((find) => (

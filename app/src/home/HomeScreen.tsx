@@ -38,6 +38,15 @@ export function HomeScreen() {
     inSection(look).map((destination) => (
       <DestinationPill key={destination.href} destination={destination} look={look} />
     ));
+  const more = (
+    <Column gap="none">
+      {inSection('more').map(({ href, icon, Badge, ...labels }) => (
+        <ListRow key={href} href={href} leading={<Icon glyph={icon} />} trailing={Badge && <Badge />}>
+          <Text variant="strong">{labels[language]}</Text>
+        </ListRow>
+      ))}
+    </Column>
+  );
 
   return (
     <Screen
@@ -71,19 +80,7 @@ export function HomeScreen() {
             </Section>
           </>
         }
-        second={
-          isDesk ? (
-            <OftenReported />
-          ) : (
-            <Column gap="none">
-              {inSection('more').map(({ href, icon, Badge, ...labels }) => (
-                <ListRow key={href} href={href} leading={<Icon glyph={icon} />} trailing={Badge && <Badge />}>
-                  <Text variant="strong">{labels[language]}</Text>
-                </ListRow>
-              ))}
-            </Column>
-          )
-        }
+        second={isDesk ? <OftenReported otherwise={more} /> : more}
       />
     </Screen>
   );

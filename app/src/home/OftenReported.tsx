@@ -1,5 +1,6 @@
 import { speciesApi } from '@feltbog/core/species/api';
 import { useQuery } from '@tanstack/react-query';
+import type { ReactNode } from 'react';
 import { QUIET, routeQuery } from '../api/queries.ts';
 import { Column, Section } from '../design/layout.tsx';
 import { useMessages } from '../language/messages.ts';
@@ -8,10 +9,11 @@ import { SpeciesRow } from '../species-pages/SpeciesRow.tsx';
 
 const SHOWN = 7;
 
-export function OftenReported() {
+export function OftenReported({ otherwise }: { otherwise: ReactNode }) {
   const t = useMessages(searchMessages);
-  const { data } = useQuery({ ...routeQuery(speciesApi.mostReported, { query: {} }), meta: QUIET });
-  if (!data?.items.length) return null;
+  const { data, isPending } = useQuery({ ...routeQuery(speciesApi.mostReported, { query: {} }), meta: QUIET });
+  if (isPending) return null;
+  if (!data?.items.length) return otherwise;
   return (
     <Section title={t.mostReported}>
       <Column gap="none">
