@@ -101,7 +101,12 @@ export function SpeciesPicker({ value, onChange, error, recent = [] }: Props) {
       {text.trim() === '' && recent.length > 0 && (
         <Row wrap role="group" aria-label={t.recent}>
           {recent.map((species) => (
-            <Chip key={species.id} label={speciesLabel(species)} onPress={() => choose(species)} />
+            <Chip
+              key={species.id}
+              label={speciesLabel(species)}
+              aria-label={speciesLabel(species)}
+              onPress={() => choose(species)}
+            />
           ))}
         </Row>
       )}
