@@ -51,6 +51,15 @@ test.each([
   expect((await visitor.get(path)).body).toMatchObject({ status: 400, code: 'unknown_parameter', field });
 });
 
+test('a link still opens when it has been shared with tracking parameters', async () => {
+  const member = await server.member();
+  const { photoIds } = await member.report({ photoIds: [await member.photoId()] });
+  const tracking = 'fbclid=IwAR0&utm_source=nyhedsbrev&mc_eid=1';
+  expect((await visitor.get(`/photos/${photoIds[0]}?${tracking}`)).status).toBe(200);
+  expect((await visitor.get(`/finds/export?format=csv&${tracking}`)).status).toBe(200);
+  expect((await visitor.get(`/finds?${tracking}&species=1`)).body.field).toBe('species');
+});
+
 test.each(['hideplace', 'hide_place', 'HidePlace'])(
   'a report with %s is refused, and not made public',
   async (field) => {

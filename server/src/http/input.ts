@@ -3,6 +3,9 @@ import { namesIn, type Route } from '@feltbog/core/api/route';
 import type { FastifyRequest } from 'fastify';
 import { readUpload } from './upload.ts';
 
+/** What social media and newsletters add to a link that is shared through them. */
+const TRACKING = /^(utm_\w+|\w+clid|mc_[ce]id)$/;
+
 const loosely = (name: string) => name.toLowerCase().replace(/[_-]/g, '');
 
 const unknownNames = (given: unknown, known: string[]) =>
@@ -16,7 +19,7 @@ function refuseMisspelt(route: Route, query: unknown, body: unknown) {
   const fields = namesIn(route.body);
   const looseFields = fields.map(loosely);
   const misspelt =
-    unknownNames(query, namesIn(route.query))[0] ??
+    unknownNames(query, namesIn(route.query)).find((name) => !TRACKING.test(name)) ??
     unknownNames(body, fields).find((name) => looseFields.includes(loosely(name)));
   if (misspelt !== undefined) throw new Problem('unknown_parameter', misspelt);
 }
