@@ -1,4 +1,6 @@
 import { expect, test } from 'vitest';
+import { assess } from '../src/review/assessing.ts';
+import { findAssessed } from '../src/review/queue-columns.ts';
 import { startServer } from './support/server.ts';
 
 const server = await startServer();
@@ -24,4 +26,28 @@ test('a suggestion of another species is a reason for doubt, for as long as it s
   expect(await doubtsOnCard(find)).toEqual([{ kind: 'disputed', suggestedName: 'Admiral' }]);
   await other.delete(`/suggestions/${id}`);
   expect(await doubtsOnCard(find)).toEqual([]);
+});
+
+test('a suggestion that an admin has removed is no reason for doubt', async () => {
+  const [find, admin] = [await owner.report(), await server.member('admin')];
+  const { id } = await suggest(find, await other.speciesId('Admiral'));
+  expect(await doubtsOnCard(find)).toHaveLength(1);
+  await owner.post(`/observations/${find.id}/flags`, { reason: 'spam', entryId: id });
+  const [flag] = (await admin.get('/admin/flags')).body.items;
+  await admin.put(`/admin/flags/${flag.id}`, { decision: 'remove' });
+  expect(await doubtsOnCard(find)).toEqual([]);
+});
+
+test('a suggestion that comes while the find is being assessed is not missed', async () => {
+  const { context } = server;
+  const find = await owner.report();
+  let lookUps = 0;
+  async function catalog() {
+    // The second look-up comes after the suggestions are read.
+    if (++lookUps === 2) await suggest(find, await other.speciesId('Admiral'));
+    return context.catalog();
+  }
+  const [assessed] = await assess({ ...context, catalog }, await findAssessed(context.db, [find.id]));
+  expect(assessed.doubts).not.toContain('disputed');
+  expect(await doubtsOnCard(find)).toEqual([{ kind: 'disputed', suggestedName: 'Admiral' }]);
 });

@@ -10,6 +10,7 @@ import { eraseObservation } from '../observations/delete.ts';
 import { withLockedObservation } from '../observations/locking.ts';
 import { assertVisible } from '../observations/visibility.ts';
 import { removePhotoFiles } from '../photos/files.ts';
+import { outdateAssessment } from '../review/queue-columns.ts';
 import { contentKind, nameableAuthorId, selectFlags } from './flag-list.ts';
 import { logAction } from './log.ts';
 import type { FlagRow } from './tables.ts';
@@ -48,8 +49,10 @@ export async function flagContent(context: Context, reporter: User, observationI
 /** Gives the handles of the photo files to remove after the commit. */
 async function removeContent(trx: Trx, flag: FlagRow & { ownerId: string | null }): Promise<string[]> {
   if (flag.commentId) await trx.deleteFrom('comments').where('id', '=', flag.commentId).execute();
-  else if (flag.suggestionId) await trx.deleteFrom('suggestions').where('id', '=', flag.suggestionId).execute();
-  else {
+  else if (flag.suggestionId) {
+    await trx.deleteFrom('suggestions').where('id', '=', flag.suggestionId).execute();
+    await outdateAssessment(trx, flag.observationId);
+  } else {
     await sendNotice(trx, flag.ownerId, { kind: 'removed', reason: flag.reason });
     return eraseObservation(trx, flag.observationId);
   }

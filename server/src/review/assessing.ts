@@ -24,7 +24,7 @@ const ASSESSED_AGAINST = 'queueAssessedAgainst';
 const differs = (find: AssessedRow, assessment: Assessment) =>
   Object.entries(assessment).some(([column, value]) => find[column as keyof Assessment] !== value);
 
-/** Stores the doubts about some finds, and gives the finds with them. One that is edited meanwhile is left for later. */
+/** Stores the doubts about some finds, and gives the finds with them. One that changes meanwhile is left for later. */
 export async function assess(context: Context, finds: AssessedRow[]): Promise<AssessedRow[]> {
   const photos = await photosOf(
     context.db,
@@ -58,6 +58,7 @@ export async function assess(context: Context, finds: AssessedRow[]): Promise<As
           .set(assessment)
           .where('id', '=', find.id)
           .where('version', '=', find.version)
+          .where('assessedVersion', '=', find.assessedVersion)
           .execute();
       }
     });

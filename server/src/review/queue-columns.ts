@@ -28,9 +28,13 @@ export const findAssessed = async (db: Db, ids: string[]) =>
 export const awaitsReview = sql<SqlBool>`status = 'identified' and "sourceName" is null`;
 export const awaitsAssessment = sql<SqlBool>`${awaitsReview} and "assessedVersion" < version`;
 
-/** For what changes a find's doubts without making a new version of it. */
+/** For what changes a find's doubts without making a new version of it. It also voids an assessment under way. */
 export const outdateAssessment = (db: Db, id: string) =>
-  withAssessments(db).updateTable('observations').set({ assessedVersion: 0 }).where('id', '=', id).execute();
+  withAssessments(db)
+    .updateTable('observations')
+    .set((row) => ({ assessedVersion: row('assessedVersion', '-', 1) }))
+    .where('id', '=', id)
+    .execute();
 
 export const MAX_DOUBT_LEVEL = 4;
 
