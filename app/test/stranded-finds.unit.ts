@@ -3,6 +3,7 @@ import { randomUUID } from 'node:crypto';
 import { mkdtempSync, readdirSync, rmSync } from 'node:fs';
 import { join } from 'node:path';
 import { afterAll, expect, test, vi } from 'vitest';
+import { deleteAccount } from '../../server/src/profile/deletion.ts';
 import { plainPhoto } from '../../server/test/support/client.ts';
 import { startServer } from '../../server/test/support/server.ts';
 import {
@@ -28,6 +29,7 @@ async function signIn(server, storage, holding = {}) {
   return {
     app,
     holder,
+    member,
     offered: () => listStranded(storage, app.api, holder),
     stored: async () => (await member.get('/observations/mine')).body.items,
   };
@@ -41,7 +43,7 @@ async function strandedPhone() {
   vi.doMock('expo-sqlite', () => import('./fakes/expo-sqlite.ts'));
   vi.doMock('expo-file-system', () => import('./fakes/expo-file-system.ts'));
   const { storage } = await import('../src/device/storage.ts');
-  const { app, holder } = await signIn(former, storage);
+  const { app, holder, member } = await signIn(former, storage);
   async function photoIds() {
     const id = randomUUID();
     await app.addPhoto(id, jpeg);
@@ -53,7 +55,7 @@ async function strandedPhone() {
   await app.remove(await app.shown(deleted));
   await app.create(unsent, newFields({ note: 'unsent', hidePlace: true, photoIds: await photoIds() }));
   await app.drafts.keep({ findId: randomUUID(), asksForHelp: false, draft: { photoIds: await photoIds() } });
-  return { storage, sent, unsent, formerScope: holder.scope };
+  return { storage, sent, unsent, formerScope: holder.scope, formerId: member.user.id };
 }
 
 async function expectAllArrived({ storage, sent, unsent }, { app, stored, offered }) {
@@ -98,6 +100,13 @@ test('a hand-over that dies at any write loses and doubles nothing', async () =>
     await expectAllArrived(phone, anna);
   }
 }, 120_000);
+
+test('finds that a deleted account has left on the server are not offered again', async () => {
+  const { storage, unsent, formerId } = await strandedPhone();
+  await deleteAccount(former.context, formerId, 'keep');
+  const [{ finds }] = await (await signIn(former, storage)).offered();
+  expect(finds.map(({ id }) => id)).toEqual([unsent]);
+});
 
 test.each([
   ['another e-mail address', { email: 'bo@example.org' }],

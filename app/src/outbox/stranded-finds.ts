@@ -1,6 +1,7 @@
 // Finds that are left on the device by an account that the server no longer has, after a reinstall or a restore.
 import type { ApiClient } from '@feltbog/core/api/client';
-import { MAX_CHECKED_IDS, observationsApi } from '@feltbog/core/observations/api';
+import { observationsApi } from '@feltbog/core/observations/api';
+import { hasCode } from '../api/has-code.ts';
 import type { DeviceStorage } from '../device/storage-types.ts';
 import { openDevicePhotos, withThumbnails } from './device-photos.ts';
 import { openDrafts, type StoredDraft } from './drafts.ts';
@@ -23,6 +24,7 @@ export interface Stranded {
 }
 
 const HOLDERS = 'holders/';
+const ASKED_AT_ONCE = 20;
 
 function openScope(storage: DeviceStorage, scope: string) {
   const unwatched = async () => {};
@@ -55,11 +57,19 @@ export async function forgetIdleHolder(storage: DeviceStorage, scope: string) {
   if (countStranded(await heldUnder(storage, scope)) === 0) await storage.update(HOLDERS + scope, () => undefined);
 }
 
+const isShown = (api: ApiClient, id: string) =>
+  api(observationsApi.get, { params: { id } }).then(
+    () => true,
+    (error) => (hasCode(error, 'not_found') ? false : Promise.reject(error)),
+  );
+
+/** An account that was deleted may have left its finds on the server, so it is not enough to ask for one's own. */
 async function unknownTo(api: ApiClient, ids: string[]) {
   const unknown: string[] = [];
-  for (let start = 0; start < ids.length; start += MAX_CHECKED_IDS) {
-    const body = { ids: ids.slice(start, start + MAX_CHECKED_IDS) };
-    unknown.push(...(await api(observationsApi.check, { body })).unknown);
+  for (let start = 0; start < ids.length; start += ASKED_AT_ONCE) {
+    const checked = await api(observationsApi.check, { body: { ids: ids.slice(start, start + ASKED_AT_ONCE) } });
+    const shown = await Promise.all(checked.unknown.map((id) => isShown(api, id)));
+    unknown.push(...checked.unknown.filter((_, index) => !shown[index]));
   }
   return unknown;
 }
