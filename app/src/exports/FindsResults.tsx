@@ -21,7 +21,7 @@ function Count({ overview: { count, hasMore } }: { overview: FindsOverview }) {
   const t = useMessages(findsMessages);
   const figure = formatNumber(count, useLanguage());
   return (
-    <Column gap="none" role="status">
+    <Column gap="none" role="status" style={{ flexShrink: 1 }}>
       <Text variant="heading" headingLevel={2}>
         {hasMore ? t.moreThan(figure) : t.count(figure)}
       </Text>
@@ -55,7 +55,7 @@ export function FindsResults({ filter, list, overview, onChange }: Props) {
   return (
     <Column gap="s">
       {overview && overview.count > 0 && (
-        <Row wrap gap="m">
+        <Row wrap style={{ justifyContent: 'space-between' }}>
           <Count overview={overview} />
           {list.data?.pages[0]?.items[0] && showAll}
         </Row>

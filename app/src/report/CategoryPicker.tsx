@@ -47,13 +47,13 @@ export function CategoryPicker({
                 flexDirection: 'row',
                 alignItems: 'center',
                 gap: space.s,
-                flexBasis: 170 * textScale,
+                flexBasis: 160 * textScale,
                 flexGrow: 1,
                 flexShrink: 1,
                 borderRadius: radius.panel,
               }}
             >
-              <GroupIcon groupId={id} size={48} />
+              <GroupIcon groupId={id} size={40} />
               <Text variant="label">{groupName(id)[language]}</Text>
             </Touchable>
           ))}

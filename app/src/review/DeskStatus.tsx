@@ -15,7 +15,7 @@ export function DeskStatus({ waiting, report }: Pick<DeskState, 'waiting' | 'rep
     ...Object.entries(report).map(([kind, finds]) => finds > 0 && t.reports[kind as keyof Report](finds)),
   ];
   return (
-    <Text role="status" variant="label" color="muted" style={{ flexGrow: 1, flexBasis: 80 * useTextScale() }}>
+    <Text role="status" variant="label" color="muted" style={{ flexGrow: 1, flexBasis: 64 * useTextScale() }}>
       {parts.filter(Boolean).join(' · ')}
     </Text>
   );
