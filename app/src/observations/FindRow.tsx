@@ -23,7 +23,7 @@ export function FindRow({ find, children }: { find: Observation; children?: Reac
     <ListRow href={`/observations/${find.id}`} leading={thumbnail}>
       <FindName find={find} />
       <Text variant="small" color="muted">
-        {formatFindDate(find, useLanguage()) + (count && count > 1 ? ` · ${t.count} ${count}` : '')}
+        {formatFindDate(find, useLanguage()) + (count && count > 1 ? ` · ${t.count}\u00a0${count}` : '')}
       </Text>
       <Row wrap>
         <StatusBadge status={find.status} />
