@@ -3,8 +3,9 @@ import { readFile } from 'node:fs/promises';
 import { join } from 'node:path';
 import iconv from 'iconv-lite';
 import { sql } from 'kysely';
-import { expect, test } from 'vitest';
+import { expect, onTestFinished, test } from 'vitest';
 import { hasReferenceData, referenceFile } from '../../core/test/reference-data.ts';
+import { openContext } from '../src/context.ts';
 import { hideSpecies } from '../src/hiding/hide-species.ts';
 import { importFinds } from '../src/imported-finds/import.ts';
 import { noProgress } from '../src/importing/progress.ts';
@@ -222,6 +223,40 @@ test('of two rows for one find the obscured one is kept, with the identifiers of
   expect(await importRows([row({ gbifID: '4713' })])).toMatchObject({ added: 0, known: 1 });
 });
 
+test('rows of one file are one find also when only one of them has an occurrence id', async () => {
+  const exact = row({ gbifID: '4715' });
+  const obscured = row({ occurrenceID: '', gbifID: '4715', decimalLatitude: '57', informationWithheld: 'Obscured' });
+  const { finds } = await importRows([exact, { ...exact, gbifID: '4716' }, obscured]);
+  expect(finds).toMatchObject([{ lat: 57, hidden: 1 }]);
+  expect(await importRows([row({ occurrenceID: '', gbifID: '4716' })])).toMatchObject({ added: 0, known: 1 });
+});
+
+test('a second import waits for the first, and then hides what its source obscured and doubles nothing', async () => {
+  const exact = row();
+  const obscured = { ...exact, decimalLatitude: '57', informationWithheld: 'Obscured' };
+  const other = await openContext(server.context.settings);
+  onTestFinished(() => other.close());
+  const source = randomUUID();
+  const start = async (context, rows, progress) =>
+    importFinds(context, await server.file(randomUUID(), tableOf(rows)), { source }, progress);
+
+  // The first is held at the start of its turn, until the second asks for one.
+  const [held, waiting] = [Promise.withResolvers(), Promise.withResolvers()];
+  const holdingBack = async (whileWaiting) => {
+    const mode = await server.context.enterBulkMode(whileWaiting);
+    held.resolve();
+    await waiting.promise;
+    return mode;
+  };
+  const first = start({ ...server.context, enterBulkMode: holdingBack }, [exact], noProgress);
+  await held.promise;
+  const second = start(other, [obscured], (step) => step.startsWith('Waiting') && waiting.resolve());
+
+  expect(await Promise.all([first, second])).toMatchObject([{ added: 1 }, { added: 0, known: 1 }]);
+  const finds = await other.db.selectFrom('observations').selectAll().where('sourceName', '=', source).execute();
+  expect(finds).toMatchObject([{ lat: 56.15, hidden: 1 }]);
+});
+
 test("an id tells no more than a find's year and square, and a corrected row does not double it", async () => {
   const rows = [row(), row({ eventDate: '2020-11-03', decimalLatitude: '56.16', decimalLongitude: '10.22' })];
   const [first, second] = (await importRows(rows)).finds.map(({ id }) => id.split('-'));
@@ -249,6 +284,23 @@ test('a file of many batches is stored whole, and commits wait for the disk agai
   expect(finds.map(({ sourceId }) => sourceId).sort()).toEqual(rows.map(({ occurrenceID }) => occurrenceID).sort());
   if (server.context.engine === 'sqlite')
     expect((await sql`pragma synchronous`.execute(server.context.db)).rows).toEqual([{ synchronous: 2 }]);
+});
+
+test("short rows that an archive's defaults make long do not exhaust the memory", async () => {
+  const { occurrenceID, ...constants } = row({ occurrenceRemarks: '€'.repeat(1000) });
+  const defaults = { Occurrence: { ...constants, references: `https://example.org/${'a'.repeat(1900)}` } };
+  const ids = Array.from({ length: 25_000 }, (_, number) => [number % 10]);
+  const path = await server.file('defaults.zip', await archiveOf({ Occurrence: [['id'], ...ids] }, { defaults }));
+  expect(await server.cli('import', 'finds', path, '--dry-run')).toMatchObject({
+    code: 0,
+    stdout: expect.stringContaining('10 new finds'),
+  });
+});
+
+test('notes keep their quotes, backslashes, percent signs and emoji', async () => {
+  const notes = ['100%s %d %% %q', 'a\\b \\u0000 \\', `'x' "y" ],[`, '🐸 æøå', '[1,2]', '1e5'];
+  const { finds } = await importRows(notes.map((note) => row({ occurrenceRemarks: note.replaceAll('"', '""') })));
+  expect(finds.map(({ note }) => note).sort()).toEqual(notes.sort());
 });
 
 test('classified species are added to the starter list, and to no other', async () => {

@@ -1,8 +1,18 @@
+import { setTimeout } from 'node:timers/promises';
 import { letOthersWrite } from './batches.ts';
 import type { BulkMode, Db, Trx } from './database.ts';
 
 /** Whoever wants to write waits for one batch and one commit. */
 const MAX_COMMIT_MS = 40;
+
+const TURN_POLL_MS = 100;
+
+export async function waitForTurn(tryToTake: () => boolean | Promise<boolean>, whileWaiting?: () => void) {
+  while (!(await tryToTake())) {
+    whileWaiting?.();
+    await setTimeout(TURN_POLL_MS);
+  }
+}
 
 /** Called before each transaction. It gives the function that writes a batch in it. */
 type BeginWriting<Batch> = () => Promise<(trx: Trx, batch: Batch) => Promise<void>>;

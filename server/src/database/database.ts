@@ -31,7 +31,8 @@ export interface Database {
   reader: Db;
   /** Waits for others who hold the lock of this name, and holds it until the transaction ends. */
   lock(trx: Trx, name: string, mode?: 'exclusive' | 'shared'): Promise<void>;
-  enterBulkMode(): Promise<BulkMode>;
+  /** One caller at a time is in bulk mode, across processes. `whileWaiting` is called now and then until its turn. */
+  enterBulkMode(whileWaiting?: () => void): Promise<BulkMode>;
   close(): Promise<void>;
 }
 

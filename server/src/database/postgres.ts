@@ -1,6 +1,7 @@
 import { Kysely, PostgresDialect, sql } from 'kysely';
 import pg from 'pg';
-import type { Database } from './database.ts';
+import { waitForTurn } from './bulk-writes.ts';
+import type { BulkMode, Database, Db } from './database.ts';
 import type { Schema } from './schema.ts';
 
 // Counts and timestamps are well inside a double's exact range, and SQLite gives them as numbers.
@@ -16,6 +17,32 @@ function connect(connectionString: string, max: number) {
   return new Kysely<Schema>({ dialect: new PostgresDialect({ pool }) });
 }
 
+/** The turn is held by a transaction that does nothing else, so it ends with its holder, also behind a pooler. */
+async function enterBulkMode(db: Db, whileWaiting?: () => void): Promise<BulkMode> {
+  const turn = await db.startTransaction().execute();
+  // A lost connection has given up its turn already.
+  const giveUp = () =>
+    turn
+      .rollback()
+      .execute()
+      .catch(() => {});
+  const take = sql<{ taken: boolean }>`select pg_try_advisory_xact_lock(hashtextextended('bulkMode', 0)) as taken`;
+  try {
+    await sql`set local idle_in_transaction_session_timeout = 0`.execute(turn);
+    await waitForTurn(async () => (await take.execute(turn)).rows[0]?.taken === true, whileWaiting);
+  } catch (error) {
+    await giveUp();
+    throw error;
+  }
+  return {
+    writers: 4,
+    maxBatches: 1,
+    watchForWriters: () => () => false,
+    async afterCommit() {},
+    [Symbol.asyncDispose]: giveUp,
+  };
+}
+
 export function openPostgres(url: string): Database {
   const db = connect(url, 10);
   const reader = connect(url, 4);
@@ -27,13 +54,7 @@ export function openPostgres(url: string): Database {
       const take = sql.raw(mode === 'shared' ? 'pg_advisory_xact_lock_shared' : 'pg_advisory_xact_lock');
       await sql`select ${take}(hashtextextended(${name}, 0))`.execute(trx);
     },
-    enterBulkMode: async () => ({
-      writers: 4,
-      maxBatches: 1,
-      watchForWriters: () => () => false,
-      async afterCommit() {},
-      async [Symbol.asyncDispose]() {},
-    }),
+    enterBulkMode: (whileWaiting) => enterBulkMode(db, whileWaiting),
     async close() {
       await Promise.all([db.destroy(), reader.destroy()]);
     },

@@ -1,7 +1,10 @@
+import Sqlite from 'better-sqlite3';
 import { sql } from 'kysely';
 import { Piscina } from 'piscina';
+import { waitForTurn } from './bulk-writes.ts';
 import type { BulkMode, Db } from './database.ts';
-import { watchForWaiters } from './sqlite-waiting.ts';
+import { isLocked, watchForWaiters } from './sqlite-waiting.ts';
+import { StorageUnavailable } from './storage-faults.ts';
 
 const MAX_LOG_PAGES = 30_000;
 
@@ -29,8 +32,28 @@ async function changeSettings(db: Db, settings: Record<string, number>) {
   return replaced;
 }
 
+/** The turn is the lock on an empty database, which the system frees even if its holder is killed. */
+async function takeTurn(file: string, whileWaiting?: () => void) {
+  const turn = new Sqlite(`${file}-turn`, { timeout: 0 });
+  await waitForTurn(() => {
+    try {
+      return turn.exec('pragma journal_mode = memory; begin immediate').inTransaction;
+    } catch (error) {
+      if (isLocked(error)) return false;
+      throw error;
+    }
+  }, whileWaiting);
+  return turn;
+}
+
+/** An error loses its code on the way from another thread. */
+function throwCheckpointFault({ message }: Error): never {
+  throw new StorageUnavailable(message);
+}
+
 /** Another thread copies the log into the database while the next batch is being written. */
-export async function enterBulkMode(db: Db, file: string): Promise<BulkMode> {
+export async function enterBulkMode(db: Db, file: string, whileWaiting?: () => void): Promise<BulkMode> {
+  const turn = await takeTurn(file, whileWaiting);
   const usualSettings = await changeSettings(db, BULK_SETTINGS);
   const worker = new Piscina({
     filename: new URL('./sqlite-checkpoint-worker.ts', import.meta.url).href,
@@ -46,7 +69,7 @@ export async function enterBulkMode(db: Db, file: string): Promise<BulkMode> {
     async afterCommit() {
       const { log = 0 } = (await pragma(db, 'wal_checkpoint(noop)')) ?? {};
       // The log starts over only when all of it has been copied, so now and then the writer has to wait.
-      if (log > MAX_LOG_PAGES) return worker.run(undefined);
+      if (log > MAX_LOG_PAGES) return worker.run(undefined).catch(throwCheckpointFault);
       copying ??= worker.run(undefined).then(() => {
         copying = undefined;
       });
@@ -54,6 +77,7 @@ export async function enterBulkMode(db: Db, file: string): Promise<BulkMode> {
       copying.catch(() => {});
     },
     async [Symbol.asyncDispose]() {
+      turn.close();
       await worker.run(undefined, { name: 'close' });
       await worker.close();
       await changeSettings(db, usualSettings);

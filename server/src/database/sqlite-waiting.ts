@@ -7,6 +7,8 @@ import { LOCK_TIMEOUT_MS } from './sqlite-connection.ts';
 
 const signalFile = (file: string) => `${file}-waiting`;
 
+export const isLocked = (error: unknown) => error instanceof Sqlite.SqliteError && error.code.startsWith('SQLITE_BUSY');
+
 /** SQLite's own waiting blocks the event loop, and sleeps through the short gaps that bulk writers leave. */
 export async function whenUnlocked<Result>(file: string, execute: () => Promise<Result>): Promise<Result> {
   const deadline = performance.now() + LOCK_TIMEOUT_MS;
@@ -14,8 +16,7 @@ export async function whenUnlocked<Result>(file: string, execute: () => Promise<
     try {
       return await execute();
     } catch (error) {
-      const isLocked = error instanceof Sqlite.SqliteError && error.code.startsWith('SQLITE_BUSY');
-      if (!isLocked || performance.now() > deadline) throw error;
+      if (!isLocked(error) || performance.now() > deadline) throw error;
       // Without the signal the wait is only longer.
       writeFile(signalFile(file), '').catch(() => {});
       await setTimeout(1);

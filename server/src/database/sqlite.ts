@@ -88,7 +88,7 @@ export function openSqlite(file: string): Database {
     reader: openReader(workers),
     // A transaction already holds the one write lock.
     async lock() {},
-    enterBulkMode: () => enterBulkMode(db, file),
+    enterBulkMode: (whileWaiting) => enterBulkMode(db, file, whileWaiting),
     async close() {
       await workers.close();
       await db.destroy();

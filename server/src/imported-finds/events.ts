@@ -1,4 +1,5 @@
 import Sqlite from 'better-sqlite3';
+import { throwScratchFault } from './scratch-fault.ts';
 
 interface SamplingEvent {
   id: string;
@@ -21,8 +22,12 @@ export function openEvents() {
   const select = scratch.prepare<[string], { parentId: string; cells: string }>('select * from events where id = ?');
   return {
     add(events: SamplingEvent[]) {
-      for (const { id, eventId, parentId, cells } of events)
-        for (const key of new Set([id, eventId || id])) insert.run(key, parentId, JSON.stringify(cells));
+      try {
+        for (const { id, eventId, parentId, cells } of events)
+          for (const key of new Set([id, eventId || id])) insert.run(key, parentId, JSON.stringify(cells));
+      } catch (error) {
+        throwScratchFault(error);
+      }
     },
     get(id: string) {
       const event = select.get(id);

@@ -19,6 +19,7 @@ import { type Stored, storeFinds } from './storing.ts';
 
 const MAX_FILE_BYTES = 200 * 1024 ** 3;
 const MAX_NAMED_SPECIES = 5;
+const MAX_BATCH_ROWS = 1000;
 
 export interface FindImportOptions {
   dryRun?: boolean;
@@ -49,6 +50,12 @@ interface Job {
   progress: Progress;
 }
 
+/** Short rows come by the ten thousand, and an archive's defaults or events can make each of them long. */
+async function* smallBatches(table: Table) {
+  for await (const rows of table.batches())
+    for (let start = 0; start < rows.length; start += MAX_BATCH_ROWS) yield rows.slice(start, start + MAX_BATCH_ROWS);
+}
+
 async function stageFinds(
   { context, file, tables, origin, staging, rejectsPath, progress }: Job,
   orderOf: OrderOf,
@@ -60,7 +67,7 @@ async function stageFinds(
   await staging.clear();
   for (const table of tables) {
     const readFields = fieldReader(table.headings, COLUMNS);
-    for await (const rows of table.batches()) {
+    for await (const rows of smallBatches(table)) {
       const usable: ReadFind[] = [];
       const unusable: Reject[] = [];
       for (const row of rows) {

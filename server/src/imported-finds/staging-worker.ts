@@ -6,6 +6,9 @@ import Sqlite from 'better-sqlite3';
 const scratch = new Sqlite('').unsafeMode();
 scratch.exec('pragma journal_mode = off; pragma threads = 1; begin');
 
+/** Rows differ a hundredfold in length, and each batch is in memory several times over. */
+const MAX_BATCH_LENGTH = 500_000;
+
 const cursors = new Map<string, IterableIterator<string>>();
 
 export const execute = (statements: string) => void scratch.exec(statements);
@@ -19,7 +22,11 @@ export function read({ query, size }: { query: string; size: number }): string {
   const cursor = cursors.get(query) ?? scratch.prepare<[], string>(query).pluck().iterate();
   cursors.set(query, cursor);
   const rows: string[] = [];
-  for (let next = cursor.next(); !next.done; next = cursor.next()) if (rows.push(next.value) === size) break;
+  let length = 0;
+  for (let next = cursor.next(); !next.done; next = cursor.next()) {
+    length += next.value.length;
+    if (rows.push(next.value) === size || length > MAX_BATCH_LENGTH) break;
+  }
   if (rows.length === 0) cursors.delete(query);
   return `[${rows.join()}]`;
 }

@@ -3,6 +3,7 @@
 import { cellOf } from '@feltbog/core/nearby/cells';
 import { Piscina } from 'piscina';
 import type { ImportedFind, ReadFind } from './rows.ts';
+import { throwScratchFault } from './scratch-fault.ts';
 
 /** A key or an id of the find with this number. */
 export type Mention = [number: number, key: string];
@@ -27,14 +28,23 @@ const EMPTY_TABLES = Object.entries({
 
 const DROP_REPEATS = `
   create index keysInOrder on keys (key, isMain, number, findId);
-  insert into repeats
+  insert or ignore into repeats
     select * from (
       select number, first_value(number) over same as keptNumber, first_value(findId) over same from keys
-      where isMain and key in (select key from keys where isMain group by key having count(*) > 1)
+      where key in (select key from keys group by key having count(*) > 1 and max(isMain))
       window same as (partition by key order by hidePlace desc, number)
     ) where number <> keptNumber;
+  -- The row that is kept for one key may give way for another.
+  update repeats as dropped set (keptNumber, keptId) = (
+    with recursive chain (number, id) as (
+      select dropped.keptNumber, dropped.keptId
+      union all select keptNumber, keptId from chain join repeats using (number)
+    ) select * from chain where number not in (select number from repeats)
+  ) where keptNumber in (select number from repeats);
   delete from finds where number in (select number from repeats);
   update keys set (number, findId) = (select keptNumber, keptId from repeats where number = keys.number)
+    where number in (select number from repeats);
+  update ownIds set number = (select keptNumber from repeats where number = ownIds.number)
     where number in (select number from repeats);`;
 
 const KEYS_WITH_IDS = `select json_object(
@@ -90,7 +100,7 @@ export function openStaging() {
   /** Sends a task once the one before is done. Its failure is thrown by the next. */
   async function send(name: 'execute' | 'insert' | 'read', task: unknown) {
     await pending;
-    const result = worker.run(task, { name });
+    const result = worker.run(task, { name }).catch(throwScratchFault);
     result.catch(() => {});
     pending = result;
     return { result };
@@ -121,7 +131,7 @@ export function openStaging() {
         [insertInto('finds', finds), insertInto('keys', keys), insertInto('ownIds', ownIds)].flat(),
       );
     },
-    /** Of the rows with one main key, an obscured one is kept, and otherwise the first. It gets the others' keys. */
+    /** Of the rows that have a row's main key, an obscured one is kept, or else the first. It gets the others' keys. */
     dropRepeats: () => send('execute', DROP_REPEATS),
     mentions: (table: 'keys' | 'ownIds', size: number) =>
       read<Mention>(`select json_array(number, key) from ${table} order by key`, size),

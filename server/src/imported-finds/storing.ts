@@ -115,7 +115,8 @@ export async function storeFinds(context: Context, { staging, total, dryRun, sta
   }
 
   async function store() {
-    await using mode = await context.enterBulkMode();
+    // Two imports at once would each take a find for new, and double it or leave an obscured one showing.
+    await using mode = await context.enterBulkMode(() => progress('Waiting for another import of finds'));
     if ((await recogniseFinds(db, staging, progress)) > 0) await storeKeys(context, mode, staging, progress);
     await writeInBulk(db, mode, staging.finds(FINDS_PER_BATCH), async () => {
       const catalog = await context.catalog();
