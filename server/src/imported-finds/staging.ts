@@ -61,6 +61,12 @@ const FINDS_IN_TURN = `select format('[%s,%s]', find,
  */
 const turnOf = (find: ImportedFind) => Math.floor(Number(find.observedOn.slice(0, 4)) / 2) * 1e7 + cellOf(find);
 
+/** More than a chunk of a file holds, unless an archive's defaults or events add to its rows. */
+const MAX_BATCH_TEXT = 200_000;
+
+const textLength = ({ note, sourceId, sourceLink }: ImportedFind) =>
+  (note?.length ?? 0) + (sourceId?.length ?? 0) + (sourceLink?.length ?? 0);
+
 /** Writes objects that all have the same keys as their values alone, which take half the room. */
 function packer<Item extends object>() {
   let first: Item | undefined;
@@ -116,20 +122,26 @@ export function openStaging() {
     }
   }
 
+  function insertFinds(read: ReadFind[]) {
+    const [finds, keys, ownIds]: [unknown[][], unknown[][], Mention[]] = [[], [], []];
+    for (const { find, identifiers } of read) {
+      finds.push([++count, turnOf(find), pack(find)]);
+      for (const key of identifiers.keys) keys.push([key, count, find.id, key === identifiers.keys[0], find.hidePlace]);
+      for (const id of identifiers.ownIds) ownIds.push([count, id]);
+    }
+    return send('insert', [insertInto('finds', finds), insertInto('keys', keys), insertInto('ownIds', ownIds)].flat());
+  }
+
   return {
     clear: () => send('execute', EMPTY_TABLES),
-    addFinds(read: ReadFind[]) {
-      const [finds, keys, ownIds]: [unknown[][], unknown[][], Mention[]] = [[], [], []];
-      for (const { find, identifiers } of read) {
-        finds.push([++count, turnOf(find), pack(find)]);
-        for (const key of identifiers.keys)
-          keys.push([key, count, find.id, key === identifiers.keys[0], find.hidePlace]);
-        for (const id of identifiers.ownIds) ownIds.push([count, id]);
+    async addFinds(read: ReadFind[]) {
+      let [start, length] = [0, 0];
+      for (let index = 0; index < read.length; index++) {
+        length += textLength((read[index] as ReadFind).find);
+        if (length < MAX_BATCH_TEXT && index < read.length - 1) continue;
+        await insertFinds(read.slice(start, index + 1));
+        [start, length] = [index + 1, 0];
       }
-      return send(
-        'insert',
-        [insertInto('finds', finds), insertInto('keys', keys), insertInto('ownIds', ownIds)].flat(),
-      );
     },
     /** Of the rows that have a row's main key, an obscured one is kept, or else the first. It gets the others' keys. */
     dropRepeats: () => send('execute', DROP_REPEATS),
