@@ -2,6 +2,7 @@ import { Command } from 'commander';
 import manifest from '../../../package.json' with { type: 'json' };
 import { addAccountsCommands } from '../accounts/commands.ts';
 import { addAreasCommands } from '../areas/commands.ts';
+import { storageFault } from '../database/storage-faults.ts';
 import { addExportsCommands } from '../exports/commands.ts';
 import { addFetchCommand } from '../fetching/commands.ts';
 import { addHidingCommands } from '../hiding/commands.ts';
@@ -46,7 +47,8 @@ try {
   await program.parseAsync();
 } catch (error) {
   // The system's own errors (no such file, port in use, no database) say enough without a stack.
-  const isExpected = error instanceof OperatorError || (error instanceof Error && 'code' in error);
+  const isExpected =
+    error instanceof OperatorError || (error instanceof Error && ('code' in error || storageFault(error)));
   console.error(isExpected ? `feltbog: ${error.message || String(error)}` : error);
   process.exitCode = 1;
 }

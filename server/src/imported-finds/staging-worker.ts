@@ -7,7 +7,7 @@ const scratch = new Sqlite('').unsafeMode();
 scratch.exec('pragma journal_mode = off; pragma threads = 1; begin');
 
 /** Rows differ a hundredfold in length, and each batch is in memory several times over. */
-const MAX_BATCH_LENGTH = 500_000;
+const MAX_BATCH_LENGTH = 250_000;
 
 const cursors = new Map<string, IterableIterator<string>>();
 
