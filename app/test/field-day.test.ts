@@ -144,7 +144,7 @@ test('My observations is searched, and has a life list', async () => {
   await member.report({ count: 12, hidePlace: true });
   await member.report({ speciesId: await member.speciesId('Gøg') });
   await openApp('/observations');
-  await screen.findByRole('link', { name: /Dagpåfugleøje.*Count 12.*Hidden/ });
+  await screen.findByRole('link', { name: /Dagpåfugleøje.*Count\s12.*Hidden/ });
   await press('Search and filter');
   await type('Search your finds', 'gøg');
   expect(screen.queryByText('Dagpåfugleøje')).toBeNull();
