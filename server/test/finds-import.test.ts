@@ -6,9 +6,12 @@ import { sql } from 'kysely';
 import { expect, onTestFinished, test } from 'vitest';
 import { hasReferenceData, referenceFile } from '../../core/test/reference-data.ts';
 import { openContext } from '../src/context.ts';
+import { readRevision } from '../src/database/revisions.ts';
 import { hideSpecies } from '../src/hiding/hide-species.ts';
 import { importFinds } from '../src/imported-finds/import.ts';
 import { noProgress } from '../src/importing/progress.ts';
+import { readValue, writeValue } from '../src/installation/values.ts';
+import { doChores } from '../src/operations/chores.ts';
 import { importSpeciesList } from '../src/species/import.ts';
 import { readSpeciesList } from '../src/species/list-file.ts';
 import { startServer } from './support/server.ts';
@@ -275,6 +278,27 @@ test('an import that is cut off is finished by the next', async () => {
   await expect(importFinds(server.context, await server.file('cut.csv', tableOf(rows)), {}, cutOff)).rejects.toThrow();
   expect(await importRows([row({ occurrenceID: '', gbifID: '4714', eventDate: '2019' })])).toMatchObject({ added: 1 });
   expect(await importRows(rows)).toMatchObject({ added: 0, known: 1 });
+});
+
+test('the chores have the figures counted again after an import that was killed, and not after a whole one', async () => {
+  const { db } = server.context;
+  async function choresRecount() {
+    const before = await readRevision(db, 'finds');
+    await doChores(server.context);
+    return (await readRevision(db, 'finds')) > before;
+  }
+  let markWhileStoring: string | undefined;
+  const catalog = async () => {
+    markWhileStoring ??= await readValue(db, 'findsImportedAt');
+    return server.context.catalog();
+  };
+  await importFinds({ ...server.context, catalog }, await server.file('whole.csv', tableOf([row()])), {}, noProgress);
+  expect(await choresRecount()).toBe(false);
+
+  await writeValue(db, 'findsImportedAt', markWhileStoring);
+  expect([await choresRecount(), await choresRecount()]).toEqual([true, true]);
+  await writeValue(db, 'findsImportedAt', String(markWhileStoring - 3_600_000));
+  expect([await choresRecount(), await choresRecount()]).toEqual([true, false]);
 });
 
 test('a file of many batches is stored whole, and commits wait for the disk again afterwards', async () => {

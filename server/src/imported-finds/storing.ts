@@ -10,6 +10,7 @@ import type { ObservationRow } from '../observations/tables.ts';
 import type { Catalog, CatalogSpecies } from '../species/catalog.ts';
 import { recogniseFinds, storeKeys, takenIds } from './keys.ts';
 import type { StagedFind, Staging } from './staging.ts';
+import { markUnfinished } from './unfinished.ts';
 
 const FINDS_PER_BATCH = 500;
 
@@ -118,7 +119,9 @@ export async function storeFinds(context: Context, { staging, total, dryRun, sta
     // Two imports at once would each take a find for new, and double it or leave an obscured one showing.
     await using mode = await context.enterBulkMode(() => progress('Waiting for another import of finds'));
     if ((await recogniseFinds(db, staging, progress)) > 0) await storeKeys(context, mode, staging, progress);
+    const mark = markUnfinished(db);
     await writeInBulk(db, mode, staging.finds(FINDS_PER_BATCH), async () => {
+      await mark.renew();
       const catalog = await context.catalog();
       return async (trx, finds) => {
         await lock(trx, SENSITIVE_LIST_LOCK, 'shared');
@@ -126,13 +129,13 @@ export async function storeFinds(context: Context, { staging, total, dryRun, sta
         await hideObscured(trx, known);
         count(finds, rows, await insertNewRows(trx, engine, 'observations', rows));
       };
-    });
+    }).finally(mark.finish);
   }
 
   await staging.dropRepeats();
   if (dryRun) await rehearse();
   else {
-    await store().finally(() => noteBulkChange(db));
+    await store();
     await hideFindsOfSensitiveSpecies(context);
   }
   return stored;

@@ -3,6 +3,7 @@ import type { FastifyInstance } from 'fastify';
 import { forgetLapsedSignIns } from '../accounts/sign-ins.ts';
 import type { Context } from '../context.ts';
 import { hideFindsOfSensitiveSpecies } from '../hiding/hide-species.ts';
+import { noteUnfinishedImport } from '../imported-finds/unfinished.ts';
 import { removeSpareFiles } from '../photos/spare-files.ts';
 import { clearUnattachedPhotos } from '../photos/unattached.ts';
 import { forgetExpiredResetLinks } from '../profile/reset-links.ts';
@@ -14,6 +15,7 @@ const INTERVAL_MS = HOUR_MS;
 export async function doChores(context: Context) {
   // Finishes a hiding that was cut short.
   await hideFindsOfSensitiveSpecies(context);
+  await noteUnfinishedImport(context.db);
   await forgetLapsedSignIns(context.db);
   await forgetExpiredResetLinks(context.db);
   await forgetOldAllowances(context.db);
