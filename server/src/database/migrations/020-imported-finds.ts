@@ -1,4 +1,9 @@
 import type { Migration } from '../migrate.ts';
 import { runStatements } from '../statements.ts';
 
-export const up: Migration = (db) => runStatements(db, 'create table "importedFindAliases" (id text primary key)');
+export const up: Migration = (db, engine) =>
+  runStatements(
+    db,
+    `create table "importedFindKeys" (key text primary key, "findId" text not null)
+      ${engine === 'sqlite' ? 'without rowid' : ''}`,
+  );
