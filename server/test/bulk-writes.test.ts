@@ -1,14 +1,18 @@
+import { statSync } from 'node:fs';
 import { mkdtempDisposable } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
+import { setTimeout } from 'node:timers/promises';
 import { sql } from 'kysely';
 import { expect, onTestFinished, test } from 'vitest';
+import { writeInBatches } from '../src/database/batches.ts';
 import { writeInBulk } from '../src/database/bulk-writes.ts';
 import { openSqlite } from '../src/database/sqlite.ts';
 
 async function twoConnections() {
   const folder = await mkdtempDisposable(join(tmpdir(), 'feltbog-bulk-'));
-  const [bulk, other] = [1, 2].map(() => openSqlite(join(folder.path, 'test.sqlite')));
+  const file = join(folder.path, 'test.sqlite');
+  const [bulk, other] = [1, 2].map(() => openSqlite(file));
   await sql`create table numbers (number integer)`.execute(bulk.db);
   const mode = await bulk.enterBulkMode();
   onTestFinished(async () => {
@@ -16,7 +20,7 @@ async function twoConnections() {
     await Promise.all([bulk.close(), other.close()]);
     await folder.remove();
   });
-  return { bulk, other, mode };
+  return { bulk, other, mode, file };
 }
 
 const insert = (db, number) => sql`insert into numbers values (${number})`.execute(db);
@@ -62,4 +66,30 @@ test('a failed batch ends the bulk write, and keeps the transactions before it',
   await expect(writing).rejects.toThrow('Disk full');
   expect(committed).toBeGreaterThan(0);
   expect(await stored(other.db)).toEqual([...Array(committed).keys()]);
+});
+
+const MB = 2 ** 20;
+const megabytesIn = (file) => statSync(file).size / MB;
+const insertMegabyte = (db) => sql`insert into numbers values (zeroblob(${MB}))`.execute(db);
+
+test('the log starts over during a bulk write, although another writer never rests', async () => {
+  const { bulk, other, mode, file } = await twoConnections();
+  let writing = true;
+  const others = (async () => {
+    for (; writing; await setTimeout(20)) await insert(other.db, -1);
+  })();
+  await writeInBulk(bulk.db, mode, numbersBelow(400), async () => insertMegabyte);
+  writing = false;
+  await others;
+  expect(megabytesIn(`${file}-wal`)).toBeLessThan(300);
+});
+
+test('a reader that holds the log does not stop other writes, which are copied to the database when it ends', async () => {
+  const { bulk, other, file } = await twoConnections();
+  await sql`begin`.execute(other.db);
+  await stored(other.db);
+  await writeInBatches(bulk, Array(240).fill(0), 1, () => insertMegabyte(bulk.db));
+  expect(megabytesIn(file)).toBeLessThan(1);
+  await sql`commit`.execute(other.db);
+  await expect.poll(() => megabytesIn(file), { timeout: 20_000 }).toBeGreaterThan(240);
 });

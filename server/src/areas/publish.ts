@@ -3,7 +3,7 @@
 import { hash } from 'node:crypto';
 import type { AreaKind } from '@feltbog/core/areas/area';
 import type { MultiPolygon, Polygon } from 'geojson';
-import { letOthersWrite, writeUntilDone } from '../database/batches.ts';
+import { writeUntilDone } from '../database/batches.ts';
 import type { Database, Db, Trx } from '../database/database.ts';
 import { advanceRevision } from '../database/revisions.ts';
 import { OperatorError } from '../operator-error.ts';
@@ -47,7 +47,8 @@ async function* inBatches(generation: number, areas: NewAreas) {
   if (batch.length > 0) yield batch;
 }
 
-async function dropUnclaimedParts(db: Db) {
+async function dropUnclaimedParts(database: Database) {
+  const { db } = database;
   const unclaimed = await db
     .selectFrom('areaParts')
     .select('generation')
@@ -57,7 +58,7 @@ async function dropUnclaimedParts(db: Db) {
   for (const { generation } of unclaimed) {
     const some = db.selectFrom('areaParts').select('position').where('generation', '=', generation).limit(200);
     const deletion = db.deleteFrom('areaParts').where('generation', '=', generation).where('position', 'in', some);
-    await writeUntilDone(async () => (await deletion.executeTakeFirst()).numDeletedRows);
+    await writeUntilDone(database, async () => (await deletion.executeTakeFirst()).numDeletedRows);
   }
 }
 
@@ -87,12 +88,12 @@ export async function publishAreas(database: Database, source: string, areas: Ne
   try {
     for await (const batch of inBatches(generation, areas)) {
       await db.insertInto('areaParts').values(batch).execute();
-      await letOthersWrite();
+      await database.letOthersWrite();
     }
     await changeSources(database, (trx) => switchTo(trx, source, generation));
   } finally {
     await db.deleteFrom('areaSources').where('generation', '=', generation).where('publishedAt', 'is', null).execute();
-    await dropUnclaimedParts(db);
+    await dropUnclaimedParts(database);
   }
 }
 
@@ -101,7 +102,7 @@ export async function removeAreaSource(database: Database, source: string): Prom
   const { numDeletedRows } = await changeSources(database, (trx) =>
     trx.deleteFrom('areaSources').where('name', '=', source).executeTakeFirst(),
   );
-  await dropUnclaimedParts(database.db);
+  await dropUnclaimedParts(database);
   return numDeletedRows > 0;
 }
 

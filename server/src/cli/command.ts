@@ -1,7 +1,7 @@
 import { existsSync } from 'node:fs';
 import type { Command } from 'commander';
 import { type Context, openContext } from '../context.ts';
-import { sqliteFile } from '../database/database.ts';
+import { refuseLostDatabase, sqliteFile } from '../database/database.ts';
 import { clearProgress } from '../importing/progress.ts';
 import { OperatorError } from '../operator-error.ts';
 import { readSettings, type Settings } from '../settings.ts';
@@ -31,6 +31,7 @@ const isNew = ({ databaseUrl, dataDir }: Settings) => !databaseUrl && !existsSyn
 /** A `preAction` hook for a command whose result on a new, empty installation would pass for a real one. */
 export function requireInstallation(command: Command) {
   const settings = settingsOf(command);
+  refuseLostDatabase(settings);
   if (isNew(settings))
     throw new OperatorError(`${settings.dataDir} holds no Feltbog data. Name the folder with --data.`);
 }

@@ -1,5 +1,4 @@
 import { setTimeout } from 'node:timers/promises';
-import { letOthersWrite } from './batches.ts';
 import type { BulkMode, Db, Trx } from './database.ts';
 
 /** Whoever wants to write waits for one batch and one commit. */
@@ -41,7 +40,7 @@ async function writeUntilEnd<Batch>(
     });
     const fitting = (written * MAX_COMMIT_MS) / (performance.now() - committingFrom);
     batchLimit = Math.min(mode.maxBatches, batchLimit * 2, (batchLimit + fitting) / 2);
-    await Promise.all([letOthersWrite(), mode.afterCommit()]);
+    await mode.afterCommit();
   }
 }
 

@@ -19,6 +19,7 @@ export interface BulkMode extends AsyncDisposable {
   maxBatches: number;
   /** Gives a function that tells whether the open transaction keeps another writer waiting. */
   watchForWriters(): () => boolean;
+  /** Takes the place of `letOthersWrite`, and may wait for long. */
   afterCommit(): Promise<void>;
 }
 
@@ -31,6 +32,8 @@ export interface Database {
   reader: Db;
   /** Waits for others who hold the lock of this name, and holds it until the transaction ends. */
   lock(trx: Trx, name: string, mode?: 'exclusive' | 'shared'): Promise<void>;
+  /** Call between two of many writes, outside any transaction, so that a member's report gets in. */
+  letOthersWrite(): Promise<void>;
   /** One caller at a time is in bulk mode, across processes. `whileWaiting` is called now and then until its turn. */
   enterBulkMode(whileWaiting?: () => void): Promise<BulkMode>;
   close(): Promise<void>;
@@ -43,13 +46,16 @@ export const sqliteFile = (dataDir: string) => join(dataDir, 'feltbog.sqlite');
 export const connectDatabase = ({ databaseUrl, dataDir }: Location): Database =>
   databaseUrl ? openPostgres(databaseUrl) : openSqlite(sqliteFile(dataDir));
 
-/** Connects, but will not begin a new database beside the photos of one that has been lost. */
-export function openDatabase(location: Location): Database {
-  const { databaseUrl, dataDir } = location;
+/** A new database must not be begun beside the photos of one that has been lost. */
+export function refuseLostDatabase({ databaseUrl, dataDir }: Location) {
   if (!databaseUrl && existsSync(photoFolder(dataDir)) && !existsSync(sqliteFile(dataDir))) {
     throw new OperatorError(
       `${dataDir} has photos but no database. Set DATABASE_URL, restore a backup, or choose another data folder.`,
     );
   }
+}
+
+export function openDatabase(location: Location): Database {
+  refuseLostDatabase(location);
   return connectDatabase(location);
 }

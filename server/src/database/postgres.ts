@@ -54,6 +54,8 @@ export function openPostgres(url: string): Database {
       const take = sql.raw(mode === 'shared' ? 'pg_advisory_xact_lock_shared' : 'pg_advisory_xact_lock');
       await sql`select ${take}(hashtextextended(${name}, 0))`.execute(trx);
     },
+    // They wait only for the rows that they need.
+    async letOthersWrite() {},
     enterBulkMode: (whileWaiting) => enterBulkMode(db, whileWaiting),
     async close() {
       await Promise.all([db.destroy(), reader.destroy()]);

@@ -49,7 +49,9 @@ export function connectSqlite(file: string, { readonly = false } = {}) {
     // Twice the usual size, which makes imports a fifth faster. It takes effect in a new file only.
     connection.pragma('page_size = 8192');
     connection.pragma('journal_mode = WAL');
-    connection.pragma(`journal_size_limit = ${2 ** 25}`);
+    // See sqlite-log.ts. Cutting the file back is slow, so the limit is above what a bulk writer fills.
+    connection.pragma('wal_autocheckpoint = 0');
+    connection.pragma(`journal_size_limit = ${2 ** 29}`);
     connection.pragma('synchronous = FULL');
     connection.pragma('foreign_keys = ON');
   }

@@ -15,7 +15,11 @@ import type { Database } from './database.ts';
 import type { Schema } from './schema.ts';
 import { enterBulkMode } from './sqlite-bulk-mode.ts';
 import { connectSqlite } from './sqlite-connection.ts';
+import { keepLog } from './sqlite-log.ts';
 import { whenUnlocked } from './sqlite-waiting.ts';
+
+/** Hiding finds must not wait for a backup to end. */
+const LOG_PATIENCE_MS = 250;
 
 class WriterDriver extends SqliteDriver {
   readonly #file: string;
@@ -73,6 +77,7 @@ function openReader(workers: Piscina) {
 
 export function openSqlite(file: string): Database {
   const db = openWriter(file);
+  const log = keepLog(db, file);
   const workers = new Piscina({
     filename: new URL('./sqlite-reader-worker.ts', import.meta.url).href,
     workerData: file,
@@ -88,9 +93,10 @@ export function openSqlite(file: string): Database {
     reader: openReader(workers),
     // A transaction already holds the one write lock.
     async lock() {},
-    enterBulkMode: (whileWaiting) => enterBulkMode(db, file, whileWaiting),
+    letOthersWrite: () => log.pauseWriting(LOG_PATIENCE_MS),
+    enterBulkMode: (whileWaiting) => enterBulkMode(db, file, log, whileWaiting),
     async close() {
-      await workers.close();
+      await Promise.all([workers.close(), log.close()]);
       await db.destroy();
     },
   };

@@ -4,17 +4,14 @@ import { noteBulkChange } from '../observations/changes.ts';
 import { storedIds } from '../species/stored-ids.ts';
 import { SENSITIVE_LIST_LOCK, sensitivityTest } from './sensitive-list.ts';
 
-const FINDS_PER_WRITE = 1000;
+const FINDS_PER_WRITE = 500;
 
-type Dependencies = Pick<Context, 'db' | 'lock' | 'catalog'>;
+type Dependencies = Pick<Context, 'db' | 'lock' | 'letOthersWrite' | 'catalog'>;
 
 /** Run after any change to the sensitive list or the species list. Gives the number of finds newly hidden. */
-export async function hideFindsOfSensitiveSpecies({
-  db,
-  lock,
-  catalog: currentCatalog,
-}: Dependencies): Promise<number> {
-  const catalog = await currentCatalog();
+export async function hideFindsOfSensitiveSpecies(context: Dependencies): Promise<number> {
+  const { db, lock } = context;
+  const catalog = await context.catalog();
   const ids = catalog.species.filter(await sensitivityTest(db, catalog)).flatMap(storedIds);
   if (ids.length === 0) return 0;
   const unhidden = db.selectFrom('observations').select('observations.id').where('hidden', '=', 0);
@@ -24,7 +21,7 @@ export async function hideFindsOfSensitiveSpecies({
     .where('suggestions.speciesId', 'in', ids);
 
   const hideAll = (finds: typeof named) =>
-    writeUntilDone(() =>
+    writeUntilDone(context, () =>
       db.transaction().execute(async (trx) => {
         await lock(trx, SENSITIVE_LIST_LOCK);
         const { numUpdatedRows } = await trx

@@ -19,7 +19,7 @@ export async function doChores(context: Context) {
   await forgetLapsedSignIns(context.db);
   await forgetExpiredResetLinks(context.db);
   await forgetOldAllowances(context.db);
-  await clearUnattachedPhotos(context.db);
+  await clearUnattachedPhotos(context);
   await removeSpareFiles(context);
 }
 

@@ -16,8 +16,9 @@ export async function noteSpareFiles(db: Db, storageHandles: string[], removeAt 
 export const keepFiles = (trx: Trx, storageHandle: string) =>
   trx.deleteFrom('spareFiles').where('storageHandle', '=', storageHandle).execute();
 
-export function removeSpareFiles({ db, photoStore }: Pick<Context, 'db' | 'photoStore'>) {
-  return writeUntilDone(async () => {
+export function removeSpareFiles(context: Context) {
+  const { db, photoStore } = context;
+  return writeUntilDone(context, async () => {
     const due = await db
       .selectFrom('spareFiles')
       .select('storageHandle')

@@ -63,6 +63,6 @@ async function deleteUserWithoutFinds({ db, engine, photoStore }: Context, userI
 
 /** Another of the member's devices may be sending finds meanwhile, and they share the fate of the rest. */
 export async function deleteAccount(context: Context, userId: string, fate: FindFate) {
-  do await writeUntilDone(() => releaseSomeFinds(context, userId, fate));
+  do await writeUntilDone(context, () => releaseSomeFinds(context, userId, fate));
   while (!(await deleteUserWithoutFinds(context, userId)));
 }

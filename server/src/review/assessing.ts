@@ -1,6 +1,5 @@
 import { setImmediate } from 'node:timers/promises';
 import type { Context } from '../context.ts';
-import { letOthersWrite } from '../database/batches.ts';
 import { flag } from '../database/columns.ts';
 import { readRevision } from '../database/revisions.ts';
 import { SENSITIVE_LIST_LOCK } from '../hiding/sensitive-list.ts';
@@ -92,7 +91,7 @@ async function reassessAll(context: Context, signal?: AbortSignal) {
     while (ids.length > 0) {
       signal?.throwIfAborted();
       await assess(context, await findAssessed(context.db, ids.splice(0, BATCH_SIZE)));
-      await letOthersWrite();
+      await context.letOthersWrite();
     }
   }
 }
@@ -108,7 +107,7 @@ export async function assessQueue(context: Context, signal?: AbortSignal) {
   for (let finds = await unassessed(context, BATCH_SIZE); finds.length > 0; ) {
     signal?.throwIfAborted();
     await assess(context, finds);
-    await letOthersWrite();
+    await context.letOthersWrite();
     finds = await unassessed(context, BATCH_SIZE);
   }
 }

@@ -36,10 +36,8 @@ export async function noteFindsToMove(db: Db, before: SpeciesRecord[], after: Sp
 }
 
 /** Gives the finds of merged and regrouped species the id and group that their species has now. */
-export async function moveFinds(
-  { db, reader }: Pick<Database, 'db' | 'reader'>,
-  currentCatalog: () => Promise<Catalog>,
-) {
+export async function moveFinds(database: Database, currentCatalog: () => Promise<Catalog>) {
+  const { db, reader } = database;
   const pending = await readPending(db);
   for (const oldId of (await countFinds(reader, pending)).keys()) {
     const species = (await currentCatalog()).byId(oldId);
@@ -52,6 +50,7 @@ export async function moveFinds(
       .$if(now.speciesId === oldId, (query) => query.where('groupId', '<>', now.groupId))
       .limit(FINDS_PER_WRITE);
     await writeUntilDone(
+      database,
       async () =>
         (await db.updateTable('observations').set(now).where('id', 'in', behind).executeTakeFirst()).numUpdatedRows,
     );

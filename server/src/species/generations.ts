@@ -26,14 +26,15 @@ export async function readSpeciesRecords(db: Db): Promise<SpeciesRecord[]> {
   return (await selectCurrentSpecies(db).selectAll().orderBy('id').execute()).map(toRecord);
 }
 
-function dropGenerationsBefore(db: Db, generation: number) {
+function dropGenerationsBefore(database: Database, generation: number) {
+  const { db } = database;
   const old = db
     .selectFrom('species')
     .select(['generation', 'id'])
     .where('generation', '<', generation)
     .limit(2 * ROWS_PER_WRITE)
     .$asTuple('generation', 'id');
-  return writeUntilDone(async () => {
+  return writeUntilDone(database, async () => {
     const deletion = db.deleteFrom('species').where(({ eb, refTuple }) => eb(refTuple('generation', 'id'), 'in', old));
     return (await deletion.executeTakeFirst()).numDeletedRows;
   });
@@ -48,17 +49,18 @@ async function announce(db: Db, generation: number, length: number) {
 
 /** Publishes what `revise` makes of the list in force. If another import gets there first, it starts over from that. */
 export async function reviseSpeciesList<Revision extends { records: SpeciesRecord[] }>(
-  { db, engine }: Pick<Database, 'db' | 'engine'>,
+  database: Database,
   revise: (current: SpeciesRecord[]) => Revision | Promise<Revision>,
   progress = noProgress,
 ): Promise<Revision> {
+  const { db, engine } = database;
   for (;;) {
     const base = await readRevision(db, SPECIES_REVISION);
     const generation = await advanceRevision(db, 'speciesStaging');
     const revision = await revise(await readSpeciesRecords(db));
     const { length } = revision.records;
     let written = 0;
-    await writeInBatches(revision.records, ROWS_PER_WRITE, async (batch) => {
+    await writeInBatches(database, revision.records, ROWS_PER_WRITE, async (batch) => {
       const rows = batch.map((record) => toRow(record, generation));
       const columns = Object.keys(rows[0] ?? {}) as (keyof SpeciesRow)[];
       const values = rows.map((row) => columns.map((column) => row[column]));
@@ -68,7 +70,7 @@ export async function reviseSpeciesList<Revision extends { records: SpeciesRecor
     });
     await announce(db, generation, length);
     if (await switchRevision(db, SPECIES_REVISION, base, generation)) {
-      await dropGenerationsBefore(db, generation);
+      await dropGenerationsBefore(database, generation);
       return revision;
     }
   }

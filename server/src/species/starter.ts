@@ -27,9 +27,10 @@ function withStarterSpecies(current: SpeciesRecord[], descriptions: Record<strin
   );
 }
 
-export async function installStarterList({ db, engine }: Database) {
+export async function installStarterList(database: Database) {
+  const { db } = database;
   if ((await readValue(db, 'starterVersion')) === STARTER_VERSION) return;
   const descriptions = JSON.parse(await readFile(new URL('./starter-descriptions.json', import.meta.url), 'utf8'));
-  await reviseSpeciesList({ db, engine }, (current) => ({ records: withStarterSpecies(current, descriptions) }));
+  await reviseSpeciesList(database, (current) => ({ records: withStarterSpecies(current, descriptions) }));
   await writeValue(db, 'starterVersion', STARTER_VERSION);
 }

@@ -4,7 +4,8 @@ import { noteBulkChange } from '../../src/observations/changes.ts';
 import { derivedColumns } from '../../src/observations/derived-columns.ts';
 
 /** Writes many finds straight to the database: members' reports if they have an owner, otherwise imported ones. */
-export async function storeFinds({ db }, finds) {
+export async function storeFinds(context, finds) {
+  const { db } = context;
   const rows = finds.map(({ date = '2025-07-14', ...changes }) => {
     const find = {
       id: randomUUID(),
@@ -27,7 +28,7 @@ export async function storeFinds({ db }, finds) {
     };
     return { ...find, ...derivedColumns(find) };
   });
-  await writeInBatches(rows, 500, (batch) => db.insertInto('observations').values(batch).execute());
+  await writeInBatches(context, rows, 500, (batch) => db.insertInto('observations').values(batch).execute());
   await noteBulkChange(db);
   return rows;
 }
