@@ -78,18 +78,18 @@ test('the log starts over during a bulk write, although another writer never res
   const others = (async () => {
     for (; writing; await setTimeout(20)) await insert(other.db, -1);
   })();
-  await writeInBulk(bulk.db, mode, numbersBelow(400), async () => insertMegabyte);
+  await writeInBulk(bulk.db, mode, numbersBelow(550), async () => insertMegabyte);
   writing = false;
   await others;
-  expect(megabytesIn(`${file}-wal`)).toBeLessThan(300);
+  expect(megabytesIn(`${file}-wal`)).toBeLessThan(450);
 });
 
 test('a reader that holds the log does not stop other writes, which are copied to the database when it ends', async () => {
   const { bulk, other, file } = await twoConnections();
   await sql`begin`.execute(other.db);
   await stored(other.db);
-  await writeInBatches(bulk, Array(240).fill(0), 1, () => insertMegabyte(bulk.db));
+  await writeInBatches(bulk, Array(390).fill(0), 1, () => insertMegabyte(bulk.db));
   expect(megabytesIn(file)).toBeLessThan(1);
   await sql`commit`.execute(other.db);
-  await expect.poll(() => megabytesIn(file), { timeout: 20_000 }).toBeGreaterThan(240);
+  await expect.poll(() => megabytesIn(file), { timeout: 20_000 }).toBeGreaterThan(390);
 });

@@ -7,8 +7,8 @@ import type { Db } from './database.ts';
 import type { LogState } from './sqlite-checkpoint-worker.ts';
 import { StorageUnavailable } from './storage-faults.ts';
 
-const PAGES_WORTH_COPYING = 1000;
-const MAX_LOG_PAGES = 30_000;
+const PAGES_WORTH_COPYING = 4000;
+const MAX_LOG_PAGES = 50_000;
 const CHECK_INTERVAL_MS = 1000;
 /** Long enough for a writer who waits to take the lock. */
 const PAUSE_MS = 3;
