@@ -58,14 +58,22 @@ export function connectSqlite(file: string, { readonly = false } = {}) {
   connection.pragma(`mmap_size = ${2 ** 31}`);
   const requireFile = watchFile(file);
   const statements = new Map<string, ReturnType<typeof forKysely>>();
+  let preparedCount = 0;
+  function prepareAnew(sql: string) {
+    preparedCount++;
+    return forKysely(connection.prepare(sql));
+  }
   return {
+    get preparedCount() {
+      return preparedCount;
+    },
     close: () => connection.close(),
     /** Tells Kysely that SQLite has rolled back by itself, as on a full disk, so the cause is not hidden. */
     get inTransaction() {
       return connection.inTransaction;
     },
     prepare(sql: string) {
-      const statement = statements.get(sql) ?? forKysely(connection.prepare(sql));
+      const statement = statements.get(sql) ?? prepareAnew(sql);
       if (statements.size >= MAX_CACHED_STATEMENTS) statements.clear();
       if (sql.length <= MAX_CACHED_SQL_LENGTH) statements.set(sql, statement);
       requireFile(statement.writes);

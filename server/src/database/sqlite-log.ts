@@ -2,7 +2,7 @@
 // the event loop for seconds. Here another thread does it.
 import { setInterval, setTimeout } from 'node:timers/promises';
 import { sql } from 'kysely';
-import { Piscina } from 'piscina';
+import { workerThreads } from '../worker-threads.ts';
 import type { Db } from './database.ts';
 import type { LogState } from './sqlite-checkpoint-worker.ts';
 import { StorageUnavailable } from './storage-faults.ts';
@@ -24,11 +24,8 @@ const ignore = () => {};
 export type LogKeeper = ReturnType<typeof keepLog>;
 
 export function keepLog(db: Db, file: string) {
-  const worker = new Piscina<{ restart: boolean }, boolean>({
-    filename: new URL('./sqlite-checkpoint-worker.ts', import.meta.url).href,
+  const worker = workerThreads(new URL('./sqlite-checkpoint-worker.ts', import.meta.url), {
     workerData: file,
-    minThreads: 0,
-    maxThreads: 1,
     idleTimeout: 60_000,
   });
   const closing = new AbortController();

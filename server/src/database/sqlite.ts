@@ -10,7 +10,8 @@ import {
   SqliteIntrospector,
   SqliteQueryCompiler,
 } from 'kysely';
-import { Piscina } from 'piscina';
+import type { Piscina } from 'piscina';
+import { workerThreads } from '../worker-threads.ts';
 import type { Database } from './database.ts';
 import type { Schema } from './schema.ts';
 import { enterBulkMode } from './sqlite-bulk-mode.ts';
@@ -78,10 +79,8 @@ function openReader(workers: Piscina) {
 export function openSqlite(file: string): Database {
   const db = openWriter(file);
   const log = keepLog(db, file);
-  const workers = new Piscina({
-    filename: new URL('./sqlite-reader-worker.ts', import.meta.url).href,
+  const workers = workerThreads(new URL('./sqlite-reader-worker.ts', import.meta.url), {
     workerData: file,
-    minThreads: 0,
     // Three background counts can run at once.
     maxThreads: 4,
     resourceLimits: { maxYoungGenerationSizeMb: 8 },

@@ -1,9 +1,9 @@
 import { randomUUID } from 'node:crypto';
 import { danishDate } from '@feltbog/core/calendar/danish-time';
 import type { ExportFormat } from '@feltbog/core/exports/formats';
-import { Piscina } from 'piscina';
 import type { Context } from '../context.ts';
 import { logAction } from '../moderation/log.ts';
+import { workerThreads } from '../worker-threads.ts';
 import type { Order, Piece } from './export-worker.ts';
 import { publisherOf } from './publisher.ts';
 import type { Selection } from './selection.ts';
@@ -12,12 +12,8 @@ import type { Selection } from './selection.ts';
 export const STALL_LIMIT_MS = 120_000;
 
 // All exports share one thread, so that they take one core at most and never hold up a member's report.
-const thread = new Piscina({
-  filename: new URL('./export-worker.ts', import.meta.url).href,
-  minThreads: 0,
-  maxThreads: 1,
+const thread = workerThreads(new URL('./export-worker.ts', import.meta.url), {
   concurrentTasksPerWorker: 100,
-  atomics: 'disabled',
   idleTimeout: 2 * STALL_LIMIT_MS,
   resourceLimits: { maxYoungGenerationSizeMb: 48 },
 });

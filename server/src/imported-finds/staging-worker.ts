@@ -10,11 +10,16 @@ scratch.exec('pragma journal_mode = off; pragma threads = 1; begin');
 const MAX_BATCH_LENGTH = 250_000;
 
 const cursors = new Map<string, IterableIterator<string>>();
+const inserters = new Map<string, Sqlite.Statement<[string]>>();
 
 export const execute = (statements: string) => void scratch.exec(statements);
 
 export function insert(inserts: { statement: string; rows: string }[]) {
-  for (const { statement, rows } of inserts) scratch.prepare(statement).run(rows);
+  for (const { statement, rows } of inserts) {
+    const inserter = inserters.get(statement) ?? scratch.prepare(statement);
+    inserters.set(statement, inserter);
+    inserter.run(rows);
+  }
 }
 
 /** The next rows of a query that gives each as JSON. */

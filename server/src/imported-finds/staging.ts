@@ -1,7 +1,7 @@
 // A file is read whole into a scratch database before anything is stored. So a damaged file changes nothing, memory
 // stays flat, and keys and finds can each be stored in the order that their indexes like.
 import { cellOf } from '@feltbog/core/nearby/cells';
-import { Piscina } from 'piscina';
+import { workerThreads } from '../worker-threads.ts';
 import type { ImportedFind, ReadFind } from './rows.ts';
 import { throwScratchFault } from './scratch-fault.ts';
 
@@ -92,11 +92,9 @@ function insertInto(table: string, rows: unknown[][]) {
 
 /** The scratch database has a thread of its own, which works on one batch while the caller makes or uses the next. */
 export function openStaging() {
-  const worker = new Piscina({
-    filename: new URL('./staging-worker.ts', import.meta.url).href,
+  const worker = workerThreads(new URL('./staging-worker.ts', import.meta.url), {
     name: 'execute',
     minThreads: 1,
-    maxThreads: 1,
     resourceLimits: { maxYoungGenerationSizeMb: 4, maxOldGenerationSizeMb: 128 },
   });
   const { pack, unpack } = packer<ImportedFind>();
