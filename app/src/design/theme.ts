@@ -56,7 +56,7 @@ export type Color = keyof typeof light;
 
 /** Maps look the same in both themes. */
 export const mapColors = {
-  sea: '#CBD3D6',
+  sea: '#BAD3E0',
   land: '#EEF0F0',
   coast: '#7C8A90',
   shape: light.link,
