@@ -34,14 +34,15 @@ export function OutboxStatus({ aboveList }: { aboveList?: boolean }) {
           {!aboveList && <Button label={t.show} href="/observations" />}
         </Notice>
       )}
-      {waiting > 0 &&
-        (progress !== null && canSend ? (
-          <Notice icon={CloudUpload} text={t.sending(progress + 1, progress + waiting)} />
-        ) : (
-          <Notice icon={CloudUpload} text={t.waiting(waiting)}>
-            {canSend && <Button kind="plain" label={t.sendNow} onPress={() => outbox().send()} />}
-          </Notice>
-        ))}
+      {waiting > 0 && (
+        <Notice
+          icon={CloudUpload}
+          text={progress !== null && canSend ? t.sending(progress + 1, progress + waiting) : t.waiting(waiting)}
+        >
+          {/* It stays while sending, or each retry would take the keyboard's focus from it. */}
+          {canSend && <Button kind="plain" label={t.sendNow} onPress={() => outbox().send()} />}
+        </Notice>
+      )}
       {isAllSent && (aboveList || hasSent) && <Notice tone="good" icon={CloudCheck} text={t.allSent} />}
     </>
   );
