@@ -1,4 +1,3 @@
-import { groupName } from '@feltbog/core/species/groups';
 import { useMutation, useQuery } from '@tanstack/react-query';
 import { useState } from 'react';
 import { useSession } from '../accounts/session.ts';
@@ -13,7 +12,7 @@ import { Text } from '../design/Text.tsx';
 import { storage } from '../device/storage';
 import { formatInstant } from '../language/format.ts';
 import { useLanguage, useMessages } from '../language/messages.ts';
-import { speciesLabel } from '../species/SpeciesName.tsx';
+import { identityLabel } from '../species/identity-label.ts';
 import { currentHolder, outbox } from './current-outbox.ts';
 import { outboxMessages } from './messages.ts';
 import {
@@ -31,10 +30,7 @@ function StrandedList({ stranded: { finds, drafts } }: { stranded: Stranded }) {
   return (
     <Column gap="none">
       {finds.map(({ id, fields: { identity, observedAt } }) => (
-        <Fact
-          key={id}
-          label={identity.species ? speciesLabel(identity.species) : groupName(identity.categoryGroupId)[language]}
-        >
+        <Fact key={id} label={identityLabel(identity, language)}>
           {formatInstant(observedAt, language)}
         </Fact>
       ))}

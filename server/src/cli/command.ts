@@ -1,10 +1,9 @@
-import { existsSync } from 'node:fs';
 import type { Command } from 'commander';
 import { type Context, openContext } from '../context.ts';
-import { refuseLostDatabase, sqliteFile } from '../database/database.ts';
+import { lacksSqliteFile, refuseLostDatabase } from '../database/database.ts';
 import { clearProgress } from '../importing/progress.ts';
 import { OperatorError } from '../operator-error.ts';
-import { readSettings, type Settings } from '../settings.ts';
+import { readSettings } from '../settings.ts';
 
 /** The places where a feature can add its commands. */
 export type CommandGroups = Record<'program' | 'imports' | 'user' | 'species', Command>;
@@ -15,7 +14,7 @@ export const settingsOf = (command: Command) => readSettings(command.optsWithGlo
 export function withContext<Args extends unknown[]>(action: (context: Context, ...args: Args) => Promise<void>) {
   return async function (this: Command, ...args: Args) {
     const settings = settingsOf(this);
-    if (isNew(settings)) console.error(`Setting up a new installation in ${settings.dataDir}.`);
+    if (lacksSqliteFile(settings)) console.error(`Setting up a new installation in ${settings.dataDir}.`);
     const context = await openContext(settings);
     try {
       await action(context, ...args);
@@ -26,12 +25,10 @@ export function withContext<Args extends unknown[]>(action: (context: Context, .
   };
 }
 
-const isNew = ({ databaseUrl, dataDir }: Settings) => !databaseUrl && !existsSync(sqliteFile(dataDir));
-
 /** A `preAction` hook for a command whose result on a new, empty installation would pass for a real one. */
 export function requireInstallation(command: Command) {
   const settings = settingsOf(command);
   refuseLostDatabase(settings);
-  if (isNew(settings))
+  if (lacksSqliteFile(settings))
     throw new OperatorError(`${settings.dataDir} holds no Feltbog data. Name the folder with --data.`);
 }

@@ -46,9 +46,12 @@ export const sqliteFile = (dataDir: string) => join(dataDir, 'feltbog.sqlite');
 export const connectDatabase = ({ databaseUrl, dataDir }: Location): Database =>
   databaseUrl ? openPostgres(databaseUrl) : openSqlite(sqliteFile(dataDir));
 
+export const lacksSqliteFile = ({ databaseUrl, dataDir }: Location) => !databaseUrl && !existsSync(sqliteFile(dataDir));
+
 /** A new database must not be begun beside the photos of one that has been lost. */
-export function refuseLostDatabase({ databaseUrl, dataDir }: Location) {
-  if (!databaseUrl && existsSync(photoFolder(dataDir)) && !existsSync(sqliteFile(dataDir))) {
+export function refuseLostDatabase(location: Location) {
+  const { dataDir } = location;
+  if (lacksSqliteFile(location) && existsSync(photoFolder(dataDir))) {
     throw new OperatorError(
       `${dataDir} has photos but no database. Set DATABASE_URL, restore a backup, or choose another data folder.`,
     );

@@ -16,8 +16,8 @@ const BULK_SETTINGS = {
   mmap_size: 0,
 };
 
-async function pragma<Row = Record<string, number>>(db: Db, text: string) {
-  return (await sql.raw<Row>(`pragma ${text}`).execute(db)).rows[0];
+async function pragma(db: Db, text: string) {
+  return (await sql.raw(`pragma ${text}`).execute(db)).rows[0];
 }
 
 /** Gives the settings that were replaced. */

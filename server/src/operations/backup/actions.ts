@@ -1,6 +1,5 @@
-import { existsSync } from 'node:fs';
 import { mkdir } from 'node:fs/promises';
-import { connectDatabase, sqliteFile } from '../../database/database.ts';
+import { connectDatabase, lacksSqliteFile } from '../../database/database.ts';
 import { listTables } from '../../database/dump.ts';
 import { clearProgress, consoleProgress } from '../../importing/progress.ts';
 import { writeValue } from '../../installation/values.ts';
@@ -28,7 +27,7 @@ const describe = ({ rows, files }: Summary) =>
 export async function runBackup(settings: Settings, path: string) {
   const place = settings.databaseUrl ? 'The database in DATABASE_URL' : settings.dataDir;
   const nothingThere = new OperatorError(`${place} holds no Feltbog data to back up.`);
-  if (!settings.databaseUrl && !existsSync(sqliteFile(settings.dataDir))) throw nothingThere;
+  if (lacksSqliteFile(settings)) throw nothingThere;
 
   await withStorage(settings, async (storage) => {
     if (!(await listTables(storage.db, storage.engine)).includes('migrations')) throw nothingThere;
